@@ -7,9 +7,13 @@ import { createInitialLabState } from './labState';
 export function createLabSession(overrides = {}) {
   let state = { ...createInitialLabState(), ...overrides };
   const listeners = new Set();
+  const startTimeMs = performance.now();
 
   return {
     getState: () => state,
+
+    /** The live simulation clock, which the image and the ECG share. */
+    getTimeSeconds: () => (performance.now() - startTimeMs) / 1000,
 
     /** Shallow-merges `changes` into a new state object and notifies the listeners synchronously. */
     setState(changes) {

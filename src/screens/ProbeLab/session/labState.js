@@ -1,5 +1,3 @@
-export const DEFAULT_ORBIT = { azimuthDeg: 0, elevationDeg: 0 };
-
 export function createInitialLabState() {
   return {
     viewId: 'plax',
@@ -13,15 +11,17 @@ export function createInitialLabState() {
 
     depthMm: 160,
     gainDb: 0,
-    zoom: null,
+    zoom: 1,
+    zoomCenter: null,
     mode: '2d',
-    clockOriginMs: performance.now(),
     frozenTimeSeconds: null,
     sniffTimeSeconds: null,
 
     isSeeInside: false,
-    orbit: DEFAULT_ORBIT,
-    hint: null,
+    cameraOrbit: null,
+    hintArrow: null,
+    isLabelMapNeeded: false,
+    isReducedMotion: false,
     viewports: { sector: null, mannequin: null, trace: null },
 
     // Written by the renderer.
@@ -29,9 +29,4 @@ export function createInitialLabState() {
     qualityLevel: 'medium',
     labelMap: null,
   };
-}
-
-/** The simulation time that the image and the ECG show. */
-export function getLabTimeSeconds({ frozenTimeSeconds, clockOriginMs }) {
-  return frozenTimeSeconds ?? (performance.now() - clockOriginMs) / 1000;
 }
