@@ -1,0 +1,64 @@
+import { NORMAL_TIMING, computeEventTimes } from './cycleEvents';
+import { computeEcg } from './ecg';
+import {
+  computeAtrialFilling,
+  computeContraction,
+  computeInflowOpening,
+  computeOutflowOpening,
+} from './motionCurves';
+import { createCurve, sampleCurve, wrapPhase } from './periodicCurve';
+
+export const MILLISECONDS_PER_SECOND = 1000;
+
+/**
+ * Tabulates one heartbeat for `timingOverrides` (see NORMAL_TIMING).
+ * Phase runs from 0 at the QRS onset to 1 at the next, in proportion to time.
+ */
+export function createCardiacCycle(timingOverrides = {}) {
+  const timing = { ...NORMAL_TIMING, ...timingOverrides };
+  const eventTimesMs = computeEventTimes(timing);
+  const { outflowOpening, outflowClosure, cycleEnd } = eventTimesMs;
+  const tabulate = computeValue =>
+    createCurve(phase => computeValue(phase * cycleEnd, eventTimesMs, timing));
+  return {
+    timing,
+    eventTimesMs,
+    periodSeconds: cycleEnd / MILLISECONDS_PER_SECOND,
+    namedPhases: {
+      endDiastole: 0,
+      midSystole: (outflowOpening + outflowClosure) / 2 / cycleEnd,
+      endSystole: outflowClosure / cycleEnd,
+      earlyDiastole: eventTimesMs.ePeak / cycleEnd,
+    },
+    curves: {
+      contraction: tabulate(computeContraction),
+      atrialFilling: tabulate(computeAtrialFilling),
+      inflowOpening: tabulate(computeInflowOpening),
+      outflowOpening: tabulate(computeOutflowOpening),
+      ecg: tabulate(computeEcg),
+    },
+  };
+}
+
+/** Cardiac phase in [0, 1) at `timeSeconds`; a QRS complex starts at time 0. */
+export const getCardiacPhase = (cycle, timeSeconds) =>
+  wrapPhase(timeSeconds / cycle.periodSeconds);
+
+/** The latest time, not after `timeSeconds`, at which the heart is at `phase`. */
+export function getPreviousTimeAtPhase(cycle, phase, timeSeconds) {
+  const beatIndex = Math.floor(timeSeconds / cycle.periodSeconds - phase);
+  return (beatIndex + phase) * cycle.periodSeconds;
+}
+
+/** Writes the four motion values at `phase`, each in [0, 1], into `output` and returns it. */
+export function getCycleValues({ curves }, phase, output = {}) {
+  output.contraction = sampleCurve(curves.contraction, phase);
+  output.atrialFilling = sampleCurve(curves.atrialFilling, phase);
+  output.inflowOpening = sampleCurve(curves.inflowOpening, phase);
+  output.outflowOpening = sampleCurve(curves.outflowOpening, phase);
+  return output;
+}
+
+/** ECG amplitude at `phase`, relative to the R wave. */
+export const getEcgValue = (cycle, phase) =>
+  sampleCurve(cycle.curves.ecg, phase);
