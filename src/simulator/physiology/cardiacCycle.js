@@ -50,15 +50,6 @@ export function getPreviousTimeAtPhase(cycle, phase, timeSeconds) {
   return (beatIndex + phase) * cycle.periodSeconds;
 }
 
-/** Writes the four motion values at `phase`, each in [0, 1], into `output` and returns it. */
-export function getCycleValues({ curves }, phase, output = {}) {
-  output.contraction = sampleCurve(curves.contraction, phase);
-  output.atrialFilling = sampleCurve(curves.atrialFilling, phase);
-  output.inflowOpening = sampleCurve(curves.inflowOpening, phase);
-  output.outflowOpening = sampleCurve(curves.outflowOpening, phase);
-  return output;
-}
-
 /** ECG amplitude at `phase`, relative to the R wave. */
 export const getEcgValue = (cycle, phase) =>
   sampleCurve(cycle.curves.ecg, phase);
