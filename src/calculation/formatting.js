@@ -1,0 +1,27 @@
+import { roundToDecimals } from './rounding';
+
+export const MINUS_SIGN = '−';
+const MAX_DECIMALS = 10;
+const UNSPACED_UNITS = ['', '%', '°'];
+
+/** Formats with exactly `decimals` digits after the decimal point. */
+export function formatNumber(value, decimals) {
+  return roundToDecimals(value, decimals)
+    .toFixed(decimals)
+    .replace('-', MINUS_SIGN);
+}
+
+/** Returns the number of decimals that shows `value` without rounding it. */
+export function countDecimals(value) {
+  return value.toFixed(MAX_DECIMALS).split('.')[1].replace(/0+$/, '').length;
+}
+
+/** Formats every digit of `value`, padded with zeros to `minDecimals`. */
+export function formatExactNumber(value, minDecimals = 0) {
+  return formatNumber(value, Math.max(minDecimals, countDecimals(value)));
+}
+
+/** Returns "2.0 cm", "55%" or, for a ratio, `text` unchanged. */
+export function appendUnit(text, unit) {
+  return UNSPACED_UNITS.includes(unit) ? `${text}${unit}` : `${text} ${unit}`;
+}

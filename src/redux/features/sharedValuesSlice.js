@@ -1,0 +1,44 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/**
+ * Values that one calculator, or a measuring tool, offers to the calculators.
+ * Held in memory only. Maps a measurement id to its values, newest first and
+ * one per origin: `{ value, origin: { id, name }, isSimulated }`, with `value`
+ * in the measurement's base unit.
+ */
+const sharedValuesSlice = createSlice({
+  name: 'sharedValues',
+  initialState: {},
+  reducers: {
+    shareValue(state, { payload }) {
+      const { measurementId, value, origin, isSimulated = false } = payload;
+      state[measurementId] = [
+        { value, origin, isSimulated },
+        ...excludeOrigin(state[measurementId], origin.id),
+      ];
+    },
+    withdrawValue(state, { payload: { measurementId, originId } }) {
+      const entries = excludeOrigin(state[measurementId], originId);
+      if (entries.length > 0) {
+        state[measurementId] = entries;
+      } else {
+        delete state[measurementId];
+      }
+    },
+    clearSharedValues: () => ({}),
+  },
+});
+
+function excludeOrigin(entries = [], originId) {
+  return entries.filter(entry => entry.origin.id !== originId);
+}
+
+export const { shareValue, withdrawValue, clearSharedValues } =
+  sharedValuesSlice.actions;
+
+export const selectSharedValues = state => state.sharedValues;
+
+export const selectSharedValueCount = state =>
+  Object.keys(state.sharedValues).length;
+
+export default sharedValuesSlice.reducer;

@@ -1,0 +1,22 @@
+/** An item that contains one term of a group is also found by the others. */
+export const SYNONYM_GROUPS = [
+  ['LV', 'left ventricle', 'left ventricular'],
+  ['RV', 'right ventricle', 'right ventricular'],
+  ['LA', 'left atrium', 'left atrial'],
+  ['RA', 'right atrium', 'right atrial'],
+  ['PA', 'pulmonary artery'],
+  ['AV', 'aortic valve'],
+  ['MV', 'mitral valve'],
+  ['TV', 'tricuspid valve'],
+  ['AS', 'aortic stenosis'],
+  ['MS', 'mitral stenosis'],
+  ['AR', 'aortic regurgitation'],
+  ['MR', 'mitral regurgitation'],
+  ['PR', 'pulmonary regurgitation'],
+  ['TR', 'tricuspid regurgitation'],
+  ['PH', 'pulmonary hypertension'],
+  ['IVC', 'inferior vena cava'],
+  ['VTI', 'TVI', 'velocity time integral'],
+  ['aorta', 'aortic'],
+  ['index', 'indexed'],
+];
