@@ -1,0 +1,162 @@
+export const AORTIC_VALVE_CASES = [
+  {
+    id: 'moderate-aortic-stenosis',
+    name: 'Moderate aortic stenosis',
+    summary: 'A thickened valve with a raised gradient',
+    sex: 'male',
+    ageYears: 71,
+    heightCm: 174,
+    weightKg: 78,
+    bloodPressure: { systolicMmHg: 136, diastolicMmHg: 78 },
+    timing: {
+      heartRateBpm: 66,
+      ejectionMs: 300,
+      ejectionPeakFraction: 0.34,
+      isovolumicRelaxationMs: 90,
+      decelerationTimeMs: 220,
+      eToARatio: 0.85,
+      earlyRelaxationMs: 165,
+      earlyRelaxationFraction: 0.52,
+    },
+    haemodynamics: {
+      aorticValveAreaCm2: 1.15,
+      mitralValveAreaCm2: 4.4,
+      leftAtrialPressureMmHg: 10,
+      rvSystolicPressureMmHg: 28,
+      pulmonaryVeinSToDRatio: 1.4,
+    },
+    presentation:
+      'An ejection systolic murmur was heard before a hip operation. No symptoms.',
+    findings: [
+      {
+        text: 'The aortic cusps are thick and open less than they should.',
+        viewId: 'plax',
+        mode: '2d',
+      },
+      {
+        text: 'Flow turns turbulent at the valve.',
+        viewId: 'apical-5-chamber',
+        mode: 'colour',
+      },
+      {
+        text: 'The peak velocity is between 3 and 4 m/s.',
+        viewId: 'apical-5-chamber',
+        mode: 'cw',
+      },
+      {
+        text: 'Measure the LVOT VTI for the continuity equation.',
+        viewId: 'apical-5-chamber',
+        mode: 'pw',
+      },
+    ],
+    explanation:
+      'The cusps are thickened and restricted. A peak velocity of 3 to 4 m/s, a mean gradient of 20 to 40 mmHg and a valve area of 1.0 to 1.5 cm² agree on moderate stenosis. A real study also searches other windows for the highest velocity.',
+    clipIds: {},
+  },
+  {
+    id: 'severe-aortic-stenosis',
+    name: 'Severe aortic stenosis',
+    summary: 'A calcified valve that barely opens',
+    sex: 'male',
+    ageYears: 79,
+    heightCm: 172,
+    weightKg: 75,
+    bloodPressure: { systolicMmHg: 128, diastolicMmHg: 76 },
+    timing: {
+      heartRateBpm: 64,
+      ejectionMs: 335,
+      ejectionPeakFraction: 0.44,
+      isovolumicRelaxationMs: 95,
+      decelerationTimeMs: 240,
+      eToARatio: 0.78,
+      earlyRelaxationMs: 175,
+      earlyRelaxationFraction: 0.47,
+    },
+    haemodynamics: {
+      aorticValveAreaCm2: 0.72,
+      mitralValveAreaCm2: 4.2,
+      leftAtrialPressureMmHg: 13,
+      rvSystolicPressureMmHg: 33,
+      pulmonaryAccelerationMs: 120,
+      pulmonaryVeinSToDRatio: 1.4,
+    },
+    presentation:
+      'Chest tightness and dizziness on stairs. A harsh systolic murmur and a slow-rising pulse.',
+    findings: [
+      {
+        text: 'The aortic cusps are bright and barely separate.',
+        viewId: 'psax-aortic',
+        mode: '2d',
+      },
+      { text: 'The LV walls are thick.', viewId: 'plax', mode: '2d' },
+      {
+        text: 'A dense, rounded signal that peaks above 4 m/s.',
+        viewId: 'apical-5-chamber',
+        mode: 'cw',
+      },
+      {
+        text: 'The LVOT velocity is less than a quarter of the jet’s.',
+        viewId: 'apical-5-chamber',
+        mode: 'pw',
+      },
+    ],
+    explanation:
+      'The valve is calcified and the ventricle has thickened against the load. A peak velocity of 4 m/s or more, a mean gradient of 40 mmHg or more and a valve area under 1.0 cm² make the stenosis severe. A real study also searches other windows for the highest velocity.',
+    clipIds: { 'psax-aortic': 'psax_aortic_valve_stenosis' },
+  },
+  {
+    id: 'aortic-regurgitation',
+    name: 'Aortic regurgitation',
+    summary: 'A severe leak with a dilated ventricle',
+    sex: 'male',
+    ageYears: 52,
+    heightCm: 182,
+    weightKg: 80,
+    bloodPressure: { systolicMmHg: 152, diastolicMmHg: 50 },
+    timing: {
+      heartRateBpm: 68,
+      preEjectionMs: 55,
+      ejectionMs: 330,
+      ejectionPeakFraction: 0.28,
+      isovolumicRelaxationMs: 50,
+      decelerationTimeMs: 170,
+      eToARatio: 1.3,
+      earlyRelaxationMs: 160,
+      earlyRelaxationFraction: 0.62,
+    },
+    haemodynamics: {
+      aorticValveAreaCm2: 3.6,
+      aorticRegurgitantFraction: 0.52,
+      aorticRegurgitationHalfTimeMs: 240,
+      leftAtrialPressureMmHg: 12,
+      rvSystolicPressureMmHg: 29,
+    },
+    presentation:
+      'Aware of a pounding heartbeat. A collapsing pulse and an early diastolic murmur.',
+    findings: [
+      {
+        text: 'A broad diastolic jet runs back through the LVOT.',
+        viewId: 'plax',
+        mode: 'colour',
+      },
+      {
+        text: 'The LV is dilated but contracts well.',
+        viewId: 'apical-4-chamber',
+        mode: '2d',
+      },
+      {
+        text: 'A diastolic signal above the baseline, with a steep slope.',
+        viewId: 'apical-5-chamber',
+        mode: 'cw',
+      },
+      {
+        text: 'Flow reverses throughout diastole in the descending aorta.',
+        viewId: 'suprasternal',
+        mode: 'pw',
+      },
+    ],
+    explanation:
+      'About half of each stroke volume falls back into the LV, which has dilated to hold it. The broad jet, the diastolic flow reversal in the descending aorta and the wide pulse pressure point to severe regurgitation. In a chronic leak the pressure half-time can stay above 200 ms.',
+    clipIds: { plax: 'plax_aortic_regurgitation' },
+  },
+];
