@@ -1,0 +1,9 @@
+import { AORTA_CALCULATORS } from './aorta';
+import { ATRIA_AND_RIGHT_VENTRICLE_CALCULATORS } from './atriaAndRightVentricle';
+import { LEFT_VENTRICLE_CALCULATORS } from './leftVentricle';
+
+export const CHAMBER_SIZE_CALCULATORS = [
+  ...LEFT_VENTRICLE_CALCULATORS,
+  ...ATRIA_AND_RIGHT_VENTRICLE_CALCULATORS,
+  ...AORTA_CALCULATORS,
+];

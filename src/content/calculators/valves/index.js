@@ -1,0 +1,15 @@
+import { AORTIC_REGURGITATION_CALCULATORS } from './aorticRegurgitation';
+import { AORTIC_STENOSIS_CALCULATORS } from './aorticStenosis';
+import { MITRAL_REGURGITATION_CALCULATORS } from './mitralRegurgitation';
+import { MITRAL_STENOSIS_CALCULATORS } from './mitralStenosis';
+import { PROSTHESES_CALCULATORS } from './prostheses';
+import { RIGHT_HEART_CALCULATORS } from './rightHeart';
+
+export const VALVES_CALCULATORS = [
+  ...AORTIC_STENOSIS_CALCULATORS,
+  ...PROSTHESES_CALCULATORS,
+  ...MITRAL_STENOSIS_CALCULATORS,
+  ...MITRAL_REGURGITATION_CALCULATORS,
+  ...AORTIC_REGURGITATION_CALCULATORS,
+  ...RIGHT_HEART_CALCULATORS,
+];
