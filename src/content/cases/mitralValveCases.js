@@ -78,7 +78,7 @@ export const MITRAL_VALVE_CASES = [
       leftAtrialPressureMmHg: 20,
       rvSystolicPressureMmHg: 42,
       pulmonaryAccelerationMs: 105,
-      pulmonaryVeinSToDRatio: -0.5,
+      pulmonaryVeinSToDRatio: -0.15,
     },
     presentation:
       'Tired and breathless on exertion. A pansystolic murmur at the apex spreads to the axilla.',

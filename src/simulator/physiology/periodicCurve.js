@@ -24,6 +24,19 @@ export function sampleCurve(curve, phase) {
 export const getCurveMean = curve =>
   curve.reduce((sum, value) => sum + value, 0) / curve.length;
 
+/** Largest value of a curve table. */
+export const getCurvePeak = curve => Math.max(...curve);
+
+/** Rate of change of a curve table per second, for a cycle of `periodSeconds`. */
+export function differentiateCurve(curve, periodSeconds) {
+  const step = 1 / CURVE_SAMPLE_COUNT;
+  return createCurve(
+    phase =>
+      (sampleCurve(curve, phase + step) - sampleCurve(curve, phase - step)) /
+      (2 * step * periodSeconds),
+  );
+}
+
 /** Rises from 0 at `start` to 1 at `end` along a half cosine, and is constant outside. */
 export function computeEase(start, end, value) {
   const fraction = Math.min(Math.max((value - start) / (end - start), 0), 1);

@@ -1,0 +1,124 @@
+import { getBernoulliGradient } from '../../calculation/formulas';
+import { CENTIMETRES_PER_METRE, getVtiCm } from './flow';
+import { differentiateCurve, getCurvePeak } from './periodicCurve';
+
+const MILLIMETRES_PER_CENTIMETRE = 10;
+
+/** The part of a curve table between two times in ms after the QRS onset. */
+function sliceCurve(curve, { eventTimesMs }, startMs, endMs) {
+  const getIndex = timeMs =>
+    Math.round((timeMs / eventTimesMs.cycleEnd) * curve.length);
+  return curve.subarray(getIndex(startMs), getIndex(endMs));
+}
+
+/** The mean of the instantaneous gradients while blood flows. */
+function getMeanGradientMmHg(velocityCurve) {
+  const velocities = velocityCurve.filter(velocityMps => velocityMps > 0);
+  const sum = velocities.reduce(
+    (total, velocityMps) => total + getBernoulliGradient(velocityMps),
+    0,
+  );
+  return sum / velocities.length;
+}
+
+const getPeakMps = flow => flow && getCurvePeak(flow.velocityCurve);
+
+function getOutflowValues({ haemodynamics }, cycle, flows) {
+  const { lvot, aorticValve, lvotObstruction, rvOutflow } = flows;
+  const { timing } = cycle;
+  // Continuous-wave Doppler shows the fastest flow on its line, whichever level that comes from.
+  const envelope = aorticValve.velocityCurve.map((velocityMps, index) =>
+    Math.max(velocityMps, lvotObstruction?.velocityCurve[index] ?? 0),
+  );
+  return {
+    lvotVelocity: getPeakMps(lvot),
+    lvotVti: getVtiCm(lvot.velocityCurve, cycle),
+    avVelocity: getCurvePeak(envelope),
+    avVti: getVtiCm(envelope, cycle),
+    peakGradient: getBernoulliGradient(getCurvePeak(envelope)),
+    meanGradient: getMeanGradientMmHg(envelope),
+    valveArea: aorticValve.areaCm2,
+    lvEjectionTime: timing.ejectionMs,
+    rvotVelocity: getPeakMps(rvOutflow),
+    rvotVti: getVtiCm(rvOutflow.velocityCurve, cycle),
+    rvotAccelerationTime: haemodynamics.pulmonaryAccelerationMs,
+  };
+}
+
+function getInflowValues(cycle, { mitralInflow }) {
+  const { velocityCurve, areaCm2 } = mitralInflow;
+  const { eToARatio, decelerationTimeMs } = cycle.timing;
+  const { inflowOpening, atrialOnset } = cycle.eventTimesMs;
+  const eVelocity =
+    CENTIMETRES_PER_METRE *
+    getCurvePeak(sliceCurve(velocityCurve, cycle, inflowOpening, atrialOnset));
+  return {
+    eVelocity,
+    aVelocity: eVelocity / eToARatio,
+    decelerationTime: decelerationTimeMs,
+    // The gradient halves when a linearly falling velocity reaches 1/√2 of its peak.
+    pressureHalfTime: (1 - Math.SQRT1_2) * decelerationTimeMs,
+    mitralPeakVelocity: getCurvePeak(velocityCurve),
+    mitralVti: getVtiCm(velocityCurve, cycle),
+    mitralMeanGradient: getMeanGradientMmHg(velocityCurve),
+    mitralValveArea: areaCm2,
+  };
+}
+
+function getRegurgitationValues({ haemodynamics }, { flows, volumes }) {
+  const { mitralRegurgitation, aorticRegurgitation } = flows;
+  return {
+    mrVelocity: getPeakMps(mitralRegurgitation),
+    mrOrificeArea: mitralRegurgitation?.areaCm2 ?? null,
+    mrVolume: volumes.mitralRegurgitantMl,
+    arVelocity: getPeakMps(aorticRegurgitation),
+    arOrificeArea: aorticRegurgitation?.areaCm2 ?? null,
+    arVolume: volumes.aorticRegurgitantMl,
+    arPressureHalfTime:
+      aorticRegurgitation && haemodynamics.aorticRegurgitationHalfTimeMs,
+    trVelocity: getPeakMps(flows.tricuspidRegurgitation),
+    rightAtrialPressure: haemodynamics.rightAtrialPressureMmHg,
+    pasp: haemodynamics.rvSystolicPressureMmHg,
+  };
+}
+
+/** The annulus moves in proportion to contraction, so its velocity is excursion × contraction rate. */
+function getAnnulusValues(cycle, heart) {
+  const { outflowClosure, atrialOnset } = cycle.eventTimesMs;
+  const rates = differentiateCurve(
+    cycle.curves.contraction,
+    cycle.periodSeconds,
+  );
+  const earlyRate = -Math.min(
+    ...sliceCurve(rates, cycle, outflowClosure, atrialOnset),
+  );
+  const getVelocity = (excursionMm, rate) =>
+    (excursionMm * rate) / MILLIMETRES_PER_CENTIMETRE;
+  return {
+    septalEPrime: getVelocity(heart.septalExcursionMm, earlyRate),
+    lateralEPrime: getVelocity(heart.lateralExcursionMm, earlyRate),
+    septalSPrime: getVelocity(heart.septalExcursionMm, getCurvePeak(rates)),
+  };
+}
+
+/**
+ * What a perfectly aligned Doppler study would measure, by measurement id; null where the case has
+ * no such flow. Velocities are in m/s, except E, A, e′ and s′ in cm/s; VTIs in cm; times in ms;
+ * areas in cm²; volumes in mL; pressures in mmHg.
+ */
+export function computeDopplerGroundTruth(
+  clinicalCase,
+  cycle,
+  haemodynamics,
+  heart,
+) {
+  return {
+    heartRate: cycle.timing.heartRateBpm,
+    strokeVolume: haemodynamics.volumes.ejectedMl,
+    forwardStrokeVolume: haemodynamics.volumes.forwardMl,
+    ...getOutflowValues(clinicalCase, cycle, haemodynamics.flows),
+    ...getInflowValues(cycle, haemodynamics.flows),
+    ...getRegurgitationValues(clinicalCase, haemodynamics),
+    ...getAnnulusValues(cycle, heart),
+  };
+}
