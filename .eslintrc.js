@@ -1,4 +1,4 @@
-const APP_FILES = ['index.js', 'App.jsx', 'src/**'];
+const APP_FILES = ['./index.js', 'App.jsx', 'src/**'];
 const NODE_FILES = [
   '*.config.js',
   '__tests__/**',

@@ -1,0 +1,3 @@
+const { runExpo } = require('./runExpo');
+
+runExpo(['export', '--platform=web', '--output-dir=dist', 'dev']);

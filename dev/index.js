@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { PreviewRoot } from './preview/PreviewRoot';
+
+registerRootComponent(PreviewRoot);

@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Canvas } from '@react-three/fiber';
+import { Asset } from 'expo-asset';
+import Video from 'react-native-video';
+import { clinicalMedia } from '../../src/platform/clinicalMedia';
+import { createFakePageLoader } from '../fakes/createFakePageLoader';
+import { PreviewPagerView } from './PreviewPagerView';
+import { waitForGpu } from './waitForGpu';
+
+const query = new URLSearchParams(window.location.search);
+
+async function loadBinaryAsset(assetModule) {
+  const response = await fetch(Asset.fromModule(assetModule).uri);
+  return response.arrayBuffer();
+}
+
+// The preview loads no source page. `?page=error` or `?page=timeout` selects a failure.
+function getPageOutcome() {
+  return navigator.onLine ? query.get('page') ?? 'success' : 'error';
+}
+
+export const previewPlatform = {
+  storage: AsyncStorage,
+  Canvas,
+  PagerView: PreviewPagerView,
+  Video,
+  PageLoader: createFakePageLoader(getPageOutcome),
+  loadBinaryAsset,
+  waitForGpu,
+  clinicalMedia,
+};

@@ -1,0 +1,99 @@
+import X from 'lucide-react-native/icons/x';
+import { Animated, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import tw from 'twrnc';
+import { useTheme } from '../context/ThemeContext';
+import { useSheetMotion } from '../hooks/useSheetMotion';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+const MIN_GAP = 16;
+
+function SheetPanel({ title, onClose, backdrop, footer, children, testID }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { translateY, panHandlers } = useSheetMotion(onClose);
+  return (
+    <View
+      style={[
+        tw`flex-1 items-center justify-end`,
+        { backgroundColor: colors.backdrop, paddingTop: insets.top + MIN_GAP },
+      ]}
+    >
+      <Pressable
+        accessible={false}
+        focusable={false}
+        onPress={onClose}
+        style={tw`absolute inset-0`}
+      />
+      {backdrop}
+      <Animated.View
+        testID={testID}
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
+        style={[
+          tw`w-full max-w-160 shrink rounded-t-3xl border border-b-0`,
+          {
+            backgroundColor: colors.surface,
+            borderColor: colors.border,
+            paddingBottom: Math.max(insets.bottom, MIN_GAP),
+            transform: [{ translateY }],
+          },
+        ]}
+      >
+        <View {...panHandlers} style={tw`pl-5 pr-2 pt-2`}>
+          <View
+            style={[
+              tw`h-1 w-10 self-center rounded-full`,
+              onClose && { backgroundColor: colors.borderStrong },
+            ]}
+          />
+          <View style={tw`min-h-12 flex-row items-center`}>
+            <AppText
+              variant="heading"
+              accessibilityRole="header"
+              style={tw`flex-1`}
+            >
+              {title}
+            </AppText>
+            {onClose && (
+              <IconButton
+                icon={X}
+                accessibilityLabel="Close"
+                testID="sheet-close"
+                onPress={onClose}
+              />
+            )}
+          </View>
+        </View>
+        <ScrollView
+          style={tw`grow-0`}
+          contentContainerStyle={tw`px-5 pb-1`}
+          keyboardShouldPersistTaps="handled"
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={tw`gap-2 px-5 pt-3`}>{footer}</View>}
+      </Animated.View>
+    </View>
+  );
+}
+
+/** Without `onClose` the sheet cannot be dismissed: not by the backdrop, a swipe or Android's back button. */
+export function BottomSheet({ isVisible, ...panelProps }) {
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
+      onRequestClose={() => panelProps.onClose?.()}
+    >
+      <SheetPanel {...panelProps} />
+    </Modal>
+  );
+}

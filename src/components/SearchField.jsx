@@ -1,0 +1,49 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { TextInput, View } from 'react-native';
+import tw from 'twrnc';
+import { useTheme } from '../context/ThemeContext';
+import { IconButton } from './IconButton';
+
+export function SearchField({
+  value,
+  onChangeText,
+  placeholder,
+  style,
+  ...inputProps
+}) {
+  const { colors, colorScheme, styles } = useTheme();
+  return (
+    <View style={[tw`justify-center`, style]}>
+      <TextInput
+        accessibilityRole="search"
+        accessibilityLabel={placeholder}
+        value={value}
+        onChangeText={onChangeText}
+        placeholder={placeholder}
+        placeholderTextColor={colors.textMuted}
+        keyboardAppearance={colorScheme}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={[
+          styles.input,
+          tw`min-h-12 pl-10 pr-11`,
+          { borderColor: colors.border },
+        ]}
+        {...inputProps}
+      />
+      <View style={tw.style('absolute left-3', { pointerEvents: 'none' })}>
+        <Search size={18} color={colors.textMuted} />
+      </View>
+      {value !== '' && (
+        <IconButton
+          icon={X}
+          accessibilityLabel="Clear search"
+          onPress={() => onChangeText('')}
+          style={tw`absolute right-0`}
+        />
+      )}
+    </View>
+  );
+}

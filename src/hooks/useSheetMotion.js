@@ -1,0 +1,44 @@
+import { useEffect, useMemo, useState } from 'react';
+import { Animated, Easing, PanResponder } from 'react-native';
+import { useReducedMotion } from './useReducedMotion';
+
+const ENTRY_OFFSET = 120;
+const DURATION_MS = 200;
+const DRAG_START_DISTANCE = 6;
+const DISMISS_DISTANCE = 80;
+
+function animateToRest(translateY, durationMs) {
+  Animated.timing(translateY, {
+    toValue: 0,
+    duration: durationMs,
+    easing: Easing.out(Easing.cubic),
+    useNativeDriver: true,
+  }).start();
+}
+
+/** Slides a sheet in, and calls `onClose` when its header is dragged down. */
+export function useSheetMotion(onClose) {
+  const durationMs = useReducedMotion() ? 0 : DURATION_MS;
+  const [translateY] = useState(() => new Animated.Value(ENTRY_OFFSET));
+
+  useEffect(
+    () => animateToRest(translateY, durationMs),
+    [translateY, durationMs],
+  );
+
+  const { panHandlers } = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponder: (_, { dy }) =>
+          Boolean(onClose) && dy > DRAG_START_DISTANCE,
+        onPanResponderMove: (_, { dy }) => translateY.setValue(Math.max(dy, 0)),
+        onPanResponderEnd: (_, { dy }) =>
+          dy > DISMISS_DISTANCE
+            ? onClose()
+            : animateToRest(translateY, durationMs),
+      }),
+    [onClose, translateY, durationMs],
+  );
+
+  return { translateY, panHandlers };
+}

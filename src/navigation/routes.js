@@ -1,0 +1,64 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Calculator from 'lucide-react-native/icons/calculator';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Settings from 'lucide-react-native/icons/settings';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { SourcePageScreen } from '../screens/Settings/SourcePageScreen';
+
+// A screen is { name, component, options }: the props of a native-stack Screen.
+
+/** Screens that every tab's stack holds, so that Back returns to where the user came from. */
+export const SHARED_SCREENS = [
+  {
+    name: 'SourcePage',
+    component: SourcePageScreen,
+    options: { title: 'Source' },
+  },
+];
+
+/** The first screen of each tab is its root. */
+export const TABS = [
+  {
+    name: 'ProbeLabTab',
+    title: 'Probe Lab',
+    testID: 'tab-probe-lab',
+    icon: HeartPulse,
+    isAlwaysDark: true,
+    screens: [],
+  },
+  {
+    name: 'LessonsTab',
+    title: 'Lessons',
+    testID: 'tab-lessons',
+    icon: GraduationCap,
+    screens: [],
+  },
+  {
+    name: 'CalculatorsTab',
+    title: 'Calculators',
+    testID: 'tab-calculators',
+    icon: Calculator,
+    screens: [],
+  },
+  {
+    name: 'ReferencesTab',
+    title: 'References',
+    testID: 'tab-references',
+    icon: BookOpen,
+    screens: [],
+  },
+  {
+    name: 'SettingsTab',
+    title: 'Settings',
+    testID: 'tab-settings',
+    icon: Settings,
+    screens: [
+      {
+        name: 'Settings',
+        component: SettingsScreen,
+        options: { title: 'Settings' },
+      },
+    ],
+  },
+];

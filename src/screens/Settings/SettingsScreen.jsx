@@ -1,0 +1,5 @@
+import { ScrollScreen } from '../../components/ScrollScreen';
+
+export function SettingsScreen() {
+  return <ScrollScreen />;
+}
