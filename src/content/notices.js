@@ -1,8 +1,8 @@
 export const DISCLAIMER = {
   purpose:
-    'Fourchamber is for learning and revising echocardiography. Do not use it for diagnosis or for decisions about patient care.',
+    'Use Fourchamber to learn and revise echo, never for diagnosis or for decisions about patient care.',
   review:
-    'No clinician has reviewed the content. Check anything that matters against the cited guideline and your department’s protocol.',
+    'No clinician has reviewed the content. Check it against the cited guidelines and your local protocol.',
   simulation:
     'The live images come from a model of the heart, not from a patient. They do not replace supervised scanning.',
 };
