@@ -35,11 +35,22 @@ export function updatePose(pose, changes) {
   return createPose({ x: position.x, y: position.y, ...angles, ...changes });
 }
 
-export function slidePose(pose, deltaXMm, deltaYMm) {
-  return updatePose(pose, {
-    x: pose.position.x + deltaXMm,
-    y: pose.position.y + deltaYMm,
+/** `offset` holds amounts to add to any of the parameters of createPose. */
+export function offsetPose(
+  pose,
+  { x = 0, y = 0, rotationDeg = 0, tiltDeg = 0, rockDeg = 0 },
+) {
+  return createPose({
+    x: pose.position.x + x,
+    y: pose.position.y + y,
+    rotationDeg: pose.rotationDeg + rotationDeg,
+    tiltDeg: pose.tiltDeg + tiltDeg,
+    rockDeg: pose.rockDeg + rockDeg,
   });
+}
+
+export function slidePose(pose, deltaXMm, deltaYMm) {
+  return offsetPose(pose, { x: deltaXMm, y: deltaYMm });
 }
 
 /** The shorter turn, in [-180, 180). Positive is clockwise. */
