@@ -1,3 +1,6 @@
+import { DIASTOLIC_GRADING } from './guides/diastolicGrading';
+import { LV_SEGMENTS } from './guides/lvSegments';
+import { PULMONARY_HYPERTENSION_SIGNS, TAMPONADE_SIGNS } from './guides/signs';
 import { AORTA } from './measurements/aorta';
 import { ATRIA } from './measurements/atria';
 import { DIASTOLIC_FLOW } from './measurements/diastolicFlow';
@@ -53,6 +56,15 @@ export const CATALOGUE = [
         ...REGURGITATION_TABLES,
         ...PRESSURE_AND_EFFUSION_TABLES,
       ],
+    },
+  },
+  {
+    id: 'guides',
+    title: 'Signs and guides',
+    entries: {
+      steps: [DIASTOLIC_GRADING],
+      signs: [TAMPONADE_SIGNS, PULMONARY_HYPERTENSION_SIGNS],
+      segmentMap: [LV_SEGMENTS],
     },
   },
   { id: 'atria', title: 'Atria', entries: { measurement: ATRIA } },

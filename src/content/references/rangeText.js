@@ -17,7 +17,7 @@ function formatInterval(interval, measurement, unitSystem) {
 
 function getRangeLabel({ sex, ageGroup }, ranges) {
   if (ageGroup) {
-    return `Age ${ageGroup}`;
+    return `${ageGroup} years`;
   }
   return ranges.some(range => range.ageGroup) ? 'Any age' : SEX_LABELS[sex];
 }

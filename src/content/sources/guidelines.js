@@ -192,4 +192,20 @@ export const GUIDELINES = [
       'Ommen SR, Ho CY, Asif IM, et al. 2024 AHA/ACC/AMSSM/HRS/PACES/SCMR Guideline for the management of hypertrophic cardiomyopathy. Circulation. 2024;149(23):e1239-e1311.',
     url: 'https://doi.org/10.1161/CIR.0000000000001250',
   },
+  {
+    id: 'esc-2025-pericarditis',
+    society: 'ESC',
+    year: 2025,
+    citation:
+      'Schulz-Menger J, Collini V, Gröschel J, et al. 2025 ESC Guidelines for the management of myocarditis and pericarditis. Eur Heart J. 2025;46(40):3952-4041.',
+    url: 'https://doi.org/10.1093/eurheartj/ehaf192',
+  },
+  {
+    id: 'aha-2002-segmentation',
+    society: 'AHA',
+    year: 2002,
+    citation:
+      'Cerqueira MD, et al. Standardized myocardial segmentation and nomenclature for tomographic imaging of the heart. Circulation. 2002;105:539-542.',
+    url: 'https://doi.org/10.1161/hc0402.102975',
+  },
 ];

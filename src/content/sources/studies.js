@@ -133,4 +133,39 @@ export const STUDIES = [
       'Hahn RT, Zamorano JL. The need for a new tricuspid regurgitation grading scheme. Eur Heart J Cardiovasc Imaging. 2017;18(12):1342-1343.',
     url: 'https://doi.org/10.1093/ehjci/jex139',
   },
+  {
+    id: 'leye-2009',
+    year: 2009,
+    citation:
+      'Leye M, et al. Size-adjusted left ventricular outflow tract diameter reference values: a safeguard for the evaluation of the severity of aortic stenosis. J Am Soc Echocardiogr. 2009;22(5):445-451.',
+    url: 'https://doi.org/10.1016/j.echo.2009.02.007',
+  },
+  {
+    id: 'schick-2023',
+    year: 2023,
+    citation:
+      'Schick AL, Kaine JC, Al-Sadhan NA, et al. Focused cardiac ultrasound with mitral annular plane systolic excursion (MAPSE) detection of left ventricular dysfunction. Am J Emerg Med. 2023;68:52-58.',
+    url: 'https://doi.org/10.1016/j.ajem.2023.03.018',
+  },
+  {
+    id: 'wang-2023',
+    year: 2023,
+    citation:
+      'Wang YH, Sun L, Li SW, et al. Normal reference values for mitral annular plane systolic excursion by motion-mode and speckle tracking echocardiography: a prospective, multicentre, population-based study. Eur Heart J Cardiovasc Imaging. 2023;24(10):1384-1393.',
+    url: 'https://doi.org/10.1093/ehjci/jead187',
+  },
+  {
+    id: 'mckaigney-2014',
+    year: 2014,
+    citation:
+      'McKaigney CJ, et al. E-point septal separation: a bedside tool for emergency physician assessment of left ventricular ejection fraction. Am J Emerg Med. 2014;32(6):493-497.',
+    url: 'https://doi.org/10.1016/j.ajem.2014.01.045',
+  },
+  {
+    id: 'wolak-2008',
+    year: 2008,
+    citation:
+      'Wolak A, Gransar H, Thomson LEJ, et al. Aortic size assessment by noncontrast cardiac computed tomography: normal limits by age, gender, and body surface area. JACC Cardiovasc Imaging. 2008;1(2):200-209.',
+    url: 'https://doi.org/10.1016/j.jcmg.2007.11.005',
+  },
 ];

@@ -112,6 +112,18 @@ export const AORTA = [
     sourceIds: ['esc-2024-aortic'],
   },
   {
+    id: 'descending-aorta-diameter',
+    name: 'Descending thoracic aorta diameter',
+    aliases: ['descending aorta', 'DTA'],
+    unit: 'cm',
+    ranges: [{ normal: '[1.8, 3.0]' }],
+    method:
+      'Find the aorta in cross-section behind the left atrium in the parasternal long axis, or lengthwise from the suprasternal notch. Measure at right angles to its walls at end-diastole.',
+    limits: `The range is two standard deviations either side of a mean of 2.4 ± 0.3 cm from CT, which includes the wall and can read larger than echo. ${AORTIC_SIZE_LIMIT}`,
+    basis: 'derived',
+    sourceIds: ['wolak-2008'],
+  },
+  {
     id: 'abdominal-aorta-diameter',
     name: 'Abdominal aorta diameter',
     aliases: ['AAA', 'aneurysm'],

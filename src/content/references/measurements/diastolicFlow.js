@@ -2,6 +2,38 @@ import { MITRAL_INFLOW_METHOD, PULMONARY_VEIN_METHOD } from './sharedText';
 
 export const DIASTOLIC_FLOW = [
   {
+    id: 'mitral-e-velocity',
+    name: 'Mitral E velocity',
+    aliases: ['E wave', 'early filling', 'mitral inflow'],
+    unit: 'm/s',
+    ranges: [
+      { ageGroup: '20–39', normal: '[0.54, 1.11]' },
+      { ageGroup: '40–60', normal: '[0.47, 1.02]' },
+      { ageGroup: '60–80', normal: '[0.39, 0.92]' },
+    ],
+    method: `${MITRAL_INFLOW_METHOD} Measure the peak of the early diastolic wave, which follows the T wave.`,
+    limits:
+      'The velocity falls as relaxation slows and rises again with LA pressure, so a value in the range does not prove normal function. Mitral stenosis and regurgitation also raise it.',
+    sourceIds: ['ase-2025-diastolic'],
+    calculatorIds: ['mitral-e-a-ratio', 'mitral-e-e-prime-ratio'],
+  },
+  {
+    id: 'mitral-a-velocity',
+    name: 'Mitral A velocity',
+    aliases: ['A wave', 'atrial filling', 'mitral inflow'],
+    unit: 'm/s',
+    ranges: [
+      { ageGroup: '20–39', normal: '[0.24, 0.68]' },
+      { ageGroup: '40–60', normal: '[0.33, 0.82]' },
+      { ageGroup: '60–80', normal: '[0.43, 0.97]' },
+    ],
+    method: `${MITRAL_INFLOW_METHOD} Measure the peak of the late diastolic wave, which follows the P wave.`,
+    limits:
+      'There is no A wave in atrial fibrillation. Tachycardia or a long PR interval fuses it with the E wave and raises its peak.',
+    sourceIds: ['ase-2025-diastolic'],
+    calculatorIds: ['mitral-e-a-ratio'],
+  },
+  {
     id: 'mitral-e-a-ratio',
     name: 'Mitral E/A ratio',
     aliases: ['E/A'],
@@ -11,7 +43,7 @@ export const DIASTOLIC_FLOW = [
       { ageGroup: '16–20', normal: '[0.98, 2.78]' },
       { ageGroup: '21–40', normal: '[0.73, 2.33]' },
       { ageGroup: '41–60', normal: '[0.78, 1.78]' },
-      { ageGroup: 'over 60', normal: '[0.60, 1.32]' },
+      { ageGroup: 'Over 60', normal: '[0.60, 1.32]' },
     ],
     method: `${MITRAL_INFLOW_METHOD} Divide the peak E velocity by the peak A velocity.`,
     limits:
@@ -28,7 +60,7 @@ export const DIASTOLIC_FLOW = [
       { ageGroup: '16–20', normal: '[104, 180]' },
       { ageGroup: '21–40', normal: '[138, 194]' },
       { ageGroup: '41–60', normal: '[143, 219]' },
-      { ageGroup: 'over 60', normal: '[142, 258]' },
+      { ageGroup: 'Over 60', normal: '[142, 258]' },
     ],
     method: `${MITRAL_INFLOW_METHOD} Follow the slope from the E peak down to the baseline and measure the time between them.`,
     limits:
@@ -44,7 +76,7 @@ export const DIASTOLIC_FLOW = [
       { ageGroup: '16–20', normal: '[32, 68]' },
       { ageGroup: '21–40', normal: '[51, 83]' },
       { ageGroup: '41–60', normal: '[60, 88]' },
-      { ageGroup: 'over 60', normal: '[73, 101]' },
+      { ageGroup: 'Over 60', normal: '[73, 101]' },
     ],
     method:
       'Aim the Doppler beam between the LVOT and the mitral inflow so that both flows appear. Measure from aortic closure to mitral opening.',
@@ -63,7 +95,7 @@ export const DIASTOLIC_FLOW = [
       { ageGroup: '16–20', normal: '[79, 147]' },
       { ageGroup: '21–40', normal: '[101, 153]' },
       { ageGroup: '41–60', normal: '[107, 159]' },
-      { ageGroup: 'over 60', normal: '[100, 176]' },
+      { ageGroup: 'Over 60', normal: '[100, 176]' },
     ],
     method:
       'Move the PW sample to the level of the mitral annulus and measure the A wave from its start to its end.',
@@ -92,7 +124,7 @@ export const DIASTOLIC_FLOW = [
       { ageGroup: '16–20', normal: '[1, 36]' },
       { ageGroup: '21–40', normal: '[5, 37]' },
       { ageGroup: '41–60', normal: '[17, 29]' },
-      { ageGroup: 'over 60', normal: '[11, 39]' },
+      { ageGroup: 'Over 60', normal: '[11, 39]' },
     ],
     method: `${PULMONARY_VEIN_METHOD} Measure the peak of the reversed flow that follows the P wave.`,
     limits:

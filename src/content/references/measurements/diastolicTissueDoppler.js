@@ -10,7 +10,7 @@ export const DIASTOLIC_TISSUE_DOPPLER = [
       { normal: '(6, ∞)' },
       { ageGroup: '20–39', normal: '[7, ∞)' },
       { ageGroup: '40–65', normal: '[6, ∞)' },
-      { ageGroup: 'over 65', normal: '[6, ∞)' },
+      { ageGroup: 'Over 65', normal: '[6, ∞)' },
     ],
     method:
       'In the apical 4-chamber view, place the pulsed tissue Doppler sample at the septal mitral annulus and measure the early diastolic peak.',
@@ -28,7 +28,7 @@ export const DIASTOLIC_TISSUE_DOPPLER = [
       { normal: '(7, ∞)' },
       { ageGroup: '20–39', normal: '[10, ∞)' },
       { ageGroup: '40–65', normal: '[8, ∞)' },
-      { ageGroup: 'over 65', normal: '[7, ∞)' },
+      { ageGroup: 'Over 65', normal: '[7, ∞)' },
     ],
     method:
       'In the apical 4-chamber view, place the pulsed tissue Doppler sample at the lateral mitral annulus and measure the early diastolic peak.',
@@ -46,7 +46,7 @@ export const DIASTOLIC_TISSUE_DOPPLER = [
       { normal: '(6.5, ∞)' },
       { ageGroup: '20–39', normal: '[9, ∞)' },
       { ageGroup: '40–65', normal: '[7, ∞)' },
-      { ageGroup: 'over 65', normal: '[6.5, ∞)' },
+      { ageGroup: 'Over 65', normal: '[6.5, ∞)' },
     ],
     method:
       'Measure e′ at the septal and the lateral mitral annulus, and take the mean of the two.',

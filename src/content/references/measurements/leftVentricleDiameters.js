@@ -138,4 +138,23 @@ export const LEFT_VENTRICLE_DIAMETERS = [
     limits: BSA_LIMIT,
     sourceIds: ['ase-eacvi-2015-chamber'],
   },
+  {
+    id: 'lvot-diameter',
+    name: 'LVOT diameter',
+    aliases: ['LVOTd', 'left ventricular outflow tract'],
+    unit: 'cm',
+    ranges: [{ normal: '[1.8, 2.2]' }],
+    method:
+      'Zoom the parasternal long axis and freeze in mid-systole. Measure from inner edge to inner edge, parallel to the aortic valve and at or just below the annulus.',
+    limits:
+      'This is a teaching range, and healthy larger people exceed it: Leye’s formula expects about 2.1 cm at a body surface area of 1.5 m² and 2.4 cm at 2.1 m². The diameter is squared in every flow calculation, so a 5% error becomes about 10%.',
+    basis: 'convention',
+    sourceIds: ['leye-2009', 'eacvi-ase-2017-aortic-stenosis'],
+    calculatorIds: [
+      'stroke-volume',
+      'aortic-valve-area-vti',
+      'aortic-valve-area-vmax',
+      'shunt-ratio',
+    ],
+  },
 ];

@@ -36,6 +36,38 @@ export const LEFT_VENTRICLE_FUNCTION = [
     calculatorIds: ['lv-ejection-fraction', 'lv-ejection-fraction-teichholz'],
   },
   {
+    id: 'mapse',
+    name: 'MAPSE',
+    aliases: ['mitral annular plane systolic excursion'],
+    unit: 'mm',
+    threshold: {
+      label: 'Suggests reduced ejection fraction',
+      interval: '(-∞, 8)',
+    },
+    method:
+      'In the apical 4-chamber view, place the M-mode cursor through the lateral mitral annulus. Measure how far the annulus moves towards the apex in systole, leaving out any motion after aortic closure.',
+    limits:
+      'Healthy adults average about 12–15 mm, and the value falls with age. A result above the threshold does not exclude dysfunction. Regional wall motion abnormality and annular calcification make one site misleading.',
+    basis: 'study',
+    sourceIds: ['schick-2023', 'wang-2023'],
+  },
+  {
+    id: 'epss',
+    name: 'E-point septal separation',
+    aliases: ['EPSS'],
+    unit: 'mm',
+    threshold: {
+      label: 'Suggests reduced ejection fraction',
+      interval: '(7, ∞)',
+    },
+    method:
+      'In the parasternal long axis, place the M-mode cursor through the tip of the anterior mitral leaflet. Measure the gap between the septum and the leaflet at its early diastolic peak.',
+    limits:
+      'The threshold is a screening test: in the source study it found every ejection fraction below 30%, but about half of the other patients also met it. Mitral stenosis and aortic regurgitation widen the gap, and septal hypertrophy narrows it.',
+    basis: 'study',
+    sourceIds: ['mckaigney-2014'],
+  },
+  {
     id: 'lv-fractional-shortening',
     name: 'LV fractional shortening',
     aliases: ['FS'],
