@@ -49,6 +49,9 @@ export function formatBandRange(band, minDecimals = 0) {
   if (upper === null) {
     return `${lowerInclusive ? '≥' : '>'} ${formatLimit(lower)}`;
   }
+  if (lower === upper) {
+    return formatLimit(lower);
+  }
   const lowerText = `${lowerInclusive ? '' : '> '}${formatLimit(lower)}`;
   const upperText = `${upperInclusive ? '' : '< '}${formatLimit(upper)}`;
   const isPlainRange =

@@ -2,6 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { favouritesSlice } from './features/favouritesSlice';
 import { preferencesSlice } from './features/preferencesSlice';
 import { progressSlice } from './features/progressSlice';
+import { sharedValuesSlice } from './features/sharedValuesSlice';
 import {
   setUnreadableKeys,
   storageStatusSlice,
@@ -12,6 +13,7 @@ const REDUCERS = {
   progress: progressSlice.reducer,
   favourites: favouritesSlice.reducer,
   preferences: preferencesSlice.reducer,
+  sharedValues: sharedValuesSlice.reducer,
   storageStatus: storageStatusSlice.reducer,
 };
 

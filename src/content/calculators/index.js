@@ -1,31 +1,10 @@
 import { createBands } from '../../calculation/bands';
-import { CHAMBER_SIZE_CALCULATORS } from './chamberSize';
-import { FUNCTION_CALCULATORS } from './function';
-import { HEMODYNAMICS_CALCULATORS } from './hemodynamics';
+import { parseContentList } from '../parseContentList';
+import { CALCULATOR_CATEGORIES } from './categories';
 import { MEASUREMENTS } from './measurements';
-import { PRESSURES_CALCULATORS } from './pressures';
-import { calculatorSchema, measurementSchema } from './schema';
-import { VALVES_CALCULATORS } from './valves';
+import { calculatorSchema } from './schema';
 
-export const CALCULATOR_CATEGORIES = [
-  {
-    id: 'chamber-size',
-    title: 'Chamber size',
-    definitions: CHAMBER_SIZE_CALCULATORS,
-  },
-  { id: 'valves', title: 'Valves', definitions: VALVES_CALCULATORS },
-  {
-    id: 'hemodynamics',
-    title: 'Haemodynamics',
-    definitions: HEMODYNAMICS_CALCULATORS,
-  },
-  { id: 'function', title: 'Function', definitions: FUNCTION_CALCULATORS },
-  { id: 'pressures', title: 'Pressures', definitions: PRESSURES_CALCULATORS },
-];
-
-Object.values(MEASUREMENTS).forEach(measurement =>
-  measurementSchema.parse(measurement),
-);
+export { CALCULATOR_CATEGORIES };
 
 function resolveInput(input) {
   const { key, measurementId } =
@@ -33,23 +12,19 @@ function resolveInput(input) {
   return { key, measurementId, ...MEASUREMENTS[measurementId] };
 }
 
-function loadCalculator(definition, category) {
-  const calculator = calculatorSchema.parse(definition);
-  return {
+function loadCategory({ id, definitions }) {
+  return parseContentList(calculatorSchema, definitions).map(calculator => ({
     ...calculator,
-    category,
+    category: id,
     inputs: calculator.inputs.map(resolveInput),
     bandSets: calculator.bandSets.map(bandSet => ({
       ...bandSet,
       bands: createBands(bandSet.bands),
     })),
-  };
+  }));
 }
 
-export const calculators = CALCULATOR_CATEGORIES.flatMap(
-  ({ id, definitions }) =>
-    definitions.map(definition => loadCalculator(definition, id)),
-);
+export const calculators = CALCULATOR_CATEGORIES.flatMap(loadCategory);
 
 const calculatorsById = new Map(
   calculators.map(calculator => [calculator.id, calculator]),
@@ -65,4 +40,17 @@ export function findCalculatorsByMeasurement(measurementId) {
   return calculators.filter(({ inputs }) =>
     inputs.some(input => input.measurementId === measurementId),
   );
+}
+
+/** The `getFields` argument of `createSearchIndex` for calculators. */
+export function getCalculatorSearchFields({
+  name,
+  aliases,
+  category,
+  inputs,
+  resultSymbol,
+}) {
+  const { title } = CALCULATOR_CATEGORIES.find(({ id }) => id === category);
+  const inputTerms = inputs.flatMap(({ label, symbol }) => [label, symbol]);
+  return { name, aliases, keywords: [title, resultSymbol, ...inputTerms] };
 }

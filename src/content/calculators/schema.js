@@ -7,7 +7,6 @@ const textSchema = z.string().min(1);
 const textListSchema = z.array(textSchema).min(1);
 const decimalsSchema = z.int().min(0).max(3);
 const functionSchema = z.custom(value => typeof value === 'function');
-const measurementIdSchema = z.enum(Object.keys(MEASUREMENTS));
 
 export const measurementSchema = z
   .strictObject({
@@ -20,9 +19,18 @@ export const measurementSchema = z
     decimals: decimalsSchema,
     isInteger: z.boolean().optional(),
     isMagnitude: z.boolean().optional(),
-    relatedMeasurementIds: z.array(measurementIdSchema).optional(),
+    relatedMeasurementIds: z
+      .array(z.enum(Object.keys(MEASUREMENTS)))
+      .optional(),
   })
   .refine(({ min, max }) => min < max, 'min must be less than max');
+
+/** Admits only valid measurements, so that a calculator fails with its input. */
+const measurementIdSchema = z.enum(
+  Object.keys(MEASUREMENTS).filter(
+    id => measurementSchema.safeParse(MEASUREMENTS[id]).success,
+  ),
+);
 
 function hasAscendingLimits(steps) {
   const limits = steps.map(({ below, upTo }) => below ?? upTo ?? Infinity);

@@ -6,7 +6,7 @@ import { createSlice } from '@reduxjs/toolkit';
  * one per origin: `{ value, origin: { id, name }, isSimulated }`, with `value`
  * in the measurement's base unit.
  */
-const sharedValuesSlice = createSlice({
+export const sharedValuesSlice = createSlice({
   name: 'sharedValues',
   initialState: {},
   reducers: {
@@ -40,5 +40,3 @@ export const selectSharedValues = state => state.sharedValues;
 
 export const selectSharedValueCount = state =>
   Object.keys(state.sharedValues).length;
-
-export default sharedValuesSlice.reducer;
