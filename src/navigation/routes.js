@@ -3,6 +3,8 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Settings from 'lucide-react-native/icons/settings';
+import { CalculatorDetailScreen } from '../screens/Calculators/CalculatorDetailScreen';
+import { CalculatorListScreen } from '../screens/Calculators/CalculatorListScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { SourcePageScreen } from '../screens/Settings/SourcePageScreen';
 
@@ -10,6 +12,7 @@ import { SourcePageScreen } from '../screens/Settings/SourcePageScreen';
 
 /** Screens that every tab's stack holds, so that Back returns to where the user came from. */
 export const SHARED_SCREENS = [
+  { name: 'CalculatorDetail', component: CalculatorDetailScreen },
   {
     name: 'SourcePage',
     component: SourcePageScreen,
@@ -39,7 +42,13 @@ export const TABS = [
     title: 'Calculators',
     testID: 'tab-calculators',
     icon: Calculator,
-    screens: [],
+    screens: [
+      {
+        name: 'CalculatorList',
+        component: CalculatorListScreen,
+        options: { title: 'Calculators' },
+      },
+    ],
   },
   {
     name: 'ReferencesTab',

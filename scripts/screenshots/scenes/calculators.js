@@ -1,0 +1,88 @@
+import {
+  enterValues,
+  openCalculator,
+  searchCalculators,
+} from '../../support/calculatorActions';
+
+const CONTINUITY_VALUES = { lvotDiameter: '2.0', lvotVti: '20', avVti: '80' };
+
+const FAVOURITES = {
+  schemaVersion: 1,
+  items: [
+    ['calculator', 'aortic-valve-area-vti'],
+    ['reference', 'tapse'],
+  ].map(([itemType, itemId]) => ({
+    id: `${itemType}:${itemId}`,
+    itemType,
+    itemId,
+    createdAt: '2027-01-01T00:00:00.000Z',
+  })),
+};
+
+function createDetailScene(name, calculatorId, values, finish) {
+  return {
+    name: `calculators-${name}`,
+    async prepare(page) {
+      await openCalculator(page, calculatorId);
+      await enterValues(page, values);
+      await finish?.(page);
+    },
+  };
+}
+
+const scrollTo = locator =>
+  locator.evaluate(element => element.scrollIntoView());
+
+export const CALCULATOR_SCENES = [
+  { name: 'calculators-list', prepare: page => searchCalculators(page, '') },
+  {
+    name: 'calculators-favourites',
+    storage: { favourites: FAVOURITES },
+    prepare: page => searchCalculators(page, ''),
+  },
+  {
+    name: 'calculators-search',
+    prepare: page => searchCalculators(page, 'pisa'),
+  },
+  {
+    name: 'calculators-no-matches',
+    prepare: page => searchCalculators(page, 'kidney'),
+  },
+  createDetailScene('result', 'aortic-valve-area-vti', CONTINUITY_VALUES),
+  createDetailScene(
+    'formula',
+    'aortic-valve-area-vti',
+    CONTINUITY_VALUES,
+    page => scrollTo(page.getByText('Formula', { exact: true })),
+  ),
+  createDetailScene('sources', 'aortic-valve-area-vti', {}, page =>
+    scrollTo(page.getByText('Related references')),
+  ),
+  createDetailScene('errors', 'body-surface-area', {
+    height: '1.8',
+    weight: '93,500',
+  }),
+  createDetailScene('not-computable', 'lv-ejection-fraction', {
+    endDiastolicVolume: '80',
+    endSystolicVolume: '120',
+  }),
+  createDetailScene(
+    'bands-by-sex',
+    'lv-ejection-fraction',
+    { endDiastolicVolume: '120', endSystolicVolume: '66' },
+    async page => {
+      await page.getByTestId('band-set-1').tap();
+      await scrollTo(page.getByText('Ranges', { exact: true }));
+    },
+  ),
+  createDetailScene('strain', 'gls-relative-change', {
+    baselineStrain: '-21',
+    followUpStrain: '-17',
+  }),
+  createDetailScene(
+    'shared-values',
+    'aortic-valve-area-vti',
+    CONTINUITY_VALUES,
+    page => openCalculator(page, 'cardiac-index'),
+  ),
+];

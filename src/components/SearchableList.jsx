@@ -1,0 +1,161 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useRef, useState } from 'react';
+import { FlatList, ScrollView, View } from 'react-native';
+import tw from 'twrnc';
+import { useTheme } from '../context/ThemeContext';
+import { useContentInsets } from '../hooks/useContentInsets';
+import { createSearchIndex, search } from '../search/search';
+import { Button } from './Button';
+import { Chip } from './Chip';
+import { EmptyState } from './EmptyState';
+import { SearchField } from './SearchField';
+import { SectionHeader } from './SectionHeader';
+
+const ALL_GROUPS = { id: 'all', title: 'All' };
+
+function createRows(title, items) {
+  return items.map((item, index) => ({
+    item,
+    title: index === 0 ? title : undefined,
+    isLast: index === items.length - 1,
+  }));
+}
+
+/** Returns grouped rows for a blank query, and ranked rows otherwise. */
+function getRows(groups, searchIndex, query) {
+  if (query.trim() === '') {
+    return groups.flatMap(group => createRows(group.title, group.items));
+  }
+  const matches = search(searchIndex, query);
+  return createRows(
+    `${matches.length} ${matches.length === 1 ? 'match' : 'matches'}`,
+    matches,
+  );
+}
+
+/** One row's slice of its group's card. The first row of a group has a `title`. */
+function CardSlice({ title, isLast, children }) {
+  const { colors } = useTheme();
+  return (
+    <>
+      {title && <SectionHeader title={title} />}
+      <View
+        style={tw.style(
+          'overflow-hidden border-b border-l border-r',
+          title && 'rounded-t-2xl border-t',
+          isLast && 'rounded-b-2xl',
+          { backgroundColor: colors.surface, borderColor: colors.border },
+        )}
+      >
+        {children}
+      </View>
+    </>
+  );
+}
+
+/**
+ * A search field, a chip for each group, and a virtualised list.
+ *
+ * @param groups a constant list of `{ id, title, items }`; each item has an `id`
+ * @param getSearchFields the `getFields` argument of `createSearchIndex`
+ * @param header shown above the rows while there is no query or chosen group
+ * @param itemType 'calculator' or 'reference', the prefix of the test ids
+ */
+export function SearchableList({
+  groups,
+  getSearchFields,
+  renderRow,
+  header,
+  itemType,
+  placeholder,
+}) {
+  const [query, setQuery] = useState('');
+  const [groupId, setGroupId] = useState(ALL_GROUPS.id);
+  const listRef = useRef(null);
+  const { paddingLeft, paddingRight } = useContentInsets();
+  const isGroupChosen = groupId !== ALL_GROUPS.id;
+  const visibleGroups = useMemo(
+    () => groups.filter(({ id }) => !isGroupChosen || id === groupId),
+    [groups, groupId, isGroupChosen],
+  );
+  const searchIndex = useMemo(
+    () =>
+      createSearchIndex(
+        visibleGroups.flatMap(group => group.items),
+        getSearchFields,
+      ),
+    [visibleGroups, getSearchFields],
+  );
+
+  function updateFilter(nextQuery, nextGroupId) {
+    setQuery(nextQuery);
+    setGroupId(nextGroupId);
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  return (
+    <View style={tw`flex-1`}>
+      <View style={[tw`pt-3`, { paddingLeft, paddingRight }]}>
+        <SearchField
+          testID={`${itemType}-search-input`}
+          placeholder={placeholder}
+          value={query}
+          onChangeText={text => updateFilter(text, groupId)}
+        />
+      </View>
+      <View>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            tw`gap-2 py-1`,
+            { paddingLeft, paddingRight },
+          ]}
+        >
+          {[ALL_GROUPS, ...groups].map(({ id, title }) => (
+            <Chip
+              key={id}
+              testID={`${itemType}-group-${id}`}
+              label={title}
+              isSelected={id === groupId}
+              onPress={() =>
+                updateFilter(query, id === groupId ? ALL_GROUPS.id : id)
+              }
+            />
+          ))}
+        </ScrollView>
+      </View>
+      <FlatList
+        ref={listRef}
+        testID={`${itemType}-list`}
+        data={getRows(visibleGroups, searchIndex, query)}
+        keyExtractor={({ item }) => item.id}
+        renderItem={({ item: { item, ...sliceProps } }) => (
+          <CardSlice {...sliceProps}>{renderRow(item)}</CardSlice>
+        )}
+        ListHeaderComponent={
+          query.trim() === '' && !isGroupChosen ? header : null
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title="No matches."
+            message="Try an abbreviation or a shorter word."
+          >
+            {isGroupChosen && (
+              <Button
+                label="Search all categories"
+                variant="secondary"
+                onPress={() => updateFilter(query, ALL_GROUPS.id)}
+              />
+            )}
+          </EmptyState>
+        }
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[tw`pb-4`, { paddingLeft, paddingRight }]}
+      />
+    </View>
+  );
+}

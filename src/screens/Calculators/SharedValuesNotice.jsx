@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import tw from 'twrnc';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import {
+  clearSharedValues,
+  selectSharedValueCount,
+} from '../../redux/features/sharedValuesSlice';
+
+/** Counts the values on offer to the calculators, and clears them all. */
+export function SharedValuesNotice() {
+  const dispatch = useDispatch();
+  const valueCount = useSelector(selectSharedValueCount);
+  if (valueCount === 0) {
+    return null;
+  }
+  return (
+    <View style={tw`flex-row items-center gap-2 pl-1 pt-1`}>
+      <AppText variant="caption" tone="muted" style={tw`flex-1`}>
+        {`${valueCount} ${
+          valueCount === 1 ? 'value is' : 'values are'
+        } offered to other calculators. Nothing is saved.`}
+      </AppText>
+      <Button
+        testID="clear-shared-values"
+        label="Clear all"
+        accessibilityLabel="Clear all offered values"
+        variant="plain"
+        isCompact
+        onPress={() => dispatch(clearSharedValues())}
+      />
+    </View>
+  );
+}

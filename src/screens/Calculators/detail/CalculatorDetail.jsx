@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import tw from 'twrnc';
+import { Card } from '../../../components/Card';
+import { useTheme } from '../../../context/ThemeContext';
+import { useContentInsets } from '../../../hooks/useContentInsets';
+import { useWindowSize } from '../../../hooks/useWindowSize';
+import { SharedValuesNotice } from '../SharedValuesNotice';
+import { BandSection } from './BandSection';
+import { getBandSetLabel } from './bandSetText';
+import { CalculatorNotes } from './CalculatorNotes';
+import { FormulaSection } from './FormulaSection';
+import { InputField } from './InputField';
+import { KeyboardAwareScroll } from './KeyboardAwareScroll';
+import { ResultPanel } from './ResultPanel';
+import { useCalculatorForm } from './useCalculatorForm';
+
+/**
+ * The result is pinned above the form, or beside it on a phone in landscape,
+ * where no keyboard can cover it. Give this component the calculator's id as `key`.
+ */
+export function CalculatorDetail({ calculator, heading }) {
+  const { inputs, bandSets } = calculator;
+  const { colors, styles } = useTheme();
+  const { isLandscape, isTablet } = useWindowSize();
+  const { paddingLeft, paddingRight } = useContentInsets();
+  const form = useCalculatorForm(calculator);
+  const [bandSet, setBandSet] = useState(
+    bandSets.find(candidate => !getBandSetLabel(candidate)),
+  );
+  const isResultBeside = isLandscape && !isTablet;
+
+  return (
+    <View style={[styles.screen, isResultBeside && tw`flex-row`]}>
+      <View
+        style={[
+          tw`items-center pb-1.5 pt-2`,
+          isResultBeside
+            ? tw`w-2/5 border-r pr-4`
+            : [tw`border-b`, { paddingRight }],
+          {
+            paddingLeft,
+            backgroundColor: colors.surface,
+            borderColor: colors.border,
+          },
+        ]}
+      >
+        {heading}
+        <ResultPanel calculator={calculator} form={form} bandSet={bandSet} />
+      </View>
+      <KeyboardAwareScroll>
+        <Card style={tw`gap-3.5 p-4`}>
+          {inputs.map((input, index) => (
+            <InputField
+              key={input.key}
+              input={input}
+              form={form}
+              nextKey={inputs[index + 1]?.key}
+            />
+          ))}
+        </Card>
+        <SharedValuesNotice />
+        {bandSets.length > 0 && (
+          <BandSection
+            calculator={calculator}
+            bandSet={bandSet}
+            value={form.result.value}
+            onSelect={setBandSet}
+          />
+        )}
+        <FormulaSection
+          calculator={calculator}
+          values={form.values}
+          result={form.result}
+        />
+        <CalculatorNotes calculator={calculator} />
+      </KeyboardAwareScroll>
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import Diff from 'lucide-react-native/icons/diff';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { TextInput, View } from 'react-native';
+import tw from 'twrnc';
+import { formatInputRange, toggleSign } from '../../../calculation/fields';
+import { AppText } from '../../../components/AppText';
+import { IconButton } from '../../../components/IconButton';
+import { useTheme } from '../../../context/ThemeContext';
+import { FONT_FAMILIES } from '../../../theme/typography';
+import { FieldSuggestions } from './FieldSuggestions';
+import { UnitPicker } from './UnitPicker';
+
+const NUMBER_STYLE = { fontFamily: FONT_FAMILIES.semibold, fontSize: 18 };
+
+function getHint(input, { unit, isSimulated }) {
+  const notes = [
+    formatInputRange(input, unit),
+    input.isMagnitude && 'either sign',
+    isSimulated && 'simulated value',
+  ];
+  return notes.filter(Boolean).join(' · ');
+}
+
+/** `form` is the return value of `useCalculatorForm`. The last field has no `nextKey`. */
+export function InputField({ input, form, nextKey }) {
+  const { colors, colorScheme, styles } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const { key, label } = input;
+  const { value: field, ref } = useController({
+    name: key,
+    control: form.control,
+  }).field;
+  const { error } = form.readings[key];
+  const message = error ?? getHint(input, field);
+  const enterText = text => form.enterText(input, text, field.unit);
+
+  return (
+    <View style={tw`gap-1.5`}>
+      <AppText variant="label">{label}</AppText>
+      <View style={tw`flex-row items-center gap-2`}>
+        {input.isMagnitude && (
+          <IconButton
+            icon={Diff}
+            variant="filled"
+            testID={`sign-toggle-${key}`}
+            accessibilityLabel={`Change the sign of ${label}`}
+            onPress={() => enterText(toggleSign(field.text))}
+          />
+        )}
+        <TextInput
+          ref={ref}
+          testID={`calculator-input-${key}`}
+          accessibilityLabel={`${label}, ${field.unit}`}
+          accessibilityHint={message}
+          value={field.text}
+          onChangeText={enterText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          inputMode={input.isInteger ? 'numeric' : 'decimal'}
+          // The iOS number pad has no return key; React Native puts this one in a bar above it.
+          enterKeyHint={nextKey ? 'next' : 'done'}
+          submitBehavior={nextKey ? 'submit' : 'blurAndSubmit'}
+          onSubmitEditing={() => nextKey && form.setFocus(nextKey)}
+          keyboardAppearance={colorScheme}
+          autoComplete="off"
+          autoCorrect={false}
+          disableFullscreenUI
+          style={[
+            styles.input,
+            tw`min-w-0 flex-1`,
+            NUMBER_STYLE,
+            isFocused && { borderColor: colors.accent },
+            error && { borderColor: colors.error },
+          ]}
+        />
+        <UnitPicker
+          input={input}
+          unit={field.unit}
+          onChange={unit => form.switchUnit(input, unit)}
+        />
+      </View>
+      <AppText
+        testID={`calculator-${error ? 'error' : 'hint'}-${key}`}
+        variant="caption"
+        tone={error ? 'error' : 'muted'}
+      >
+        {message}
+      </AppText>
+      <FieldSuggestions input={input} field={field} form={form} />
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { findBand } from '../../../calculation/bands';
+import { formatResult } from '../../../calculation/evaluateCalculator';
+import { formatNumber } from '../../../calculation/formatting';
+import { describeBand, getBandSetPrompt } from './bandSetText';
+
+function describeIncomplete({ inputs }, readings) {
+  const invalidInput = inputs.find(({ key }) => readings[key].error);
+  if (invalidInput) {
+    const { label, key } = invalidInput;
+    return {
+      text: '—',
+      note: `Check: ${label}`,
+      announcement: `${label}. ${readings[key].error}`,
+    };
+  }
+  const blankCount = inputs.filter(
+    ({ key }) => readings[key].value === undefined,
+  ).length;
+  const count =
+    blankCount === inputs.length ? blankCount : `${blankCount} more`;
+  return {
+    text: '—',
+    note: `Enter ${count} ${blankCount === 1 ? 'value' : 'values'}.`,
+  };
+}
+
+function getNoteWithoutBand({ bandSets }) {
+  return bandSets.length > 0
+    ? getBandSetPrompt(bandSets)
+    : 'No published ranges are shown for this result.';
+}
+
+/** Returns `{ text, note, unit?, tone?, announcement? }` for the result panel. */
+export function describeResult(calculator, { result, readings }, bandSet) {
+  if (result.status === 'incomplete') {
+    return describeIncomplete(calculator, readings);
+  }
+  if (result.status === 'notComputable') {
+    return {
+      text: 'Not computable',
+      note: result.reason,
+      announcement: `Not computable. ${result.reason}`,
+    };
+  }
+  const band = bandSet && findBand(bandSet.bands, result.value);
+  const note = band
+    ? describeBand(bandSet, band)
+    : getNoteWithoutBand(calculator);
+  return {
+    text: formatNumber(result.value, calculator.resultDecimals),
+    unit: calculator.resultUnit,
+    note,
+    tone: band?.tone,
+    announcement: `Result ${formatResult(calculator, result.value)}. ${note}`,
+  };
+}
