@@ -1,0 +1,50 @@
+// Heart frame, mm, at end-diastole.
+import { translatePoint } from './frames';
+import { createReference, createTube } from './shapes';
+
+/** The trunk ends at the bifurcation, where both branches start. */
+export function getPulmonaryNodes(
+  { pulmonaryArteryDilationMm },
+  { getValvePoint, pulmonaryOffset, convertToHeart },
+) {
+  const dilate = node =>
+    translatePoint(node, [0, 0, 0, pulmonaryArteryDilationMm]);
+  const getBranchNode = node =>
+    dilate(translatePoint(node, pulmonaryOffset, 0.5));
+  return {
+    trunk: [
+      getValvePoint('pulmonary', [0, 0, 2, 10.5]),
+      dilate(getValvePoint('pulmonary', [0, 0, 12, 11.5])),
+      getBranchNode([41, 26, -21, 11]),
+    ],
+    right: [
+      getBranchNode([39, 26, -25, 8.5]),
+      getBranchNode([28, 22, -44, 8]),
+      dilate(convertToHeart([-18, 84, -113, 8])),
+      convertToHeart([-46, 81, -116, 7.5]),
+    ],
+    left: [
+      getBranchNode([44, 23, -22, 8.5]),
+      getBranchNode([58, 5, -26, 7.5]),
+      getBranchNode([66, -8, -22, 6]),
+    ],
+  };
+}
+
+export function createPulmonaryArtery(parameters, layout) {
+  const { trunk, right, left } = getPulmonaryNodes(parameters, layout);
+  return {
+    pulmonaryTrunk: createTube(...trunk),
+    rightPulmonaryArtery: createTube(...right),
+    leftPulmonaryArtery: createTube(...left),
+    pulmonaryArtery: {
+      blend: 2.5,
+      parts: ['pulmonaryTrunk', 'rightPulmonaryArtery', 'leftPulmonaryArtery'],
+      subtract: [
+        createReference('aorticWall', 0.8),
+        createReference('leftAtrium', 2.5),
+      ],
+      subtractBlend: 2,
+    },
+  };
+}
