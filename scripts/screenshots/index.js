@@ -7,10 +7,11 @@ import { openApp } from '../support/openApp';
 import { PROJECT_DIRECTORY } from '../support/projectDirectory';
 import { startPreviewServer } from '../support/startPreviewServer';
 import { CALCULATOR_SCENES } from './scenes/calculators';
+import { REFERENCE_SCENES } from './scenes/references';
 import { SHELL_SCENES } from './scenes/shell';
 
 // A scene is { name, storage?, query?, prepare(page) }.
-const SCENES = [...SHELL_SCENES, ...CALCULATOR_SCENES];
+const SCENES = [...SHELL_SCENES, ...REFERENCE_SCENES, ...CALCULATOR_SCENES];
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
 const ACTION_TIMEOUT_MS = 90_000;

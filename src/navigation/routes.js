@@ -5,6 +5,8 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Settings from 'lucide-react-native/icons/settings';
 import { CalculatorDetailScreen } from '../screens/Calculators/CalculatorDetailScreen';
 import { CalculatorListScreen } from '../screens/Calculators/CalculatorListScreen';
+import { ReferenceDetailScreen } from '../screens/References/ReferenceDetailScreen';
+import { ReferenceListScreen } from '../screens/References/ReferenceListScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { SourcePageScreen } from '../screens/Settings/SourcePageScreen';
 
@@ -13,6 +15,7 @@ import { SourcePageScreen } from '../screens/Settings/SourcePageScreen';
 /** Screens that every tab's stack holds, so that Back returns to where the user came from. */
 export const SHARED_SCREENS = [
   { name: 'CalculatorDetail', component: CalculatorDetailScreen },
+  { name: 'ReferenceDetail', component: ReferenceDetailScreen },
   {
     name: 'SourcePage',
     component: SourcePageScreen,
@@ -55,7 +58,13 @@ export const TABS = [
     title: 'References',
     testID: 'tab-references',
     icon: BookOpen,
-    screens: [],
+    screens: [
+      {
+        name: 'ReferenceList',
+        component: ReferenceListScreen,
+        options: { title: 'References' },
+      },
+    ],
   },
   {
     name: 'SettingsTab',

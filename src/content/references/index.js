@@ -1,4 +1,5 @@
 import { CATALOGUE } from './catalogue';
+import { getAttribution } from './rangeText';
 import { SCHEMAS_BY_KIND } from './schemas';
 
 export { getAttribution, getRangeRows, getReferenceSummary } from './rangeText';
@@ -16,10 +17,10 @@ function parseGroupEntries({ id: groupId, entries }) {
 export const REFERENCE_GROUPS = CATALOGUE.map(group => ({
   id: group.id,
   title: group.title,
-  references: parseGroupEntries(group),
+  items: parseGroupEntries(group),
 }));
 
-export const REFERENCES = REFERENCE_GROUPS.flatMap(group => group.references);
+export const REFERENCES = REFERENCE_GROUPS.flatMap(group => group.items);
 
 const referencesById = new Map(
   REFERENCES.map(reference => [reference.id, reference]),
@@ -33,4 +34,19 @@ export function getRelatedReferences(calculatorId) {
   return REFERENCES.filter(reference =>
     reference.calculatorIds.includes(calculatorId),
   );
+}
+
+/** The `getFields` argument of `createSearchIndex`. */
+export function getReferenceSearchFields(reference) {
+  const { name, aliases, groupId, parameters = [] } = reference;
+  const group = REFERENCE_GROUPS.find(({ id }) => id === groupId);
+  return {
+    name,
+    aliases,
+    keywords: [
+      group.title,
+      getAttribution(reference),
+      ...parameters.map(parameter => parameter.name),
+    ],
+  };
 }

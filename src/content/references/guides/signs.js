@@ -1,7 +1,12 @@
 export const TAMPONADE_SIGNS = {
   id: 'tamponade-signs',
   name: 'Signs of tamponade',
-  aliases: ['cardiac tamponade', 'pericardial effusion', 'RV collapse'],
+  aliases: [
+    'tamponade',
+    'cardiac tamponade',
+    'pericardial effusion',
+    'RV collapse',
+  ],
   summary: 'What to look for in 2D and Doppler',
   signGroups: [
     {

@@ -4,7 +4,7 @@ export const ATRIA = [
   {
     id: 'la-volume-index',
     name: 'LA volume index',
-    aliases: ['LAVI'],
+    aliases: ['LAVI', 'LA size', 'left atrium'],
     unit: 'mL/m²',
     ranges: [
       {

@@ -7,7 +7,7 @@ export const FLOW = [
     aliases: ['stroke distance'],
     unit: 'cm',
     quantity: 'velocityTimeIntegral',
-    ranges: [{ normal: '[18.0, 22.0]' }],
+    ranges: [{ normal: '[18, 22]' }],
     method: `${LVOT_DOPPLER_METHOD} Trace the systolic envelope.`,
     limits: 'This is a teaching range. The VTI falls as the heart rate rises.',
     basis: 'convention',
@@ -87,7 +87,7 @@ export const FLOW = [
     aliases: ['RV stroke distance'],
     unit: 'cm',
     quantity: 'velocityTimeIntegral',
-    ranges: [{ normal: '(18.0, ∞)' }],
+    ranges: [{ normal: '(18, ∞)' }],
     method:
       'Place the PW sample just below the pulmonary valve and trace the systolic envelope.',
     limits: 'The value depends on the beam angle and on the heart rate.',

@@ -4,7 +4,7 @@ export const LEFT_VENTRICLE_DIAMETERS = [
   {
     id: 'lv-end-diastolic-diameter',
     name: 'LV end-diastolic diameter',
-    aliases: ['LVIDd', 'LVEDD'],
+    aliases: ['LVIDd', 'LVEDD', 'LV size'],
     unit: 'cm',
     ranges: [
       {

@@ -145,7 +145,7 @@ export const PRESSURES = [
   {
     id: 'mitral-respiratory-variation',
     name: 'Mitral E respiratory variation',
-    aliases: ['tamponade', 'constriction'],
+    aliases: ['tamponade Doppler', 'constriction'],
     unit: '%',
     threshold: { label: 'Exaggerated variation', interval: '(25, ∞)' },
     method:
@@ -158,7 +158,7 @@ export const PRESSURES = [
   {
     id: 'tricuspid-respiratory-variation',
     name: 'Tricuspid E respiratory variation',
-    aliases: ['tamponade', 'constriction'],
+    aliases: ['tamponade Doppler', 'constriction'],
     unit: '%',
     threshold: { label: 'Exaggerated variation', interval: '(40, ∞)' },
     method:

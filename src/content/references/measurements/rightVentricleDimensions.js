@@ -4,7 +4,7 @@ export const RIGHT_VENTRICLE_DIMENSIONS = [
   {
     id: 'rv-basal-diameter',
     name: 'RV basal diameter',
-    aliases: ['RVD1'],
+    aliases: ['RVD1', 'RV size'],
     unit: 'cm',
     ranges: [
       {

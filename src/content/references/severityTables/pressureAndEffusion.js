@@ -2,7 +2,7 @@ export const PRESSURE_AND_EFFUSION_TABLES = [
   {
     id: 'pulmonary-hypertension-probability',
     name: 'Echo probability of pulmonary hypertension',
-    aliases: ['PH', 'PHT', 'PAH'],
+    aliases: ['PH', 'PAH'],
     parameters: [
       {
         name: 'TR peak velocity, without other signs',

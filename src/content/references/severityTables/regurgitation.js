@@ -2,7 +2,7 @@ export const REGURGITATION_TABLES = [
   {
     id: 'aortic-regurgitation',
     name: 'Aortic regurgitation',
-    aliases: ['AR', 'AI', 'aortic insufficiency'],
+    aliases: ['AR', 'AI', 'aortic insufficiency', 'EROA', 'PISA'],
     parameters: [
       {
         name: 'Vena contracta width',
@@ -83,7 +83,7 @@ export const REGURGITATION_TABLES = [
   {
     id: 'mitral-regurgitation',
     name: 'Mitral regurgitation',
-    aliases: ['MR', 'mitral insufficiency'],
+    aliases: ['MR', 'mitral insufficiency', 'EROA', 'PISA'],
     parameters: [
       {
         name: 'Vena contracta width',
@@ -146,7 +146,7 @@ export const REGURGITATION_TABLES = [
   {
     id: 'tricuspid-regurgitation',
     name: 'Tricuspid regurgitation',
-    aliases: ['TR', 'tricuspid insufficiency'],
+    aliases: ['TR', 'tricuspid insufficiency', 'EROA', 'PISA'],
     parameters: [
       {
         name: 'Vena contracta width',

@@ -79,7 +79,7 @@ export const STENOSIS_TABLES = [
   {
     id: 'mitral-stenosis',
     name: 'Mitral stenosis (rheumatic)',
-    aliases: ['MS', 'mitral valve'],
+    aliases: ['MS', 'mitral valve', 'PHT'],
     parameters: [
       {
         name: 'Valve area',

@@ -1,0 +1,115 @@
+import { View } from 'react-native';
+import Svg, { Path, Text as SvgText } from 'react-native-svg';
+import tw from 'twrnc';
+import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/Touchable';
+import { useTheme } from '../../../context/ThemeContext';
+import { TERRITORY_COLORS } from '../../../theme/territoryColors';
+import { FONT_FAMILIES } from '../../../theme/typography';
+import { getSegmentShape, MAP_SIZE } from './bullseyeGeometry';
+
+const HALF_SIZE = MAP_SIZE / 2;
+const SEGMENT_GAP = 3;
+const WALL_LABEL_FONT_SIZE = 13;
+/** `baselineY` is measured before the rotation about the centre of the map. */
+const WALL_LABELS = [
+  { text: 'Anterior', rotationDeg: 0, baselineY: -148 },
+  { text: 'Septal', rotationDeg: -90, baselineY: -148 },
+  { text: 'Inferior', rotationDeg: 0, baselineY: 158 },
+  { text: 'Lateral', rotationDeg: 90, baselineY: -148 },
+];
+/** The rings have a fixed width; the card below the map repeats the text at full scale. */
+const MAX_LABEL_FONT_SCALE = 1.15;
+
+function toPercentage(coordinate) {
+  return `${((coordinate + HALF_SIZE) / MAP_SIZE) * 100}%`;
+}
+
+function SegmentButton({ segment, color, isSelected, onSelect }) {
+  const { number, name, territoryId } = segment;
+  const { centre } = getSegmentShape(segment);
+  const textProps = { maxFontSizeMultiplier: MAX_LABEL_FONT_SCALE };
+  return (
+    <Touchable
+      testID={`segment-${number}`}
+      accessibilityLabel={`Segment ${number}, ${name}, ${territoryId}`}
+      aria-selected={isSelected}
+      onPress={() => onSelect(segment)}
+      style={tw.style(
+        'absolute -ml-5.5 -mt-5.5 h-11 w-11 items-center justify-center',
+        {
+          left: toPercentage(centre.x),
+          top: toPercentage(centre.y),
+        },
+      )}
+    >
+      <AppText
+        variant="bodyStrong"
+        style={tw.style('leading-4', { color })}
+        {...textProps}
+      >
+        {number}
+      </AppText>
+      <AppText
+        variant="caption"
+        style={tw.style('text-xs leading-3.5', { color })}
+        {...textProps}
+      >
+        {territoryId}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** The 17-segment polar map. Each segment carries its number and artery, so colour is not the only signal. */
+export function Bullseye({ segments, selectedSegment, onSelect }) {
+  const { colors, colorScheme } = useTheme();
+  const getSegmentColors = segment => {
+    const { fill, text } = TERRITORY_COLORS[colorScheme][segment.territoryId];
+    return segment === selectedSegment
+      ? { fill: text, text: colors.surface }
+      : { fill, text };
+  };
+  return (
+    <View style={tw`aspect-square w-full max-w-105 self-center`}>
+      <Svg
+        aria-hidden
+        width="100%"
+        height="100%"
+        viewBox={`${-HALF_SIZE} ${-HALF_SIZE} ${MAP_SIZE} ${MAP_SIZE}`}
+      >
+        {segments.map(segment => (
+          <Path
+            key={segment.number}
+            d={getSegmentShape(segment).path}
+            fill={getSegmentColors(segment).fill}
+            stroke={colors.surface}
+            strokeWidth={SEGMENT_GAP}
+          />
+        ))}
+        {WALL_LABELS.map(({ text, rotationDeg, baselineY }) => (
+          <SvgText
+            key={text}
+            y={baselineY}
+            transform={`rotate(${rotationDeg})`}
+            textAnchor="middle"
+            fontFamily={FONT_FAMILIES.medium}
+            fontSize={WALL_LABEL_FONT_SIZE}
+            fill={colors.textMuted}
+          >
+            {text}
+          </SvgText>
+        ))}
+      </Svg>
+      {segments.map(segment => (
+        <SegmentButton
+          key={segment.number}
+          segment={segment}
+          color={getSegmentColors(segment).text}
+          isSelected={segment === selectedSegment}
+          onSelect={onSelect}
+        />
+      ))}
+    </View>
+  );
+}
