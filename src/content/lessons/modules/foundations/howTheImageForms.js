@@ -1,0 +1,114 @@
+import { createQuiz } from '../../createQuiz';
+
+export const HOW_THE_IMAGE_FORMS_LESSON = {
+  id: 'how-the-image-forms',
+  title: 'How the image forms',
+  summary: 'Pulses, echoes and why blood is black.',
+  thumbnail: { mediaId: 'plax-thumbnail' },
+  sourceIds: ['ase-2019-comprehensive-tte'],
+  steps: [
+    {
+      id: 'pulse-and-echo',
+      kind: 'media',
+      title: 'Depth is time',
+      picture: { illustrationId: 'pulse-echo' },
+      paragraphs: [
+        'The probe sends a short pulse of sound, then listens. Each boundary between tissues returns a little of it.',
+        'The scanner assumes that sound travels at **1540 m/s** in a straight line. It draws a late echo deep and a strong echo bright. One pulse gives one line; a fan of about a hundred lines gives the **sector**.',
+      ],
+    },
+    {
+      id: 'grey-scale',
+      kind: 'media',
+      title: 'Read the greys',
+      picture: { mediaId: 'plax-still' },
+      paragraphs: [
+        '- **Black** is fluid. Blood returns almost nothing.',
+        '- **Grey** is muscle, which scatters a little sound in every direction.',
+        '- **White** is a strong, smooth reflector: pericardium, valves, calcium.',
+        'The point of the sector is the skin. Whatever is near the top of the screen is near the probe.',
+      ],
+    },
+    createQuiz({
+      id: 'nearest-chamber',
+      title: 'Which chamber is nearest the probe?',
+      picture: { mediaId: 'plax-still', markedStructureId: 'right-ventricle' },
+      paragraphs: [
+        'The probe is on the front of the chest, and the ring marks the first chamber that the sound meets.',
+      ],
+      answer: {
+        text: 'Right ventricle',
+        explanation:
+          'The RV lies just behind the sternum, so from the front it is always the first chamber under the chest wall.',
+      },
+      distractors: [
+        {
+          text: 'Left atrium',
+          explanation:
+            'The LA is the most posterior chamber. From the front of the chest it lies at the bottom of the sector.',
+        },
+        {
+          text: 'Left ventricle',
+          explanation:
+            'The LV is the large, thick-walled chamber one layer deeper, behind the septum.',
+        },
+      ],
+    }),
+    {
+      id: 'a-slice',
+      kind: 'media',
+      title: 'You see one thin slice',
+      picture: { mediaId: 'scan-plane-plax' },
+      paragraphs: [
+        'The sector is a sheet of sound a few millimetres thick. Everything in front of it or behind it is invisible.',
+        'A **view** is an agreed slice through agreed landmarks. Learning echo is learning to put this sheet where you want it, in a heart that you cannot see.',
+      ],
+    },
+    {
+      id: 'windows',
+      kind: 'media',
+      title: 'Four ways in',
+      picture: { illustrationId: 'windows' },
+      paragraphs: [
+        'Bone absorbs ultrasound and air reflects it, so ribs and lung hide most of the heart. We look through four gaps, the **acoustic windows**.',
+        'Gel does the same job at the skin: it drives out the film of air that would otherwise turn the beam straight back.',
+      ],
+    },
+    createQuiz({
+      id: 'frequency',
+      title: 'How do you reach deeper?',
+      paragraphs: [
+        'In a large patient the far half of the image is dim and noisy. You may change the probe’s frequency.',
+      ],
+      answer: {
+        text: 'Lower it, and lose some fine detail',
+        explanation:
+          'Low frequencies are absorbed less, so they reach further. The price is resolution. Adult echo uses about 2 to 5 MHz.',
+      },
+      distractors: [
+        {
+          text: 'Raise it, and lose some frame rate',
+          explanation:
+            'Higher frequencies give finer detail but are absorbed sooner, so the far field would get worse.',
+        },
+        {
+          text: 'Leave it, as it has no effect on reach',
+          explanation:
+            'Absorption rises with frequency. It is one of the first things to change in a large patient.',
+        },
+      ],
+    }),
+    {
+      id: 'first-view',
+      kind: 'probeTask',
+      title: 'Find your first view',
+      paragraphs: [
+        'The probe is already beside the sternum, turned a little too far. Follow the hint under the image, one small move at a time, and watch the slice change.',
+        'Hold still once the meter is high enough.',
+      ],
+      targetViewId: 'plax',
+      requiredMatch: 70,
+      start: { viewId: 'plax', poseOffset: { y: 6, rotationDeg: 35 } },
+    },
+  ],
+};
