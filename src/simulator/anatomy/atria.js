@@ -17,16 +17,16 @@ const SEPTAL_RIM_THICKNESS_MM = 4.5;
 /** Left inferior, left superior, right superior and right inferior veins, from the atrium outwards. */
 const PULMONARY_VEIN_NODES = [
   [
-    [9, -7, -32, 6],
-    [24, -16, -55, 4.5],
+    [12, -9, -31, 5.5],
+    [27, -18, -52, 4.5],
   ],
   [
     [12, 3, -34, 6],
     [38, 0, -46, 4.5],
   ],
   [
-    [-7, 6, -36, 6],
-    [-14, 13, -66, 5],
+    [-8, 5, -36, 5.5],
+    [-17, 11, -62, 4.5],
   ],
   [
     [-11, -7, -35, 5.5],
@@ -34,10 +34,10 @@ const PULMONARY_VEIN_NODES = [
   ],
 ];
 const APPENDAGE_NODES = [
-  [14, 4, -19, 8],
-  [26, 9, -15, 6],
-  [35, 14, -5, 3.5],
-  [36, 19, 2, 1.8],
+  [16, 5, -18, 8],
+  [28, 10, -14, 5.5],
+  [36, 15, -5, 3.2],
+  [37, 20, 1, 1.8],
 ];
 
 /** Body frame: where the venae cavae leave the heart table. */
@@ -58,9 +58,9 @@ const getRightAtrialOffset = ({ rightAtrialDilationMm }, { tricuspidOffset }) =>
   );
 
 export const getAtrialCenters = (parameters, layout) => ({
-  left: translatePoint([-1, -2, -22], getLeftAtrialOffset(parameters)),
+  left: translatePoint([1, -1.5, -22], getLeftAtrialOffset(parameters)),
   right: translatePoint(
-    [-37, 24, -15],
+    [-36, 23, -14.5],
     getRightAtrialOffset(parameters, layout),
   ),
   fossaOvalis: translatePoint(
@@ -95,7 +95,7 @@ export function createLeftAtrium(parameters, layout) {
       parts: [
         createEllipsoid(
           centers.left,
-          [22, 17.5, 20].map(radius => radius + dilationMm),
+          [25.5, 17, 20.5].map(radius => radius + dilationMm),
           [0, -0.3, 1],
         ),
         createTube(
@@ -148,13 +148,15 @@ export function createRightAtrium(parameters, layout) {
       parts: [
         createEllipsoid(
           centers.right,
-          [21, 20, 21].map(radius => radius + parameters.rightAtrialDilationMm),
+          [19, 20, 20.5].map(
+            radius => radius + parameters.rightAtrialDilationMm,
+          ),
           [0.1, 0, 1],
           SEPTAL_DIRECTION,
         ),
         createTube(
           getValvePoint('tricuspid', [0, 0, -3, vestibuleRadiusMm]),
-          [-29, 19, -19, 13],
+          [-25, 18, -20, 15],
         ),
         createTube(
           getAtrialPoint([-33, 38, -12, 10]),

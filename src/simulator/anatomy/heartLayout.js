@@ -39,7 +39,7 @@ function createValveFrames({ aorticOffset, tricuspidOffset, pulmonaryOffset }) {
     mitral: createFrame([0, -2, 0], [0, 0.12, 1], [0, 1, 0]),
     aortic: createFrame(
       translatePoint([1.5, 24.5, -1], aorticOffset),
-      [0.05, 0.5, -0.86],
+      [0.05, 0.46, -0.89],
       [-0.22, 1, 0],
     ),
     tricuspid: createFrame(

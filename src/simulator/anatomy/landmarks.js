@@ -73,7 +73,7 @@ function getHeartLandmarks(parameters, layout) {
     laCenter: atrialCenters.left,
     raCenter: atrialCenters.right,
     fossaOvalis: atrialCenters.fossaOvalis,
-    parasternalWindow: [0, 84, 38],
+    parasternalWindow: [0, 85, 36],
     lowParasternalWindow: [-4, 66, 72],
     apicalWindow: translatePoint(lvApex, [0, 0, 28]),
   };
@@ -84,8 +84,8 @@ function getBodyLandmarks(parameters, layout) {
   const ivcNodes = getIvcNodes(parameters);
   return {
     ascendingAorta: arch[0],
-    aorticArch: arch[2],
-    proximalDescendingAorta: arch[4],
+    aorticArch: arch[3],
+    proximalDescendingAorta: arch[arch.length - 1],
     descendingAorta: descending[1],
     abdominalAortaProximal: abdominal[0],
     abdominalAortaDistal: abdominal[1],

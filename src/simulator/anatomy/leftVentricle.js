@@ -114,7 +114,7 @@ export function createLeftVentricle(parameters, layout) {
           mix(1.5, parameters.septalThicknessMm - 1.5, ramp(3, 18, Z)),
         ),
       ],
-      clip: [createHalfSpace([0, 0, -2], [0, -0.05, -1])],
+      clip: [createHalfSpace([0, 0, -3], [0, 0.04, -1])],
       clipBlend: 9,
     },
     lvInflow: {

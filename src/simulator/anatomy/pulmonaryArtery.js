@@ -18,15 +18,15 @@ export function getPulmonaryNodes(
       getBranchNode([41, 26, -21, 11]),
     ],
     right: [
-      getBranchNode([39, 26, -25, 8.5]),
-      getBranchNode([28, 22, -44, 8]),
-      dilate(convertToHeart([-18, 84, -113, 8])),
+      getBranchNode([41, 27, -24, 8.5]),
+      getBranchNode([37, 26, -43, 8]),
+      dilate(convertToHeart([-18, 86, -114, 8])),
       convertToHeart([-46, 81, -116, 7.5]),
     ],
     left: [
-      getBranchNode([44, 23, -22, 8.5]),
-      getBranchNode([58, 5, -26, 7.5]),
-      getBranchNode([66, -8, -22, 6]),
+      getBranchNode([44, 22, -21, 8.5]),
+      getBranchNode([55, 7, -22, 7.5]),
+      getBranchNode([65, -8, -19, 6]),
     ],
   };
 }

@@ -13,8 +13,8 @@ import {
 /** Along the acute margin, from the base to the apex. */
 const MARGIN_NODES = [
   [-41, 24, 18, 18.5],
-  [-37, 21, 41, 16],
-  [-23, 14, 66, 9.5],
+  [-37, 22, 41, 17],
+  [-24, 15, 65, 10.5],
 ];
 const OUTFLOW_NODES = [
   [-20, 46, 16, 11.5],
@@ -22,9 +22,9 @@ const OUTFLOW_NODES = [
   [17, 49, 12, 11.5],
 ];
 const MODERATOR_BAND_NODES = [
-  [-21, 17, 49, 2.4],
-  [-31, 21, 54, 1.8],
-  [-42, 27, 55, 2.6],
+  [-22, 16, 47, 2.6],
+  [-32, 23, 53, 2],
+  [-43, 30, 55, 2.8],
 ];
 const ANTERIOR_PAPILLARY_NODES = [
   [-38, 38, 50, 3],

@@ -13,10 +13,12 @@ import {
 export const ASCENDING_AORTA_END = [-7, 88, -86, 14];
 
 const ARCH_NODES = [
-  [2, 105, -92, 13.5],
-  [13, 117, -109, 12.5],
-  [24, 115, -133, 12],
-  [29, 98, -151, 11.5],
+  [0, 102, -90, 13.5],
+  [7, 112, -99, 13],
+  [14, 117, -112, 12.5],
+  [21, 116, -127, 12],
+  [26, 109, -141, 11.7],
+  [29, 94, -152, 11.5],
 ];
 const DESCENDING_NODES = [
   [28, 52, -153, 11],
@@ -75,18 +77,18 @@ function createArteries({ aneurysmDiameterMm }, layout) {
       ],
     },
     brachiocephalicArtery: createTube(
-      [4, 110, -95, 6.5],
-      [4, 136, -95, 5.5],
-      [-12, 166, -100, 5],
+      [4, 110, -95, 6.2],
+      [8, 136, -96, 5.2],
+      [-10, 168, -101, 4.8],
     ),
     leftCommonCarotidArtery: createTube(
       [14, 122, -112, 4],
-      [22, 150, -116, 3.6],
+      [20, 146, -118, 3.6],
       [24, 195, -114, 3.4],
     ),
     leftSubclavianArtery: createTube(
       [22, 120, -128, 4.8],
-      [31, 143, -136, 4.2],
+      [30, 140, -139, 4.2],
       [50, 170, -134, 4],
     ),
     coeliacTrunk: createTube(

@@ -89,13 +89,13 @@ function createMitralValve(parameters, { annulusScale, mitralRadiiMm }) {
       .slice(1)
       .map((point, index) => [smile[index], point]),
     tipDepthMm: mix(
-      mitralTentingMm + 1.5,
+      mitralTentingMm + 2.5,
       mitralTentingMm - 1.5,
       'contraction',
     ),
     bellyRatio: mix(0.45, -0.1, 'contraction'),
     commissureRiseMm: 0,
-    coaptationLengthMm: 2.5,
+    coaptationLengthMm: 4,
     coaptationGapMm: 0,
     tipAngleRad,
     bellyAngleRad: add(
@@ -173,12 +173,12 @@ function createChordae(
       createSegment(tip, [
         x,
         mix(-7, 17, opening),
-        mix(mitralTentingMm + 3, 22, opening),
+        mix(mitralTentingMm + 5, 22, opening),
       ]),
       createSegment(tip, [
         x,
         mix(-7, -15, opening),
-        mix(mitralTentingMm + 3, 14, opening),
+        mix(mitralTentingMm + 5, 14, opening),
       ]),
     ];
   });

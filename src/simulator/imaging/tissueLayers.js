@@ -31,15 +31,15 @@ export const TISSUE_LAYERS = [
   {
     label: 'fat',
     distance: 'trunkCavity',
-    levelDb: -36,
-    textureDb: 13,
+    levelDb: -39,
+    textureDb: 14,
     edge: createEdge(-21, 0.8),
     attenuation: 2.8,
   },
   {
     label: 'lung',
     distance: 'lung',
-    levelDb: -27,
+    levelDb: -30,
     textureDb: 5,
     edge: createEdge(-7, 1),
     attenuation: 30,
@@ -47,7 +47,7 @@ export const TISSUE_LAYERS = [
   {
     label: 'bowel',
     distance: 'abdominalCavity',
-    levelDb: -30,
+    levelDb: -33,
     textureDb: 15,
     edge: createEdge(-16, 0.9),
     attenuation: 3,
@@ -55,7 +55,7 @@ export const TISSUE_LAYERS = [
   {
     label: 'liver',
     distance: 'liver',
-    levelDb: -31,
+    levelDb: -32.5,
     textureDb: 3,
     edge: createEdge(-18, 0.7),
     attenuation: 1.6,
@@ -79,8 +79,8 @@ export const TISSUE_LAYERS = [
   {
     label: 'fat',
     distance: add('epicardium', 0.6),
-    levelDb: -29,
-    textureDb: 10,
+    levelDb: -31,
+    textureDb: 11,
     edge: createEdge(-19, 0.7),
     attenuation: 1.4,
   },

@@ -24,8 +24,8 @@ float getClutterAmplitude(float range, float angle, float lungRange, float lungC
   float variation = readNoise(vec3(.2 + angle * .29, (range - lungRange * lungCoverage) * .009, contraction * .06)).r;
   float aLine = exp(6. * (cos(6.2831853 * fract(range / lungRange)) - 1.)) * computeRamp(50., 40., lungRange);
   float pleuralRing = exp(-abs(range - lungRange) / 9.);
-  return convertToAmplitude(-35. - .15 * range + 12. * variation - 16. * angle * angle)
-    + lungCoverage * convertToAmplitude(-36. - .3 * (range - lungRange) - .03 * lungRange + 12. * pleuralRing + 10. * aLine + 10. * variation);
+  return convertToAmplitude(-37. - .14 * range + 12. * variation - 16. * angle * angle)
+    + lungCoverage * convertToAmplitude(-33. - .36 * (range - lungRange) - .1 * lungRange + 12. * pleuralRing + 10. * aLine + 10. * variation);
 }
 
 void main() {
@@ -52,6 +52,6 @@ void main() {
   outColor = vec4(
     encodeGain(gain),
     encodeLevel(convertToDecibels(getClutterAmplitude(range, angle, lungRange, lungCoverage))),
-    encodeLevel(-60. + .05 * range),
+    encodeLevel(-61. + .05 * range),
     computeRamp(SHADOW_ONSET_DB, FULL_SHADOW_DB, compensated));
 }`;

@@ -47,15 +47,16 @@ const float ANNULUS_LEVEL = -6., TRICUSPID_LEVEL = 7.;
 
 vec3 invertLongitudinalMotion(vec3 p) {
   float rightWeight = computeRamp(-18., -52., p.x);
-  float outflowWeight = computeRamp(5., 40., p.y + p.x);
-  float descent = contraction * mix(MITRAL_EXCURSION, TRICUSPID_EXCURSION, rightWeight) * (1. - .4 * outflowWeight);
+  // The aortic root descends as one piece; the pulmonary root, beyond it, descends less.
+  float outflowWeight = computeRamp(38., 75., p.y + max(p.x, 0.));
+  float descent = contraction * mix(MITRAL_EXCURSION, TRICUSPID_EXCURSION, rightWeight) * (1. - .45 * outflowWeight);
   float apex = LV_LENGTH + 4.;
   float ventricularWeight = (apex - p.z) / (apex - descent - TRICUSPID_LEVEL * rightWeight);
   float atrialWeight = (p.z - ATRIAL_ROOF) / (ANNULUS_LEVEL - ATRIAL_ROOF + descent);
   descent *= clamp(min(ventricularWeight, atrialWeight), 0., 1.) * computeRamp(0., 42., distance(p, IVC_TETHER));
   p.z -= descent;
   // The base and the posterior wall also swing anteriorly; the RV free wall does not.
-  float swing = .16 + .2 * computeRamp(25., 0., p.z) * computeRamp(-25., 15., p.y);
+  float swing = .12 + .2 * computeRamp(36., 16., p.z) * computeRamp(-25., 12., p.y);
   p.y -= descent * swing * computeRamp(66., 42., p.y) * (1. - rightWeight);
   return p;
 }
@@ -63,7 +64,7 @@ vec3 invertLongitudinalMotion(vec3 p) {
 
 // The cavity scales uniformly and the wall conserves its volume, which thickens it.
 const RADIAL_GLSL = /* glsl */ `
-const float APICAL_TWIST_RAD = .13, OUTFLOW_DELAY_MM = 9.;
+const float APICAL_TWIST_RAD = .13, OUTFLOW_DELAY_MM = 14.;
 
 vec3 invertRadialMotion(vec3 p) {
   vec2 radial = p.xy - LV_CENTER.xy;
@@ -72,7 +73,7 @@ vec3 invertRadialMotion(vec3 p) {
   float restRadius = LV_RADIUS * sqrt(max(1. - height * height, 0.));
   // The fibrous base does not contract, and extends further on the outflow side.
   float outflowShift = OUTFLOW_DELAY_MM * computeRamp(0., 22., radial.y);
-  float activation = contraction * computeRamp(-10. + .9 * outflowShift, 18. + 1.1 * outflowShift, p.z)
+  float activation = contraction * computeRamp(outflowShift - 10., 18. + .6 * outflowShift, p.z)
     * (1. - getAkinesia(vec3(LV_CENTER.xy + radial * (restRadius / radius), p.z)));
 
   float scale = 1. - LV_SHORTENING * activation, cavityRadius = restRadius * scale;

@@ -1,0 +1,134 @@
+// Where each length is measured. `center` is an end-diastolic body point, which
+// moves with the tissue. The length is the run along `direction`, nearest to
+// that point, in which the GLSL `expression` is negative.
+import { SINUS_LEVEL_MM } from '../../../src/simulator/anatomy/aorticRoot';
+import {
+  getFrameAxis,
+  transformDirection,
+  translatePoint,
+} from '../../../src/simulator/anatomy/frames';
+import { SEPTAL_DIRECTION } from '../../../src/simulator/anatomy/heartLayout';
+
+/** Just beyond the tips of the open mitral leaflets, in the normal LV. */
+const LV_MEASUREMENT_LEVEL_MM = 25;
+const RV_BASAL_LEVEL_MM = 14;
+const LVOT_LEVEL_MM = -2.5;
+
+export const convertToArray = ({ x, y, z }) => [x, y, z];
+
+function getParasternalLines({ layout, landmarks }) {
+  const { heartToBody, valveFrames, convertToBody, getLvPoint, getValvePoint } =
+    layout;
+  const [, rootY, rootZ] = getFrameAxis(valveFrames.aortic);
+  const acrossLv = {
+    viewId: 'plax',
+    phaseName: 'endDiastole',
+    direction: transformDirection(heartToBody, [0, -1, 0]),
+  };
+  const acrossRoot = {
+    ...acrossLv,
+    direction: transformDirection(heartToBody, [0, rootZ, -rootY]),
+  };
+  const getLvCenter = offsetMm =>
+    convertToBody(getLvPoint([0, offsetMm, LV_MEASUREMENT_LEVEL_MM]));
+  const getRootCenter = levelMm =>
+    convertToBody(getValvePoint('aortic', [0, 0, levelMm]));
+  return {
+    lvidd: { ...acrossLv, center: getLvCenter(0), expression: 'leftVentricle' },
+    lvids: {
+      ...acrossLv,
+      phaseName: 'endSystole',
+      center: getLvCenter(0),
+      expression: 'leftVentricle',
+    },
+    septum: {
+      ...acrossLv,
+      center: getLvCenter(28),
+      expression: '-min(leftVentricle, rightVentricle)',
+    },
+    posteriorWall: {
+      ...acrossLv,
+      center: getLvCenter(-28),
+      expression: 'max(lvWall, -leftVentricle)',
+    },
+    effusion: {
+      ...acrossLv,
+      center: getLvCenter(-42),
+      expression: 'max(pericardium, -epicardium)',
+    },
+    lvot: {
+      ...acrossRoot,
+      phaseName: 'midSystole',
+      center: getRootCenter(LVOT_LEVEL_MM),
+      expression: 'lvOutflow',
+    },
+    aorticSinus: {
+      ...acrossRoot,
+      center: getRootCenter(SINUS_LEVEL_MM),
+      expression: 'aorta',
+    },
+    laDiameter: {
+      ...acrossRoot,
+      phaseName: 'endSystole',
+      center: convertToArray(landmarks.laCenter),
+      expression: 'leftAtrium',
+    },
+  };
+}
+
+function getApicalLines({ layout }) {
+  const { heartToBody, convertToBody, getLvPoint, getValvePoint } = layout;
+  const apical = { viewId: 'apical-4-chamber', phaseName: 'endDiastole' };
+  return {
+    lvLength: {
+      ...apical,
+      center: convertToBody(getLvPoint([0, 0, 40])),
+      direction: transformDirection(heartToBody, [0, 0, -1]),
+      expression: 'lvChamber',
+    },
+    rvBasal: {
+      ...apical,
+      center: convertToBody(
+        translatePoint(getValvePoint('tricuspid', [0, 0, 0]), [
+          0,
+          0,
+          RV_BASAL_LEVEL_MM,
+        ]),
+      ),
+      direction: transformDirection(heartToBody, SEPTAL_DIRECTION),
+      expression: 'rightVentricle',
+    },
+  };
+}
+
+function getAbdominalLines({ parameters, landmarks }) {
+  const ivc = {
+    viewId: 'subcostal-ivc',
+    phaseName: 'endDiastole',
+    center: convertToArray(landmarks.ivcHepatic),
+    direction: [0, 0, -1],
+    expression: 'inferiorVenaCava',
+    isStatic: true,
+  };
+  return {
+    ivcMax: ivc,
+    ivcMin: { ...ivc, isSniffing: true },
+    abdominalAorta: {
+      viewId: 'abdominal-aorta',
+      phaseName: 'endDiastole',
+      center: convertToArray(landmarks.infrarenalAorta),
+      // Perpendicular to the vessel, which runs forwards as it descends.
+      direction: parameters.aneurysmDiameterMm
+        ? [0, 0, -1]
+        : [0, -0.196, -0.981],
+      expression: 'descendingAorta',
+      isStatic: true,
+    },
+  };
+}
+
+export const getMeasurementLines = anatomy => ({
+  ...getParasternalLines(anatomy),
+  ...getApicalLines(anatomy),
+  ...getAbdominalLines(anatomy),
+});
