@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import BookText from 'lucide-react-native/icons/book-text';
 import { getSource } from '../content/sources';
 import { ListRow } from './ListRow';
 import { RowGroup } from './RowGroup';
@@ -14,8 +13,6 @@ export function SourceList({ sourceIds }) {
           key={id}
           testID={`source-link-${id}`}
           accessibilityRole="link"
-          icon={BookText}
-          tone="muted"
           title={label}
           subtitle={citation}
           hasChevron

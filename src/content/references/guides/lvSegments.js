@@ -42,8 +42,10 @@ const SEGMENTS = [
 
 export const LV_SEGMENTS = {
   id: 'lv-segments',
-  name: '17 segments and coronary territories',
+  name: '17-segment map',
   aliases: [
+    '17 segments',
+    'coronary territories',
     'bull’s-eye',
     'bullseye',
     'RWMA',
@@ -53,7 +55,7 @@ export const LV_SEGMENTS = {
     'LCx',
     'circumflex',
   ],
-  summary: 'Bull’s-eye map of the LV',
+  summary: 'LV segments and coronary territories',
   territories: [
     { id: 'LAD', name: 'Left anterior descending artery' },
     { id: 'RCA', name: 'Right coronary artery' },

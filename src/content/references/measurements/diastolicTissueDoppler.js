@@ -57,7 +57,7 @@ export const DIASTOLIC_TISSUE_DOPPLER = [
   {
     id: 'average-e-e-prime-ratio',
     name: 'Average E/e′',
-    aliases: ["E/e'", 'filling pressure'],
+    aliases: ["E/e'", 'E/e', 'filling pressure'],
     unit: '',
     ranges: [
       {
@@ -75,7 +75,7 @@ export const DIASTOLIC_TISSUE_DOPPLER = [
   {
     id: 'septal-e-e-prime-ratio',
     name: 'Septal E/e′',
-    aliases: ["medial E/e'"],
+    aliases: ["E/e'", 'E/e', "medial E/e'"],
     unit: '',
     threshold: { label: 'Supports raised LA pressure', interval: '[15, ∞)' },
     method:
@@ -87,7 +87,7 @@ export const DIASTOLIC_TISSUE_DOPPLER = [
   {
     id: 'lateral-e-e-prime-ratio',
     name: 'Lateral E/e′',
-    aliases: ["lateral E/e'"],
+    aliases: ["E/e'", 'E/e'],
     unit: '',
     threshold: { label: 'Supports raised LA pressure', interval: '[13, ∞)' },
     method:

@@ -20,8 +20,10 @@ const WALL_LABELS = [
 ];
 /** The rings have a fixed width; the card below the map repeats the text at full scale. */
 const MAX_LABEL_FONT_SCALE = 1.15;
+const NUMBER_STYLE = { lineHeight: 16 };
+const TERRITORY_STYLE = { fontSize: 12, lineHeight: 13 };
 
-function toPercentage(coordinate) {
+function formatPosition(coordinate) {
   return `${((coordinate + HALF_SIZE) / MAP_SIZE) * 100}%`;
 }
 
@@ -38,21 +40,21 @@ function SegmentButton({ segment, color, isSelected, onSelect }) {
       style={tw.style(
         'absolute -ml-5.5 -mt-5.5 h-11 w-11 items-center justify-center',
         {
-          left: toPercentage(centre.x),
-          top: toPercentage(centre.y),
+          left: formatPosition(centre.x),
+          top: formatPosition(centre.y),
         },
       )}
     >
       <AppText
         variant="bodyStrong"
-        style={tw.style('leading-4', { color })}
+        style={[NUMBER_STYLE, { color }]}
         {...textProps}
       >
         {number}
       </AppText>
       <AppText
         variant="caption"
-        style={tw.style('text-xs leading-3.5', { color })}
+        style={[TERRITORY_STYLE, { color }]}
         {...textProps}
       >
         {territoryId}

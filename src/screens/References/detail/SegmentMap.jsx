@@ -52,11 +52,10 @@ export function SegmentMap({ reference: { segments, territories } }) {
           style={[styles.well, tw`gap-0.5 p-3`]}
         >
           <AppText variant="heading">{`${number} · ${name}`}</AppText>
-          <AppText tone="muted">
-            {`Usually supplied by the ${territoryId}. Seen in ${viewNames.join(
-              ', ',
-            )}.`}
-          </AppText>
+          <AppText>{`Usually supplied by the ${territoryId}`}</AppText>
+          <AppText variant="caption" tone="muted">{`Seen in: ${viewNames.join(
+            ', ',
+          )}`}</AppText>
         </View>
       </Card>
       <RowGroup>

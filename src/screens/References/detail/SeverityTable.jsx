@@ -9,6 +9,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { getGradeBands } from '../../../content/references/bands';
 import { getDisplayUnit } from '../../../content/references/displayUnits';
 import { useWindowSize } from '../../../hooks/useWindowSize';
+import { preventLimitBreaks } from './preventLimitBreaks';
 import { useDisplayUnits } from './useDisplayUnits';
 
 /** Four cells fit one row on a 360 pt phone; more cells, or larger text, wrap. */
@@ -28,7 +29,7 @@ function GradeCell({ band, unit }) {
         {band.label}
       </AppText>
       <AppText variant="label" isTabular>
-        {rangeText}
+        {preventLimitBreaks(rangeText)}
       </AppText>
     </View>
   );
