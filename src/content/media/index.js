@@ -2,6 +2,7 @@ import { parseContentList } from '../parseContentList';
 import clinicalManifest from './clinicalManifest.json';
 import { INTERFACE_ASSETS } from './interfaceAssets';
 import { mediaAssetSchema } from './mediaAssetSchema';
+import { MODEL_ASSETS } from './modelAssets';
 
 export { createAppAsset } from './createAppAsset';
 
@@ -12,6 +13,7 @@ export const MEDIA_ASSETS = parseContentList(mediaAssetSchema, [
     isClinical: true,
   })),
   ...INTERFACE_ASSETS,
+  ...MODEL_ASSETS,
 ]);
 
 const assetsById = new Map(MEDIA_ASSETS.map(asset => [asset.id, asset]));

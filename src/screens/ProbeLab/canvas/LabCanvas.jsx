@@ -1,0 +1,68 @@
+import { Component, memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePlatform } from '../../../context/PlatformContext';
+import { useIsAppActive } from '../../../hooks/useIsAppActive';
+import { LabFrames } from './LabFrames';
+import { createRenderer } from './labRenderer';
+import { useModels } from './useModels';
+
+function ActiveCanvas({ session }) {
+  const { Canvas, waitForGpu } = usePlatform();
+  const models = useModels();
+  // On iOS, a blocking GL call in the background stalls JavaScript until the app returns.
+  const frameloop = useIsAppActive() ? 'demand' : 'never';
+
+  return (
+    <Canvas gl={createRenderer} frameloop={frameloop} flat>
+      {models && (
+        <LabFrames session={session} models={models} waitForGpu={waitForGpu} />
+      )}
+    </Canvas>
+  );
+}
+
+/** Reports every failure below it as the session's 'error' status. */
+class CanvasBoundary extends Component {
+  state = { hasFailed: false };
+
+  static getDerivedStateFromError() {
+    return { hasFailed: true };
+  }
+
+  componentDidCatch() {
+    this.props.session.setState({ status: 'error' });
+  }
+
+  componentWillUnmount() {
+    if (!this.state.hasFailed) {
+      this.props.session.setState({ status: 'loading' });
+    }
+  }
+
+  render() {
+    return this.state.hasFailed ? null : this.props.children;
+  }
+}
+
+/**
+ * The one GL canvas behind the lab. It draws the sector and the mannequin in
+ * the session's `viewports`, and holds a GL context only while `isActive`.
+ * Remount it with a new key to retry after an error.
+ */
+function LabCanvas({ session, isActive }) {
+  return (
+    <View style={styles.canvas}>
+      {isActive && (
+        <CanvasBoundary session={session}>
+          <ActiveCanvas session={session} />
+        </CanvasBoundary>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});
+
+export default memo(LabCanvas);

@@ -1,0 +1,35 @@
+import { Camera, Group, WebGLRenderer } from 'three';
+
+const EMPTY_SCENE = new Group();
+const CAMERA = new Camera();
+const functionsByRenderer = new WeakMap();
+
+function throwShaderError(context, program, vertexShader, fragmentShader) {
+  const logs = [
+    context.getProgramInfoLog(program),
+    context.getShaderInfoLog(vertexShader),
+    context.getShaderInfoLog(fragmentShader),
+  ];
+  throw new Error(`Shader program failed to link: ${logs.join('\n')}`);
+}
+
+/** The Canvas's `gl` factory. It throws if no WebGL 2 context is available. */
+export function createRenderer(canvasOptions) {
+  // Multisampling would only smooth the probe, at a cost for every pixel of the lab.
+  const renderer = new WebGLRenderer({ ...canvasOptions, antialias: false });
+  renderer.debug.onShaderError = throwShaderError;
+  functionsByRenderer.set(renderer, { render: renderer.render });
+  return renderer;
+}
+
+/**
+ * On a phone, fiber wraps `renderer.render` so that every call presents, and a
+ * lab frame makes about ten calls. This restores three's own `render`, and
+ * returns a function that presents by rendering nothing through the wrapper.
+ */
+export function detachPresent(renderer) {
+  const functions = functionsByRenderer.get(renderer);
+  functions.renderAndPresent ??= renderer.render.bind(renderer);
+  renderer.render = functions.render;
+  return () => functions.renderAndPresent(EMPTY_SCENE, CAMERA);
+}

@@ -1,0 +1,115 @@
+import { DoubleSide, PlaneGeometry, Vector3 } from 'three';
+import { getHintArrowDirection } from '../probe/hintArrow';
+import { createShaderMesh } from './createShaderMesh';
+import {
+  CONTACT_RING_SHADERS,
+  HINT_ARROW_SHADERS,
+  MARKER_POINTER_SHADERS,
+  PROBE_SHADERS,
+  RING_RADIUS_MM,
+} from './shaders/probeShaders';
+
+const DECAL = { transparent: true, depthTest: false, side: DoubleSide };
+const RING_PLANE_SIZE_MM = 60;
+const POINTER_PLANE_SIZE_MM = 32;
+const ARROW_PLANE_SIZE_MM = 120;
+/** A slide arrow starts outside the contact ring; a tilt or rock arrow, beside the tail. */
+const SLIDE_ARROW_OFFSET_MM = 33;
+const TAIL_ARROW_OFFSET_MM = 12;
+const TAIL_HEIGHT_MM = 76;
+const ARROW_TRAVEL_MM = 7;
+const ARROW_PERIOD_SECONDS = 1.2;
+
+const xAxis = new Vector3();
+const yAxis = new Vector3();
+const zAxis = new Vector3();
+const origin = new Vector3();
+
+/** Points the mesh's +x along `xDirection`, and its +z as near to `zDirection` as that allows. */
+function orientMesh(mesh, position, xDirection, zDirection) {
+  xAxis.copy(xDirection).normalize();
+  yAxis.crossVectors(zDirection, xAxis).normalize();
+  zAxis.crossVectors(xAxis, yAxis);
+  mesh.matrixWorld.makeBasis(xAxis, yAxis, zAxis);
+  mesh.matrixWorld.setPosition(position.x, position.y, position.z);
+}
+
+const createDecal = (sizeMm, shaders, uniforms = {}) =>
+  createShaderMesh(new PlaneGeometry(sizeMm, sizeMm), shaders, {
+    ...DECAL,
+    uniforms,
+  });
+
+/** The probe, the ring around its point of contact, and the arrow of the current hint. */
+export function createProbeModel(models) {
+  const arrowUniforms = {
+    uIsCurved: { value: false },
+    uAdvanceMm: { value: 0 },
+  };
+  const ring = createDecal(RING_PLANE_SIZE_MM, CONTACT_RING_SHADERS);
+  const pointer = createDecal(POINTER_PLANE_SIZE_MM, MARKER_POINTER_SHADERS);
+  const arrow = createDecal(
+    ARROW_PLANE_SIZE_MM,
+    HINT_ARROW_SHADERS,
+    arrowUniforms,
+  );
+  const probe = createShaderMesh(models.probe, PROBE_SHADERS, {
+    transparent: true,
+  });
+  const direction = new Vector3();
+  const normal = new Vector3();
+
+  function updateArrow({ hintArrow, pose }, probeFrame, camera) {
+    const { action, sign } = hintArrow;
+    arrowUniforms.uIsCurved.value = action === 'rotate';
+    if (action === 'rotate') {
+      normal.copy(probeFrame.neutralAxis).multiplyScalar(sign);
+      direction.copy(probeFrame.marker).projectOnPlane(normal);
+      orientMesh(arrow, pose.position, direction, normal);
+      return;
+    }
+    getHintArrowDirection(hintArrow, probeFrame, direction);
+    origin.copy(pose.position);
+    if (action === 'slide') {
+      origin.addScaledVector(direction, SLIDE_ARROW_OFFSET_MM);
+    } else {
+      origin.addScaledVector(probeFrame.beam, -TAIL_HEIGHT_MM);
+      origin.addScaledVector(direction, TAIL_ARROW_OFFSET_MM);
+    }
+    orientMesh(
+      arrow,
+      origin,
+      direction,
+      normal.subVectors(camera.position, origin),
+    );
+  }
+
+  function updateProbe(state, probeFrame, camera, timeSeconds) {
+    const { position } = state.pose;
+    orientMesh(
+      probe,
+      position,
+      probeFrame.marker,
+      normal.copy(probeFrame.beam).negate(),
+    );
+    direction.copy(probeFrame.marker).projectOnPlane(probeFrame.skinNormal);
+    orientMesh(ring, position, direction, probeFrame.skinNormal);
+    origin.copy(direction).setLength(RING_RADIUS_MM).add(position);
+    orientMesh(pointer, origin, direction, probeFrame.skinNormal);
+    // In See inside the fan's coloured edge shows the marker's side.
+    ring.visible = !state.isSeeInside;
+    pointer.visible = !state.isSeeInside;
+
+    arrow.visible =
+      Boolean(state.hintArrow) && state.hintArrow.action !== 'hold';
+    if (arrow.visible) {
+      updateArrow(state, probeFrame, camera);
+      const cycle = (2 * Math.PI * timeSeconds) / ARROW_PERIOD_SECONDS;
+      arrowUniforms.uAdvanceMm.value = state.isReducedMotion
+        ? 0
+        : (ARROW_TRAVEL_MM * (1 - Math.cos(cycle))) / 2;
+    }
+  }
+
+  return { meshes: [ring, probe, pointer, arrow], updateProbe };
+}
