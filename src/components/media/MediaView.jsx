@@ -1,0 +1,165 @@
+import { useState } from 'react';
+import { Image, View } from 'react-native';
+import tw from 'twrnc';
+import {
+  getCreditLine,
+  getMediaAsset,
+  getMediaSource,
+} from '../../content/media';
+import { getClipOverlay } from '../../content/views/overlays';
+import { usePlatform } from '../../context/PlatformContext';
+import { ThemeProvider } from '../../context/ThemeContext';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { LoopingClip } from './LoopingClip';
+import { MediaControls } from './MediaControls';
+import { MediaOverlay } from './MediaOverlay';
+import { MediaPlaceholder } from './MediaPlaceholder';
+
+const DEFAULT_ASPECT_RATIO = 4 / 3;
+const HALF_SPEED_RATE = 0.5;
+/** A view wider than this has room for the controls beside the letterboxed frame. */
+const SIDE_CONTROLS_ASPECT_RATIO = 1.3;
+const MAX_CREDIT_FONT_SCALE = 1.3;
+const INITIAL_SETTINGS = {
+  isPaused: false,
+  isHalfSpeed: false,
+  areLabelsOn: true,
+};
+
+function getKindCaption({ appAuthored, type }) {
+  if (appAuthored) {
+    return 'Simulated reference';
+  }
+  return type === 'clip' ? 'Clinical clip' : 'Clinical image';
+}
+
+function MediaPlayer({
+  mediaId,
+  labels = getClipOverlay(mediaId)?.labels ?? [],
+  areLabelsVisible,
+  markedStructureId,
+  isActive = true,
+  isFilling = false,
+  accessibilityLabel,
+  testID,
+  style,
+}) {
+  const { clinicalMedia } = usePlatform();
+  const [settings, setSettings] = useState(INITIAL_SETTINGS);
+  const [hasFailed, setHasFailed] = useState(false);
+  const [viewSize, handleViewLayout] = useMeasuredSize();
+  const [frameSize, handleFrameLayout] = useMeasuredSize();
+
+  const asset = getMediaAsset(mediaId);
+  const assetModule = asset && getMediaSource(asset, clinicalMedia);
+  const isAvailable = Boolean(assetModule) && !hasFailed;
+  const isClip = asset?.type === 'clip';
+  const aspectRatio = asset?.width / asset?.height || DEFAULT_ASPECT_RATIO;
+  const isMarked = markedStructureId !== undefined;
+  const overlayLabels = isMarked
+    ? labels.filter(({ structureId }) => structureId === markedStructureId)
+    : labels;
+  const hasLabels = isAvailable && overlayLabels.length > 0;
+  const hasSideControls =
+    isFilling &&
+    viewSize?.width > SIDE_CONTROLS_ASPECT_RATIO * viewSize?.height;
+  const handleError = () => setHasFailed(true);
+
+  return (
+    <View
+      onLayout={handleViewLayout}
+      style={[tw`bg-black`, isFilling && tw`flex-1`, style]}
+    >
+      <View style={isFilling && tw`flex-1`}>
+        <View
+          testID={testID}
+          onLayout={handleFrameLayout}
+          style={isFilling ? tw`flex-1` : { aspectRatio }}
+        >
+          {!isAvailable && <MediaPlaceholder isClip={isClip} />}
+          {isAvailable && (
+            <View
+              accessible
+              accessibilityRole="image"
+              accessibilityLabel={accessibilityLabel ?? getKindCaption(asset)}
+              style={tw`flex-1`}
+            >
+              {isClip && isActive && (
+                <LoopingClip
+                  assetModule={assetModule}
+                  isPaused={settings.isPaused}
+                  playbackRate={settings.isHalfSpeed ? HALF_SPEED_RATE : 1}
+                  onError={handleError}
+                />
+              )}
+              {!isClip && (
+                <Image
+                  source={assetModule}
+                  resizeMode="contain"
+                  onError={handleError}
+                  style={tw`h-full w-full`}
+                />
+              )}
+            </View>
+          )}
+          {hasLabels &&
+            (isMarked || (areLabelsVisible ?? settings.areLabelsOn)) && (
+              <MediaOverlay
+                labels={overlayLabels}
+                size={frameSize}
+                aspectRatio={aspectRatio}
+                isUnnamed={isMarked}
+              />
+            )}
+          {asset && (
+            <Badge
+              label={getKindCaption(asset)}
+              tone={asset.appAuthored ? 'muted' : 'accent'}
+              style={tw`absolute left-2 top-2`}
+            />
+          )}
+        </View>
+        <MediaControls
+          settings={settings}
+          onToggle={name =>
+            setSettings({ ...settings, [name]: !settings[name] })
+          }
+          hasPlayback={isAvailable && isClip}
+          hasLabelsSwitch={
+            hasLabels && !isMarked && areLabelsVisible === undefined
+          }
+          isVertical={hasSideControls}
+        />
+      </View>
+      {asset && (
+        <AppText
+          testID="media-credit"
+          tone="muted"
+          maxFontSizeMultiplier={isFilling ? MAX_CREDIT_FONT_SCALE : undefined}
+          style={tw`px-3 py-1 text-center text-xs`}
+        >
+          {[asset.caption, getCreditLine(asset)].filter(Boolean).join(' ')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/**
+ * A clip or still from the media registry, with its label overlay, controls and credit line.
+ *
+ * - `labels`: `[{ text, x, y }]` in fractions of the frame; by default the media's own overlay.
+ * - `areLabelsVisible`: fixes the overlay on or off, and removes its switch.
+ * - `markedStructureId`: rings that one structure without naming it.
+ * - `isActive`: false releases the video player, for a page that is not on screen.
+ * - `isFilling`: fills the parent and letterboxes, instead of taking the media's aspect ratio.
+ */
+export function MediaView(props) {
+  return (
+    <ThemeProvider colorScheme="dark">
+      <MediaPlayer key={props.mediaId} {...props} />
+    </ThemeProvider>
+  );
+}
