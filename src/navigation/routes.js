@@ -5,8 +5,11 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Settings from 'lucide-react-native/icons/settings';
 import { CalculatorDetailScreen } from '../screens/Calculators/CalculatorDetailScreen';
 import { CalculatorListScreen } from '../screens/Calculators/CalculatorListScreen';
+import { ProbeLabScreen } from '../screens/ProbeLab/ProbeLabScreen';
 import { ReferenceDetailScreen } from '../screens/References/ReferenceDetailScreen';
 import { ReferenceListScreen } from '../screens/References/ReferenceListScreen';
+import { AboutScreen } from '../screens/Settings/AboutScreen';
+import { LicencesScreen } from '../screens/Settings/LicencesScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { SourcePageScreen } from '../screens/Settings/SourcePageScreen';
 
@@ -31,7 +34,13 @@ export const TABS = [
     testID: 'tab-probe-lab',
     icon: HeartPulse,
     isAlwaysDark: true,
-    screens: [],
+    screens: [
+      {
+        name: 'ProbeLab',
+        component: ProbeLabScreen,
+        options: { headerShown: false },
+      },
+    ],
   },
   {
     name: 'LessonsTab',
@@ -76,6 +85,12 @@ export const TABS = [
         name: 'Settings',
         component: SettingsScreen,
         options: { title: 'Settings' },
+      },
+      { name: 'About', component: AboutScreen, options: { title: 'About' } },
+      {
+        name: 'Licences',
+        component: LicencesScreen,
+        options: { title: 'Sources & licences' },
       },
     ],
   },

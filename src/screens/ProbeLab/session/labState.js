@@ -1,28 +1,42 @@
+import { DEFAULT_CASE_ID } from '../../../content/cases';
+import { DEFAULT_VIEW_ID, getViewTarget } from '../../../content/views';
+import { DEFAULT_MODE_SETTINGS } from '../../../simulator/imaging/modes/modeSettings';
+import { MATCHED_SCORE } from '../../../simulator/probe/matchScore';
+import { START_POSE } from '../../../simulator/probe/pose';
+
 export function createInitialLabState() {
   return {
-    viewId: 'plax',
-    caseId: 'normal',
-    pose: {
-      position: { x: 40, y: 45, z: 0 },
-      rotationDeg: 0,
-      tiltDeg: 0,
-      rockDeg: 0,
-    },
+    /** 'practice' in the Probe Lab tab, otherwise the kind of the lesson step. */
+    activity: 'practice',
+    viewId: DEFAULT_VIEW_ID,
+    caseId: DEFAULT_CASE_ID,
+    /** The score at which the meter turns green. */
+    requiredMatch: MATCHED_SCORE,
+    pose: START_POSE,
+    /** The pose to which Reset pose returns. */
+    startPose: START_POSE,
 
-    depthMm: 160,
+    ...DEFAULT_MODE_SETTINGS,
+    depthMm: getViewTarget(DEFAULT_VIEW_ID).depthMm,
     gainDb: 0,
     zoom: 1,
     zoomCenter: null,
-    mode: '2d',
     frozenTimeSeconds: null,
     sniffTimeSeconds: null,
 
+    isComparing: false,
+    isAdjusting: false,
+    areLabelsVisible: false,
     isSeeInside: false,
+    isOrbiting: false,
     cameraOrbit: null,
+    hint: null,
     hintArrow: null,
-    isLabelMapNeeded: false,
     isReducedMotion: false,
-    viewports: { sector: null, mannequin: null, trace: null },
+    /** Rectangles in points from the canvas's top-left corner; the renderer skips a null one. */
+    viewports: { sector: null, mannequin: null },
+    labelMapConsumerCount: 0,
+    isLabelMapNeeded: false,
 
     // Written by the renderer.
     status: 'loading',

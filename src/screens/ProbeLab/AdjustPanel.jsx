@@ -1,0 +1,66 @@
+import Wind from 'lucide-react-native/icons/wind';
+import { useCallback } from 'react';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import tw from 'twrnc';
+import { Button } from '../../components/Button';
+import { SwitchRow } from '../../components/SwitchRow';
+import {
+  selectPreferences,
+  updatePreferences,
+} from '../../redux/features/preferencesSlice';
+import {
+  DEPTH_CONTROL,
+  GAIN_CONTROL,
+  ROCK_CONTROL,
+} from './parts/sliderControls';
+import { StepSlider } from './parts/StepSlider';
+import { ToolPanel } from './parts/ToolPanel';
+import { startSniff } from './session/labActions';
+import {
+  selectHasGuidance,
+  selectIsFreePractice,
+} from './session/labSelectors';
+import { useLabSelector, useLabSession } from './session/LabSessionContext';
+
+/** Depth, gain, rock, Sniff and the hints switch. */
+export function AdjustPanel() {
+  const session = useLabSession();
+  const dispatch = useDispatch();
+  const { areHintsEnabled } = useSelector(selectPreferences);
+  const isFreePractice = useLabSelector(selectIsFreePractice);
+  const hasGuidance = useLabSelector(selectHasGuidance);
+  const closePanel = useCallback(
+    () => session.setState({ isAdjusting: false }),
+    [session],
+  );
+  return (
+    <ToolPanel testID="adjust-panel" title="Adjust" onClose={closePanel}>
+      <View style={tw`px-4`}>
+        <StepSlider control={DEPTH_CONTROL} />
+        <StepSlider control={GAIN_CONTROL} />
+        {isFreePractice && <StepSlider control={ROCK_CONTROL} />}
+        <Button
+          testID="sniff-button"
+          label="Sniff"
+          accessibilityHint="The patient sniffs, which collapses a normal IVC"
+          icon={Wind}
+          variant="secondary"
+          isCompact
+          onPress={() => startSniff(session)}
+          style={tw`my-1`}
+        />
+      </View>
+      {hasGuidance && (
+        <SwitchRow
+          testID="hints-switch"
+          title="Hints"
+          value={areHintsEnabled}
+          onValueChange={isEnabled =>
+            dispatch(updatePreferences({ areHintsEnabled: isEnabled }))
+          }
+        />
+      )}
+    </ToolPanel>
+  );
+}

@@ -1,0 +1,84 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import tw from 'twrnc';
+import { ThemeProvider } from '../../context/ThemeContext';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { selectPreferences } from '../../redux/features/preferencesSlice';
+import { THEMES } from '../../theme/themes';
+import LabCanvas from './canvas/LabCanvas';
+import { LabFailure } from './LabFailure';
+import { LabWorkspace } from './LabWorkspace';
+import { selectHasGuidance } from './session/labSelectors';
+import {
+  LabSessionContext,
+  useLabSelector,
+  useLabSession,
+} from './session/LabSessionContext';
+import { useHintUpdates } from './session/useHintUpdates';
+import { useMatchAnnouncements } from './session/useMatchAnnouncements';
+import { useViewports } from './session/useViewports';
+
+function FocusedLab(slots) {
+  const session = useLabSession();
+  const viewports = useViewports(session);
+  const hasFailed = useLabSelector(state => state.status === 'error');
+  const hasGuidance = useLabSelector(selectHasGuidance);
+  const { areHintsEnabled } = useSelector(selectPreferences);
+  const isReducedMotion = useReducedMotion();
+  const [canvasKey, setCanvasKey] = useState(0);
+
+  useHintUpdates(session, hasGuidance && areHintsEnabled);
+  useMatchAnnouncements(session, hasGuidance);
+  useEffect(
+    () => session.setState({ isReducedMotion }),
+    [session, isReducedMotion],
+  );
+
+  function restartCanvas() {
+    session.setState({ status: 'loading' });
+    setCanvasKey(canvasKey + 1);
+  }
+
+  return (
+    <View {...viewports.root} style={tw`flex-1`}>
+      <StatusBar barStyle="light-content" />
+      <LabCanvas key={canvasKey} session={session} isActive />
+      {hasFailed ? (
+        <>
+          {slots.header}
+          <LabFailure onRetry={restartCanvas} />
+        </>
+      ) : (
+        <LabWorkspace viewports={viewports} {...slots} />
+      )}
+    </View>
+  );
+}
+
+/**
+ * The always-dark lab, shared by the Probe Lab tab and lesson tasks. It renders nothing while its screen is
+ * unfocused; `session` keeps its state. `header` is the top row, `meter` replaces the match meter, and `panel`
+ * replaces all the probe controls. `hasTabBar` says that a tab bar already clears the bottom inset.
+ */
+export function Lab({ session, hasTabBar = false, ...slots }) {
+  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+  };
+  return (
+    <ThemeProvider colorScheme="dark">
+      <LabSessionContext value={session}>
+        <View style={[THEMES.dark.styles.screen, safeAreaStyle]}>
+          {isFocused && <FocusedLab {...slots} />}
+        </View>
+      </LabSessionContext>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,70 @@
+import { SECTOR_ASPECT_RATIO } from '../../simulator/imaging/sectorGeometry';
+
+/** The meter and both sliders, in points at a font scale of 1. */
+const PROBE_CONTROLS_HEIGHT = 136;
+const TOOLBAR_HEIGHT = 47;
+const MAX_CONTROLS_FONT_SCALE = 1.5;
+/** The image's share of the room that it divides with the mannequin. */
+const IMAGE_SHARE = 0.56;
+const WIDE_IMAGE_SHARE = 0.66;
+/** On a tablet the image leaves at least this share of the window's height to the guide. */
+const TABLET_GUIDE_SHARE = 0.45;
+/** A real clip's sector fills only part of its frame and has a credit line, so it needs more room for the same scale. */
+const REFERENCE_FLEX = 1.35;
+
+function getStackedLayout({ width, fontScale }, { isImageEnlarged }) {
+  if (isImageEnlarged) {
+    return {
+      imagingStyle: { flex: 1 },
+      controlsStyle: { maxHeight: '50%' },
+    };
+  }
+  return {
+    imagingStyle: {
+      flexGrow: IMAGE_SHARE * 100,
+      flexBasis: TOOLBAR_HEIGHT,
+      maxHeight: width / SECTOR_ASPECT_RATIO + TOOLBAR_HEIGHT,
+    },
+    controlsStyle: {
+      flexGrow: (1 - IMAGE_SHARE) * 100,
+      flexBasis:
+        PROBE_CONTROLS_HEIGHT * Math.min(fontScale, MAX_CONTROLS_FONT_SCALE),
+    },
+  };
+}
+
+function getSideBySideLayout(windowSize, { isImageEnlarged, hasGuidePanel }) {
+  const { width, height, isLandscape } = windowSize;
+  const imageShare =
+    isImageEnlarged && isLandscape ? WIDE_IMAGE_SHARE : IMAGE_SHARE;
+  const sectorHeight = Math.min(
+    (imageShare * width) / SECTOR_ASPECT_RATIO,
+    (1 - TABLET_GUIDE_SHARE) * height,
+  );
+  return {
+    imagingStyle: { width: `${imageShare * 100}%` },
+    controlsStyle: { flex: 1 },
+    ...(hasGuidePanel && { imagesStyle: { height: sectorHeight } }),
+  };
+}
+
+/**
+ * How the lab divides the window. `isImageEnlarged` gives the image the larger part of the screen, for Compare
+ * and for measuring; on a phone held upright the mannequin then shrinks to a touch pad beside the sliders.
+ */
+export function getLabLayout(windowSize, { isImageEnlarged, hasGuidance }) {
+  const { isLandscape, isTablet } = windowSize;
+  const isSideBySide = isLandscape || isTablet;
+  const hasGuidePanel = isTablet && hasGuidance && !isImageEnlarged;
+  const getLayout = isSideBySide ? getSideBySideLayout : getStackedLayout;
+  return {
+    isSideBySide,
+    hasGuidePanel,
+    isProbePanelCompact: isImageEnlarged && !isSideBySide,
+    imagesStyle: { flex: 1, flexDirection: isLandscape ? 'row' : 'column' },
+    referenceStyle: isLandscape
+      ? { flex: 1, borderLeftWidth: 1 }
+      : { flex: REFERENCE_FLEX, borderTopWidth: 1 },
+    ...getLayout(windowSize, { isImageEnlarged, hasGuidePanel }),
+  };
+}

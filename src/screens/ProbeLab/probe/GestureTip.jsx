@@ -1,0 +1,76 @@
+import Move from 'lucide-react-native/icons/move';
+import MoveVertical from 'lucide-react-native/icons/move-vertical';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import { useCallback, useEffect } from 'react';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import tw from 'twrnc';
+import { AppText } from '../../../components/AppText';
+import { IconButton } from '../../../components/IconButton';
+import { useTheme } from '../../../context/ThemeContext';
+import { updatePreferences } from '../../../redux/features/preferencesSlice';
+import { useLabSession } from '../session/LabSessionContext';
+
+const GESTURES = [
+  { Icon: Move, text: 'Drag anywhere to slide' },
+  { Icon: RotateCw, text: 'Twist to rotate' },
+  { Icon: MoveVertical, text: 'Two-finger drag to tilt' },
+];
+const MAX_FONT_SCALE = 1.3;
+/** The tip has done its job once the probe has been slid this far. */
+const DISMISS_DISTANCE_MM = 15;
+
+/** Explains the gestures on first use. Touches pass through it to the mannequin. */
+export function GestureTip() {
+  const { colors } = useTheme();
+  const session = useLabSession();
+  const dispatch = useDispatch();
+  const dismissTip = useCallback(
+    () => dispatch(updatePreferences({ hasSeenGestureTip: true })),
+    [dispatch],
+  );
+
+  useEffect(() => {
+    const start = session.getState().pose.position;
+    return session.subscribe(() => {
+      const { x, y } = session.getState().pose.position;
+      if (Math.hypot(x - start.x, y - start.y) > DISMISS_DISTANCE_MM) {
+        dismissTip();
+      }
+    });
+  }, [session, dismissTip]);
+
+  return (
+    <View
+      testID="gesture-tip"
+      pointerEvents="box-none"
+      style={tw.style(
+        'absolute bottom-1 flex-row items-center self-center rounded-2xl py-1 pl-2.5',
+        { backgroundColor: colors.accentFill },
+      )}
+    >
+      <View accessible pointerEvents="none">
+        {GESTURES.map(({ Icon, text }) => (
+          <View key={text} style={tw`flex-row items-center gap-1.5`}>
+            <Icon size={13} color={colors.textOnAccent} />
+            <AppText
+              variant="label"
+              tone="onAccent"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={tw`text-xs`}
+            >
+              {text}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      <IconButton
+        testID="gesture-tip-close"
+        icon={X}
+        accessibilityLabel="Dismiss tip"
+        onPress={dismissTip}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSelector } from 'react-redux';
+import tw from 'twrnc';
+import { selectPreferences } from '../../../redux/features/preferencesSlice';
+import { useLabSession } from '../session/LabSessionContext';
+import { GestureTip } from './GestureTip';
+import { MannequinButtons } from './MannequinButtons';
+import { SlideAdjuster } from './SlideAdjuster';
+import { useProbeGestures } from './useProbeGestures';
+
+/** The transparent touch surface over the 3D mannequin. A compact one has no room for buttons. */
+export function MannequinPanel({ viewportProps, isCompact }) {
+  const gestures = useProbeGestures(useLabSession());
+  const { hasSeenGestureTip } = useSelector(selectPreferences);
+  return (
+    <View style={isCompact ? tw`w-28` : tw`min-h-25 flex-1`}>
+      <View {...viewportProps} style={tw`flex-1`}>
+        <GestureDetector gesture={gestures}>
+          <View
+            testID="mannequin"
+            collapsable={false}
+            style={tw`flex-1 flex-row`}
+          >
+            <SlideAdjuster axis="x" />
+            <SlideAdjuster axis="y" />
+          </View>
+        </GestureDetector>
+      </View>
+      {!isCompact && <MannequinButtons />}
+      {!isCompact && !hasSeenGestureTip && <GestureTip />}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import tw from 'twrnc';
+import { getAdjustableProps } from '../parts/adjustableProps';
+import { changePose } from '../session/labActions';
+import { useLabSelector, useLabSession } from '../session/LabSessionContext';
+
+const STEP_MM = 2;
+
+const AXES = {
+  x: {
+    label: 'Slide the probe across. Up is the patient’s left',
+    describe: valueMm => `${valueMm < 0 ? 'right' : 'left'} of the midline`,
+  },
+  y: {
+    label: 'Slide the probe along. Up is towards the head',
+    describe: valueMm => `${valueMm < 0 ? 'below' : 'above'} the xiphisternum`,
+  },
+};
+
+/** An invisible part of the mannequin through which a screen reader slides the probe along one body `axis`. */
+export function SlideAdjuster({ axis }) {
+  const session = useLabSession();
+  const valueMm = useLabSelector(({ pose }) => Math.round(pose.position[axis]));
+  const { label, describe } = AXES[axis];
+  return (
+    <View
+      testID={`probe-position-${axis}`}
+      style={tw`flex-1`}
+      {...getAdjustableProps({
+        label,
+        valueText: `${Math.abs(valueMm)} mm ${describe(valueMm)}`,
+        onStep: sign =>
+          changePose(session, { [axis]: valueMm + sign * STEP_MM }),
+      })}
+    />
+  );
+}

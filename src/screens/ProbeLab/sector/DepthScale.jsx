@@ -1,0 +1,70 @@
+import { Circle, G, Line, Text } from 'react-native-svg';
+import { useTheme } from '../../../context/ThemeContext';
+import { MARKER_COLOR } from '../../../simulator/scene/sceneColors';
+import { FONT_FAMILIES } from '../../../theme/typography';
+import { getDepthTicks, getEdgePoint } from './depthTicks';
+
+// Offsets in points outside the sector's edge.
+const TICK_START = 3;
+const MINOR_TICK_END = 6;
+const MAJOR_TICK_END = 10;
+const NUMBER_OFFSET = 19;
+
+const NUMBER_FONT_SIZE = 12;
+const NUMBER_BASELINE_OFFSET = 4;
+const NUMBER_HALF_WIDTH = 10;
+const MARKER_OFFSET = { x: 26, y: 6 };
+const MARKER_RADIUS = 4.5;
+
+function Tick({ layout, depthCm, rangeMm, isNumbered }) {
+  const { colors } = useTheme();
+  const start = getEdgePoint(layout, rangeMm, TICK_START);
+  const end = getEdgePoint(
+    layout,
+    rangeMm,
+    isNumbered ? MAJOR_TICK_END : MINOR_TICK_END,
+  );
+  const number = getEdgePoint(layout, rangeMm, NUMBER_OFFSET);
+  return (
+    <>
+      <Line
+        x1={start.x}
+        y1={start.y}
+        x2={end.x}
+        y2={end.y}
+        stroke={isNumbered ? colors.textMuted : colors.borderStrong}
+        strokeWidth={1.25}
+      />
+      {isNumbered && (
+        <Text
+          x={Math.min(number.x, layout.width - NUMBER_HALF_WIDTH)}
+          y={number.y + NUMBER_BASELINE_OFFSET}
+          textAnchor="middle"
+          fontFamily={FONT_FAMILIES.regular}
+          fontSize={NUMBER_FONT_SIZE}
+          fill={colors.textMuted}
+        >
+          {depthCm}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** Centimetre ticks along the sector's right edge, and the dot on the index marker's side. */
+export function DepthScale({ layout }) {
+  return (
+    <G testID="depth-scale">
+      {getDepthTicks(layout.depthMm).map(tick => (
+        <Tick key={tick.depthCm} layout={layout} {...tick} />
+      ))}
+      <Circle
+        testID="marker-dot"
+        cx={layout.apexX + MARKER_OFFSET.x}
+        cy={Math.max(layout.apexY, 0) + MARKER_OFFSET.y}
+        r={MARKER_RADIUS}
+        fill={MARKER_COLOR}
+      />
+    </G>
+  );
+}

@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import tw from 'twrnc';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { getCase } from '../../../content/cases';
+import { DEPTH_CONTROL, GAIN_CONTROL } from '../parts/sliderControls';
+import { useLabSelector } from '../session/LabSessionContext';
+
+const MAX_FONT_SCALE = 1.3;
+
+/** The "Simulated" tag and the scanner's settings, in the two corners that the sector leaves empty. */
+export function ScannerReadouts() {
+  const depthMm = useLabSelector(state => state.depthMm);
+  const gainDb = useLabSelector(state => state.gainDb);
+  const heartRateBpm = useLabSelector(
+    state => getCase(state.caseId).timing.heartRateBpm,
+  );
+  const readouts = [
+    `${heartRateBpm} bpm`,
+    DEPTH_CONTROL.formatValue(depthMm),
+    gainDb !== 0 && GAIN_CONTROL.formatValue(gainDb),
+  ];
+  return (
+    <View style={tw`flex-row justify-between py-2 pl-2 pr-3`}>
+      <Badge label="Simulated" />
+      <AppText
+        tone="muted"
+        isTabular
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={tw`text-right text-xs`}
+      >
+        {readouts.filter(Boolean).join('\n')}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import { ActivityIndicator, View } from 'react-native';
+import Svg from 'react-native-svg';
+import tw from 'twrnc';
+import { AppText } from '../../../components/AppText';
+import { useTheme } from '../../../context/ThemeContext';
+import { isStripMode } from '../../../simulator/imaging/modes/modeSettings';
+import { selectHasGuidance, selectIsReady } from '../session/labSelectors';
+import { useLabSelector } from '../session/LabSessionContext';
+import { DepthScale } from './DepthScale';
+import { EcgTrace } from './EcgTrace';
+import { LiveLabels } from './LiveLabels';
+import { ScannerReadouts } from './ScannerReadouts';
+import { TapToName } from './TapToName';
+import { useSectorLayout } from './useSectorLayout';
+
+const ECG_WIDTH_FRACTION = 0.24;
+
+function LoadingIndicator() {
+  const { colors } = useTheme();
+  return (
+    <View
+      testID="lab-loading"
+      accessible
+      accessibilityRole="progressbar"
+      accessibilityLabel="Starting the scanner"
+      style={tw`absolute inset-0 items-center justify-center gap-3 bg-black`}
+    >
+      <ActivityIndicator color={colors.accent} />
+      <AppText variant="label" tone="muted">
+        Starting the scanner…
+      </AppText>
+    </View>
+  );
+}
+
+/** The layers over the image, lowest first. */
+function SectorLayers() {
+  const layout = useSectorLayout();
+  const hasStrip = useLabSelector(state => isStripMode(state.mode));
+  const areLabelsVisible = useLabSelector(state => state.areLabelsVisible);
+  const hasGuidance = useLabSelector(selectHasGuidance);
+  if (!layout) {
+    return null;
+  }
+  return (
+    <>
+      <View aria-hidden pointerEvents="none" style={tw`absolute inset-0`}>
+        <Svg width={layout.width} height={layout.height}>
+          <DepthScale layout={layout} />
+          {areLabelsVisible && <LiveLabels layout={layout} />}
+        </Svg>
+        {!hasStrip && <EcgTrace width={layout.width * ECG_WIDTH_FRACTION} />}
+      </View>
+      {hasGuidance && <TapToName layout={layout} />}
+    </>
+  );
+}
+
+/** The transparent View over the live image. */
+export function SectorPanel({ viewportProps }) {
+  const isReady = useLabSelector(selectIsReady);
+  return (
+    <View
+      testID="sector-image"
+      {...viewportProps}
+      style={tw`min-h-25 flex-1 overflow-hidden`}
+    >
+      <View
+        accessible
+        accessibilityRole="image"
+        accessibilityLabel="Simulated ultrasound image. The view guide lists the landmarks that it shows."
+        style={tw`absolute inset-0`}
+      />
+      {isReady ? <SectorLayers /> : <LoadingIndicator />}
+      <View pointerEvents="none">
+        <ScannerReadouts />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,77 @@
+import { getViewTarget } from '../../../content/views';
+import { interpolatePose, updatePose } from '../../../simulator/probe/pose';
+import { selectTarget } from './labSelectors';
+
+export const GLIDE_DURATION_MS = 1800;
+
+/** `changes` holds absolute values for any of x, y, rotationDeg, tiltDeg and rockDeg. */
+export function changePose(session, changes) {
+  session.setState({ pose: updatePose(session.getState().pose, changes) });
+}
+
+export function resetPose(session) {
+  session.setState({ pose: session.getState().startPose });
+}
+
+/** Changes the target and its depth. The probe stays where it is, as it would between views on a patient. */
+export function changeView(session, viewId) {
+  const { depthMm } = getViewTarget(viewId, session.getState().caseId);
+  session.setState({ viewId, depthMm, cameraOrbit: null });
+}
+
+/** Compare shows the live image, and its small mannequin has no button to leave Orbit. */
+export function openCompare(session) {
+  session.setState({
+    isComparing: true,
+    isAdjusting: false,
+    isOrbiting: false,
+    frozenTimeSeconds: null,
+  });
+}
+
+export function toggleSeeInside(session) {
+  session.setState({
+    isSeeInside: !session.getState().isSeeInside,
+    isOrbiting: false,
+    cameraOrbit: null,
+  });
+}
+
+export function startSniff(session) {
+  session.setState({ sniffTimeSeconds: session.getTimeSeconds() });
+}
+
+const computeSmoothStep = fraction => fraction * fraction * (3 - 2 * fraction);
+
+/** Moves the probe to the view's target. Any other change of pose or target cancels the glide. */
+export function glideToTarget(session) {
+  const initialState = session.getState();
+  const target = selectTarget(initialState);
+  if (initialState.isReducedMotion) {
+    session.setState({ pose: target.pose });
+    return;
+  }
+
+  const startTimeSeconds = session.getTimeSeconds();
+  let glidePose = initialState.pose;
+
+  function advanceGlide() {
+    const state = session.getState();
+    if (state.pose !== glidePose || selectTarget(state) !== target) {
+      return;
+    }
+    const elapsedMs = (session.getTimeSeconds() - startTimeSeconds) * 1000;
+    if (elapsedMs >= GLIDE_DURATION_MS) {
+      session.setState({ pose: target.pose });
+      return;
+    }
+    glidePose = interpolatePose(
+      initialState.pose,
+      target.pose,
+      computeSmoothStep(elapsedMs / GLIDE_DURATION_MS),
+    );
+    session.setState({ pose: glidePose });
+    requestAnimationFrame(advanceGlide);
+  }
+  advanceGlide();
+}

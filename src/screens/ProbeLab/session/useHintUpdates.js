@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+import { getHint } from '../../../simulator/probe/hints';
+import { selectTarget } from './labSelectors';
+
+/** Keeps the session's `hint` and `hintArrow` in step with its pose; both are null unless `isEnabled`. */
+export function useHintUpdates(session, isEnabled) {
+  useEffect(() => {
+    if (!isEnabled) {
+      return undefined;
+    }
+    let previousPose = null;
+    let previousTarget = null;
+
+    function updateHint() {
+      const state = session.getState();
+      const target = selectTarget(state);
+      if (state.pose === previousPose && target === previousTarget) {
+        return;
+      }
+      const previousHint = target === previousTarget ? state.hint : null;
+      const hint = getHint(state.pose, target, previousHint);
+      previousPose = state.pose;
+      previousTarget = target;
+      if (hint !== state.hint) {
+        session.setState({ hint, hintArrow: hint });
+      }
+    }
+
+    const unsubscribe = session.subscribe(updateHint);
+    updateHint();
+    return () => {
+      unsubscribe();
+      session.setState({ hint: null, hintArrow: null });
+    };
+  }, [session, isEnabled]);
+}

@@ -1,0 +1,59 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { memo } from 'react';
+import { View } from 'react-native';
+import tw from 'twrnc';
+import { AppText } from '../../../components/AppText';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { useTheme } from '../../../context/ThemeContext';
+import { useLabelMap } from '../session/useLabelMap';
+import { trackVisibleStructures } from './trackVisibleStructures';
+
+const Landmark = memo(function LandmarkRow({ label, isVisible }) {
+  const { colors } = useTheme();
+  const Icon = isVisible ? CircleCheck : Circle;
+  return (
+    <View
+      accessible
+      accessibilityLabel={`${label}: ${isVisible ? 'in' : 'not in'} the image`}
+      style={tw`w-1/2 flex-row gap-2 py-1.5 pr-2`}
+    >
+      <Icon
+        size={18}
+        color={isVisible ? colors.success : colors.borderStrong}
+      />
+      <AppText
+        variant="label"
+        tone={isVisible ? 'default' : 'muted'}
+        style={tw`flex-1`}
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+});
+
+/** Ticks each landmark while any of its structures is in the plane and unshadowed. */
+export function LandmarkChecklist({ landmarks }) {
+  const visibleStructures = useLabelMap(trackVisibleStructures);
+  const isVisible = ({ structureIds }) =>
+    structureIds.some(structureId => visibleStructures?.has(structureId));
+  const visibleCount = landmarks.filter(isVisible).length;
+  return (
+    <View testID="landmark-checklist">
+      <SectionHeader
+        title={`In your image: ${visibleCount} of ${landmarks.length}`}
+        style={tw`px-0 pb-1 pt-3`}
+      />
+      <View style={tw`flex-row flex-wrap`}>
+        {landmarks.map(landmark => (
+          <Landmark
+            key={landmark.label}
+            label={landmark.label}
+            isVisible={isVisible(landmark)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import tw from 'twrnc';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { getView } from '../../../content/views';
+import { Lab } from '../Lab';
+import { createLabSession } from '../session/createLabSession';
+import { useLabSelector } from '../session/LabSessionContext';
+import { CheckDebrief } from './CheckDebrief';
+import { createRoundState, gradeRound } from './finalCheckRounds';
+import { TaskBanner } from './TaskBanner';
+import { useIsTaskOnScreen } from './useIsTaskOnScreen';
+import { useStopwatch } from './useStopwatch';
+
+/** Disabled until the probe moves, so that a double tap cannot hand in the next view unseen. */
+function DoneRow({ onDone }) {
+  const hasMoved = useLabSelector(state => state.pose !== state.startPose);
+  return (
+    <View style={tw`flex-row items-center gap-3 px-3 py-1`}>
+      <AppText variant="label" tone="muted" style={tw`flex-1`}>
+        Press Done when you would record it
+      </AppText>
+      <Button
+        testID="check-done"
+        label="Done"
+        isCompact
+        disabled={!hasMoved}
+        onPress={onDone}
+        style={tw`min-w-24`}
+      />
+    </View>
+  );
+}
+
+/** Asks for each of the step's `rounds` with no meter, hints or labels. Passes once every view has been found. */
+export function FinalCheck({ step, onPass }) {
+  const { kind, rounds, requiredMatch } = step;
+  const [session] = useState(() =>
+    createLabSession({
+      activity: kind,
+      requiredMatch,
+      ...createRoundState(step, rounds[0]),
+    }),
+  );
+  // One entry per round: null until the round has been graded.
+  const [results, setResults] = useState(() => rounds.map(() => null));
+  const roundIndex = results.indexOf(null);
+  const isFinished = roundIndex === -1;
+  const takeLapSeconds = useStopwatch(useIsTaskOnScreen() && !isFinished);
+
+  function advanceWith(nextResults) {
+    const nextRound = rounds[nextResults.indexOf(null)];
+    setResults(nextResults);
+    if (nextRound) {
+      session.setState(createRoundState(step, nextRound));
+      AccessibilityInfo.announceForAccessibility(
+        `Next view: ${getView(nextRound.targetViewId).name}`,
+      );
+    } else if (nextResults.every(({ isPassed }) => isPassed)) {
+      onPass();
+    }
+  }
+
+  function finishRound() {
+    const result = gradeRound(session.getState(), takeLapSeconds());
+    advanceWith(
+      results.map((other, index) => (index === roundIndex ? result : other)),
+    );
+  }
+
+  const retryMissedRounds = () =>
+    advanceWith(results.map(result => (result.isPassed ? result : null)));
+
+  return (
+    <Lab
+      session={session}
+      header={
+        isFinished ? (
+          <TaskBanner title={step.title} subtitle="Finished" />
+        ) : (
+          <TaskBanner
+            title={getView(rounds[roundIndex].targetViewId).name}
+            subtitle={`View ${roundIndex + 1} of ${rounds.length}`}
+          />
+        )
+      }
+      meter={<DoneRow onDone={finishRound} />}
+      panel={
+        isFinished ? (
+          <CheckDebrief results={results} onRetry={retryMissedRounds} />
+        ) : null
+      }
+    />
+  );
+}

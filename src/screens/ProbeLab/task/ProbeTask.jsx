@@ -1,0 +1,65 @@
+import { useEffect, useState } from 'react';
+import { getView } from '../../../content/views';
+import { Lab } from '../Lab';
+import { createLabSession } from '../session/createLabSession';
+import { selectMatchScore } from '../session/labSelectors';
+import { createTaskState } from './createTaskState';
+import { HoldRing } from './HoldRing';
+import { TaskBanner } from './TaskBanner';
+import { TaskPassedPanel } from './TaskPassedPanel';
+import { useIsTaskOnScreen } from './useIsTaskOnScreen';
+import { watchHold } from './watchHold';
+
+const isOnTarget = state => selectMatchScore(state) >= state.requiredMatch;
+
+/** Passes when the match stays at the step's `requiredMatch` or more for one second. */
+export function ProbeTask({ step, onPass }) {
+  const { kind, title, targetViewId, requiredMatch } = step;
+  const [session] = useState(() =>
+    createLabSession({
+      activity: kind,
+      requiredMatch,
+      ...createTaskState(step),
+    }),
+  );
+  const [holdStartTimeMs, setHoldStartTimeMs] = useState(null);
+  const [isPassed, setIsPassed] = useState(false);
+  const isWatching = useIsTaskOnScreen() && !isPassed;
+
+  useEffect(() => {
+    if (!isWatching) {
+      return undefined;
+    }
+    return watchHold(session, {
+      isOnTarget,
+      onHoldingChange: isHolding =>
+        setHoldStartTimeMs(isHolding ? performance.now() : null),
+      onComplete() {
+        session.setState({ areLabelsVisible: true });
+        setIsPassed(true);
+        onPass();
+      },
+    });
+  }, [session, isWatching, onPass]);
+
+  const { name, shortName } = getView(targetViewId);
+  return (
+    <Lab
+      session={session}
+      header={
+        <TaskBanner
+          title={title}
+          subtitle={`${shortName} · hold ${requiredMatch}% for 1 second`}
+          tone={isPassed ? 'success' : 'accent'}
+        >
+          <HoldRing holdStartTimeMs={holdStartTimeMs} isPassed={isPassed} />
+        </TaskBanner>
+      }
+      panel={
+        isPassed ? (
+          <TaskPassedPanel message={`${name}: found and held.`} />
+        ) : null
+      }
+    />
+  );
+}
