@@ -3,6 +3,7 @@
  * `exact` is `{ value, unit }`, the quantity that `text` was converted from.
  * The result is computed from it, so switching units cannot change the result.
  */
+import { getOperand } from './evaluateCalculator';
 import {
   appendUnit,
   formatExactNumber,
@@ -17,7 +18,6 @@ import {
   getUnitOptions,
   isDecimalConversion,
 } from './units';
-import { getOperand } from './evaluateCalculator';
 
 /** Formats `exact` in `unit`: every digit for cm and mm, rounded for inches. */
 function formatInUnit(input, exact, unit) {
@@ -34,7 +34,7 @@ export function createField(input, exact, unit) {
 }
 
 /** Returns the field's number and unit, or undefined if it holds no number. */
-function getQuantity({ text, unit, exact }) {
+export function getQuantity({ text, unit, exact }) {
   const { status, value } = parseNumber(text);
   return exact ?? (status === 'number' ? { value, unit } : undefined);
 }

@@ -1,4 +1,4 @@
-import { roundToDecimals } from './rounding';
+import { reducePrecision, roundToDecimals } from './rounding';
 
 export const MINUS_SIGN = '−';
 const MAX_DECIMALS = 10;
@@ -13,7 +13,15 @@ export function formatNumber(value, decimals) {
 
 /** Returns the number of decimals that shows `value` without rounding it. */
 export function countDecimals(value) {
-  return value.toFixed(MAX_DECIMALS).split('.')[1].replace(/0+$/, '').length;
+  const reducedValue = reducePrecision(value);
+  let decimals = 0;
+  while (
+    decimals < MAX_DECIMALS &&
+    Number(reducedValue.toFixed(decimals)) !== reducedValue
+  ) {
+    decimals++;
+  }
+  return decimals;
 }
 
 /** Formats every digit of `value`, padded with zeros to `minDecimals`. */

@@ -1,6 +1,7 @@
 import { formatExactNumber } from './formatting';
 import { roundToDecimals } from './rounding';
 
+const NO_BREAK_SPACE = '\u00a0';
 const PLACEHOLDER = /\{(\w+)\}/g;
 /** Shortens a value converted from pounds or kPa. The result uses every digit. */
 const MAX_OPERAND_DECIMALS = 4;
@@ -13,7 +14,9 @@ function fillTemplate({ formulaTemplate, inputs }, formatInput) {
 
 /** Returns "AVA = π × (LVOTd ÷ 2)² × LVOT VTI ÷ AV VTI". */
 export function formatFormula(calculator) {
-  const expression = fillTemplate(calculator, input => input.symbol);
+  const expression = fillTemplate(calculator, input =>
+    input.symbol.replace(/ /g, NO_BREAK_SPACE),
+  );
   return `${calculator.resultSymbol} = ${expression}`;
 }
 

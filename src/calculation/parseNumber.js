@@ -6,6 +6,8 @@ const DECIMAL_POINTS = /[٫·．]/g;
 const DECIMAL_NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 /** "1,234" is 1.234 in some locales and 1234 in others. */
 const AMBIGUOUS_COMMA = /^[+-]?[1-9]\d{0,2},\d{3}$/;
+/** Larger numbers would lose digits in a unit conversion. */
+const MAX_MAGNITUDE = 1e12;
 
 function convertDigitToAscii(character) {
   const codePoint = character.charCodeAt(0);
@@ -33,7 +35,7 @@ export function parseNumber(text) {
     return { status: 'blank' };
   }
   const value = Number(asciiText.replace(',', '.'));
-  if (!DECIMAL_NUMBER.test(asciiText) || !Number.isFinite(value)) {
+  if (!DECIMAL_NUMBER.test(asciiText) || Math.abs(value) >= MAX_MAGNITUDE) {
     return { status: 'invalid' };
   }
   if (AMBIGUOUS_COMMA.test(asciiText)) {

@@ -19,7 +19,8 @@ export function getOffers({ input, unit, measurements, sharedValues }) {
       return [];
     }
     const { value, origin, isSimulated } = entry;
-    const field = createField(input, { value, unit: input.baseUnit }, unit);
+    const exact = entry.exact ?? { value, unit: input.baseUnit };
+    const field = createField(input, exact, unit);
     const words = [
       'Use',
       appendUnit(field.text, unit),

@@ -1,8 +1,8 @@
 import Activity from 'lucide-react-native/icons/activity';
 import Aperture from 'lucide-react-native/icons/aperture';
+import Droplets from 'lucide-react-native/icons/droplets';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Ruler from 'lucide-react-native/icons/ruler';
-import Droplets from 'lucide-react-native/icons/droplets';
 import { memo } from 'react';
 import { FavouriteToggle } from './FavouriteToggle';
 import { ListRow } from './ListRow';

@@ -1,7 +1,7 @@
 import { SYNONYM_GROUPS } from './synonyms';
 import { tokenize } from './tokenize';
 
-const PHRASE_SCORES = { exact: 1000, namePrefix: 12, prefix: 8 };
+const PHRASE_SCORES = { exact: 1000, namePrefix: 3, prefix: 2 };
 /** For a whole word in each field. A word prefix scores half as much. */
 const FIELD_SCORES = { name: 12, aliases: 8, keywords: 4 };
 const FIELD_NAMES = Object.keys(FIELD_SCORES);
@@ -14,10 +14,12 @@ const synonymGroups = SYNONYM_GROUPS.map(group =>
   group.map(term => joinWords(tokenize(term))),
 );
 
-function findSynonyms(text) {
-  return synonymGroups
-    .filter(group => group.some(term => text.includes(term)))
-    .flat();
+function joinWithSynonyms(words) {
+  const text = joinWords(words);
+  const groups = synonymGroups.filter(group =>
+    group.some(term => text.includes(term)),
+  );
+  return text + groups.flat().join('');
 }
 
 /**
@@ -29,15 +31,12 @@ export function createSearchIndex(items, getFields) {
   return items.map(item => {
     const { name, aliases = [], keywords = [] } = getFields(item);
     const phrases = [name, ...aliases].map(tokenize);
-    const nameText = joinWords(phrases[0]);
-    const aliasText = joinWords(phrases.slice(1).flat());
-    const keywordText = joinWords(tokenize(keywords.join(' ')));
     return {
       item,
       phrases: joinWords(phrases.map(words => words.join(''))),
-      name: nameText,
-      aliases: aliasText,
-      keywords: keywordText + findSynonyms(nameText + aliasText).join(''),
+      name: joinWithSynonyms(phrases[0]),
+      aliases: joinWithSynonyms(phrases.slice(1).flat()),
+      keywords: joinWords(tokenize(keywords.join(' '))),
     };
   });
 }
@@ -103,20 +102,22 @@ function scoreAllWords(entry, scorers) {
   return totalScore;
 }
 
+/** Buckets items by score, which is stable and linear in the number of items. */
 function rankItems(searchIndex, words, createScorer) {
   const phrase = words.join('');
   const scorers = words.map(createScorer);
-  return searchIndex
-    .map((entry, index) => ({
-      index,
-      score: scorePhrase(entry, phrase) + scoreAllWords(entry, scorers),
-    }))
-    .filter(({ score }) => score > 0)
-    .sort(
-      (first, second) =>
-        second.score - first.score || first.index - second.index,
-    )
-    .map(({ index }) => searchIndex[index].item);
+  const itemsByScore = new Map();
+  for (const entry of searchIndex) {
+    const score = scorePhrase(entry, phrase) + scoreAllWords(entry, scorers);
+    if (score > 0) {
+      const items = itemsByScore.get(score) ?? [];
+      items.push(entry.item);
+      itemsByScore.set(score, items);
+    }
+  }
+  return [...itemsByScore.keys()]
+    .sort((first, second) => second - first)
+    .flatMap(score => itemsByScore.get(score));
 }
 
 /**

@@ -1,8 +1,8 @@
 /** Applied in order to lowercase text, to both the content and the query. */
 const REPLACEMENTS = [
   [/[\u0300-\u036f]/g, ''],
+  [/(\w\w)['’]s?/g, '$1'],
   [/\b([eas])\s?['′’‘`´ʹ]/g, '$1 prime '],
-  [/['’]/g, ''],
   // British and American spellings: haemodynamics, oedema, remodelling, colour.
   [/[ao]e/g, 'e'],
   [/ll/g, 'l'],

@@ -3,18 +3,17 @@ import { createSlice } from '@reduxjs/toolkit';
 /**
  * Values that one calculator, or a measuring tool, offers to the calculators.
  * Held in memory only. Maps a measurement id to its values, newest first and
- * one per origin: `{ value, origin: { id, name }, isSimulated }`, with `value`
- * in the measurement's base unit.
+ * one per origin: `{ value, origin: { id, name }, isSimulated, exact? }`.
+ * `value` is in the measurement's base unit; `exact` is `{ value, unit }` as typed.
  */
 export const sharedValuesSlice = createSlice({
   name: 'sharedValues',
   initialState: {},
   reducers: {
-    shareValue(state, { payload }) {
-      const { measurementId, value, origin, isSimulated = false } = payload;
+    shareValue(state, { payload: { measurementId, ...entry } }) {
       state[measurementId] = [
-        { value, origin, isSimulated },
-        ...excludeOrigin(state[measurementId], origin.id),
+        entry,
+        ...excludeOrigin(state[measurementId], entry.origin.id),
       ];
     },
     withdrawValue(state, { payload: { measurementId, originId } }) {

@@ -45,7 +45,7 @@ export const AORTA_CALCULATORS = [
     id: 'aortic-area-height-ratio',
     name: 'Aortic area-to-height ratio',
     aliases: [
-      'aortic cross-sectional area',
+      'Aortic cross-sectional area',
       'aneurysm',
       'Marfan',
       'bicuspid aortopathy',

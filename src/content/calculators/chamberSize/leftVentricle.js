@@ -158,7 +158,7 @@ export const LEFT_VENTRICLE_CALCULATORS = [
   {
     id: 'lv-end-diastolic-volume-index',
     name: 'LV end-diastolic volume index',
-    aliases: ['LVEDVi', 'EDVI', 'LV dilation', 'Simpson', 'LVEDV'],
+    aliases: ['LVEDVi', 'EDVI', 'LV dilation', 'Simpson volume', 'LVEDV'],
     inputs: ['endDiastolicVolume', 'bsa'],
     formulaTemplate: '{endDiastolicVolume} ÷ {bsa}',
     calculate: ({ endDiastolicVolume, bsa }) => endDiastolicVolume / bsa,

@@ -4,7 +4,7 @@ export const STRAIN_CALCULATORS = [
   {
     id: 'relative-apical-strain',
     name: 'Relative apical strain ratio',
-    aliases: ['apical sparing', 'RELAPS', 'amyloid', 'cherry on top'],
+    aliases: ['Apical sparing', 'RELAPS', 'amyloid', 'cherry on top'],
     inputs: ['apicalStrain', 'basalStrain', 'midStrain'],
     formulaTemplate: '|{apicalStrain}| ÷ (|{basalStrain}| + |{midStrain}|)',
     calculate: ({ apicalStrain, basalStrain, midStrain }) =>
@@ -47,6 +47,7 @@ export const STRAIN_CALCULATORS = [
     id: 'gls-relative-change',
     name: 'Relative fall in GLS',
     aliases: [
+      'GLS change',
       'global longitudinal strain',
       'cardio-oncology',
       'cardiotoxicity',

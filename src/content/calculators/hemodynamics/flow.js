@@ -223,6 +223,7 @@ export const FLOW_CALCULATORS = [
     id: 'inflow-respiratory-variation',
     name: 'Respiratory variation of inflow velocity',
     aliases: [
+      'Mitral or tricuspid E',
       'tamponade',
       'constriction',
       'pulsus paradoxus',

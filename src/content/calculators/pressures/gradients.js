@@ -5,7 +5,7 @@ export const GRADIENTS_CALCULATORS = [
     id: 'bernoulli-gradient',
     name: 'Peak gradient (simplified Bernoulli)',
     aliases: [
-      '4V2',
+      '4V²',
       'pressure gradient',
       'LVOT gradient',
       'pulmonary stenosis',
@@ -70,7 +70,7 @@ export const GRADIENTS_CALCULATORS = [
     id: 'bernoulli-gradient-proximal-velocity',
     name: 'Peak gradient with proximal velocity',
     aliases: [
-      'expanded Bernoulli',
+      'Expanded Bernoulli',
       'modified Bernoulli',
       'coarctation',
       'corrected gradient',

@@ -107,7 +107,7 @@ export const AORTIC_REGURGITATION_CALCULATORS = [
   {
     id: 'aortic-regurgitation-jet-width-ratio',
     name: 'AR jet width / LVOT width',
-    aliases: ['jet height ratio', 'aortic regurgitation', 'Perry'],
+    aliases: ['Jet height ratio', 'aortic regurgitation', 'Perry'],
     inputs: [
       'jetWidth',
       { key: 'lvotDiameter', measurementId: 'lvotDiastolicDiameter' },

@@ -118,7 +118,7 @@ export const PROSTHESES_CALCULATORS = [
   {
     id: 'prosthetic-mitral-velocity-index',
     name: 'Prosthetic mitral Doppler velocity index',
-    aliases: ['mitral DVI', 'VTI ratio', 'MVR', 'prosthetic mitral valve'],
+    aliases: ['Mitral DVI', 'VTI ratio', 'MVR', 'prosthetic mitral valve'],
     inputs: [
       { key: 'prosthesisVti', measurementId: 'mitralProsthesisVti' },
       'lvotVti',

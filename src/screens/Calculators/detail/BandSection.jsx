@@ -8,7 +8,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import {
   getBandSetAttribution,
   getBandSetLabel,
-  getBandSetPrompt,
+  getBandSetChoice,
 } from './bandSetText';
 
 /** `bandSet` is undefined until the user chooses a sex or context. */
@@ -45,7 +45,7 @@ export function BandSection({ calculator, bandSet, value, onSelect }) {
         <AppText variant="caption" tone="muted">
           {bandSet
             ? `${getBandSetAttribution(bandSet)}. A range is not a diagnosis.`
-            : getBandSetPrompt(bandSets)}
+            : `Choose ${getBandSetChoice(bandSets)} to see the ranges.`}
         </AppText>
       </Card>
     </>

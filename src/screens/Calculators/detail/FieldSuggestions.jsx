@@ -1,11 +1,11 @@
 import CornerLeftUp from 'lucide-react-native/icons/corner-left-up';
 import { useSelector } from 'react-redux';
+import tw from 'twrnc';
 import { appendUnit } from '../../../calculation/formatting';
 import { getOffers } from '../../../calculation/sharedValueOffers';
 import { Chip } from '../../../components/Chip';
 import { MEASUREMENTS } from '../../../content/calculators/measurements';
 import { selectSharedValues } from '../../../redux/features/sharedValuesSlice';
-import tw from 'twrnc';
 
 function SuggestionChip(chipProps) {
   return <Chip icon={CornerLeftUp} style={tw`self-start`} {...chipProps} />;

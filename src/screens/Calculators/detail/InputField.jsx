@@ -12,6 +12,7 @@ import { FieldSuggestions } from './FieldSuggestions';
 import { UnitPicker } from './UnitPicker';
 
 const NUMBER_STYLE = { fontFamily: FONT_FAMILIES.semibold, fontSize: 18 };
+const FOCUS_RING_STYLE = { outlineStyle: 'solid', outlineWidth: 1 };
 
 function getHint(input, { unit, isSimulated }) {
   const notes = [
@@ -33,6 +34,8 @@ export function InputField({ input, form, nextKey }) {
   }).field;
   const { error } = form.readings[key];
   const message = error ?? getHint(input, field);
+  const validBorderColor = isFocused ? colors.accent : colors.borderStrong;
+  const borderColor = error ? colors.error : validBorderColor;
   const enterText = text => form.enterText(input, text, field.unit);
 
   return (
@@ -70,8 +73,8 @@ export function InputField({ input, form, nextKey }) {
             styles.input,
             tw`min-w-0 flex-1`,
             NUMBER_STYLE,
-            isFocused && { borderColor: colors.accent },
-            error && { borderColor: colors.error },
+            { borderColor },
+            isFocused && { ...FOCUS_RING_STYLE, outlineColor: borderColor },
           ]}
         />
         <UnitPicker

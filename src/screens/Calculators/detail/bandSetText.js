@@ -21,10 +21,9 @@ export function getBandSetAttribution({ basis, sourceIds }) {
   }[basis];
 }
 
-export function getBandSetPrompt([{ sex }]) {
-  return sex
-    ? 'Choose men or women to see the ranges.'
-    : 'Choose what applies to see the ranges.';
+/** Returns what the user must choose before any band applies. */
+export function getBandSetChoice([{ sex }]) {
+  return sex ? 'men or women' : 'what applies';
 }
 
 /** Returns "Published range: Severe", which describes a range and not a patient. */

@@ -1,7 +1,7 @@
 import { findBand } from '../../../calculation/bands';
 import { formatResult } from '../../../calculation/evaluateCalculator';
 import { formatNumber } from '../../../calculation/formatting';
-import { describeBand, getBandSetPrompt } from './bandSetText';
+import { describeBand, getBandSetChoice } from './bandSetText';
 
 function describeIncomplete({ inputs }, readings) {
   const invalidInput = inputs.find(({ key }) => readings[key].error);
@@ -26,8 +26,8 @@ function describeIncomplete({ inputs }, readings) {
 
 function getNoteWithoutBand({ bandSets }) {
   return bandSets.length > 0
-    ? getBandSetPrompt(bandSets)
-    : 'No published ranges are shown for this result.';
+    ? `For its range, choose ${getBandSetChoice(bandSets)} below.`
+    : 'This result is not graded.';
 }
 
 /** Returns `{ text, note, unit?, tone?, announcement? }` for the result panel. */

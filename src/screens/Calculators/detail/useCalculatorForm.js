@@ -2,13 +2,20 @@ import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import { evaluateCalculator } from '../../../calculation/evaluateCalculator';
-import { readField, switchFieldUnit } from '../../../calculation/fields';
+import {
+  getQuantity,
+  readField,
+  switchFieldUnit,
+} from '../../../calculation/fields';
 import { getPreferredUnit } from '../../../calculation/units';
 import { selectUnitSystem } from '../../../redux/features/preferencesSlice';
 import {
   shareValue,
   withdrawValue,
 } from '../../../redux/features/sharedValuesSlice';
+
+/** The bracketed method that ends a name, as in "Stroke volume (LVOT)". */
+const METHOD_SUFFIX = / \(.*\)$/;
 
 function mapInputs({ inputs }, getValue) {
   return Object.fromEntries(inputs.map(input => [input.key, getValue(input)]));
@@ -49,27 +56,37 @@ export function useCalculatorForm(calculator) {
     });
   }, [calculator, unitSystem, getValues, setValue]);
 
-  /** An undefined `value` withdraws what this calculator shared before. */
-  function publishValue(measurementId, value, isSimulated) {
-    const origin = { id: calculator.id, name: calculator.name };
+  /** An `entry` with no value withdraws what this calculator shared before. */
+  function publishValue(measurementId, entry = {}) {
+    const origin = {
+      id: calculator.id,
+      name: calculator.name.replace(METHOD_SUFFIX, ''),
+    };
     dispatch(
-      value === undefined
+      entry.value === undefined
         ? withdrawValue({ measurementId, originId: origin.id })
-        : shareValue({ measurementId, value, origin, isSimulated }),
+        : shareValue({ measurementId, origin, ...entry }),
     );
   }
 
   function publishResult() {
     if (calculator.resultMeasurementId) {
       const { result, isSimulated } = evaluateFields(calculator, getValues());
-      publishValue(calculator.resultMeasurementId, result.value, isSimulated);
+      publishValue(calculator.resultMeasurementId, {
+        value: result.value,
+        isSimulated,
+      });
     }
   }
 
   function enterText(input, text, unit) {
     const field = { text, unit };
     setValue(input.key, field);
-    publishValue(input.measurementId, readField(input, field).value, false);
+    publishValue(input.measurementId, {
+      value: readField(input, field).value,
+      exact: getQuantity(field),
+      isSimulated: false,
+    });
     publishResult();
   }
 
