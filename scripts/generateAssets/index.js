@@ -9,6 +9,10 @@ const STEP_LOADERS = {
     require('./groundTruth/generateGroundTruth').generateGroundTruth,
   skin: () => require('./poses/generateSkinHeights').generateSkinHeights,
   poses: () => require('./poses/generateTargetPoses').generateTargetPoses,
+  mannequin: () => require('./models/generateModels').generateMannequinModel,
+  heart: () => require('./models/generateModels').generateHeartModel,
+  illustrations: () =>
+    require('./models/generateIllustrations').generateIllustrations,
   media: () => require('./media/generateMedia').generateMedia,
 };
 

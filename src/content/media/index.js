@@ -2,6 +2,8 @@ import { parseContentList } from '../parseContentList';
 import clinicalManifest from './clinicalManifest.json';
 import { INTERFACE_ASSETS } from './interfaceAssets';
 import { mediaAssetSchema } from './mediaAssetSchema';
+import { OVERLAY_ASSETS } from './overlayAssets';
+import { SIMULATED_ASSETS } from './simulatedAssets';
 import { MODEL_ASSETS } from './modelAssets';
 
 export { createAppAsset } from './createAppAsset';
@@ -13,6 +15,8 @@ export const MEDIA_ASSETS = parseContentList(mediaAssetSchema, [
     isClinical: true,
   })),
   ...INTERFACE_ASSETS,
+  ...SIMULATED_ASSETS,
+  ...OVERLAY_ASSETS,
   ...MODEL_ASSETS,
 ]);
 

@@ -1,51 +1,57 @@
 // At an acoustic window an operator presses the probe in and aims it at the
 // heart before any fine tilt. The neutral axis models that: it is the inward
-// skin normal, blended towards each window's axis near that window.
+// skin normal, blended towards each anchor's axis near that anchor. The axes are
+// fitted so that every view is centred without rock.
+import { Vector3 } from 'three';
 import { getSkinNormal } from './skinSurface';
 
-// Weight of a window's axis at its centre; the skin normal has weight 1.
+// Weight of an anchor at its centre; the skin normal has weight 1.
 const PEAK_WEIGHT = 3;
 
-const WINDOW_ANCHORS = [
-  {
-    windowId: 'parasternal',
-    centre: { x: 35, y: 52 },
+const ANCHORS = Object.values({
+  parasternal: {
+    centre: new Vector3(28, 58, -6),
     sigmaMm: 40,
-    axis: { x: -0.09, y: -0.25, z: -0.96 },
-    indentationMm: 16,
+    axis: new Vector3(0.1, -0.38, -0.92),
+    indentationMm: 3,
   },
-  {
-    windowId: 'apical',
-    centre: { x: 116, y: -27 },
+  apical: {
+    centre: new Vector3(109, -19, -30),
     sigmaMm: 40,
-    axis: { x: -0.72, y: 0.51, z: -0.47 },
-    indentationMm: 28,
-  },
-  {
-    windowId: 'subcostal',
-    centre: { x: -3, y: -46 },
-    sigmaMm: 26,
-    axis: { x: 0.34, y: 0.3, z: -0.89 },
-    indentationMm: 14,
-  },
-  {
-    windowId: 'suprasternal',
-    centre: { x: 0, y: 160 },
-    sigmaMm: 30,
-    axis: { x: -0.14, y: -0.86, z: -0.49 },
+    axis: new Vector3(-0.76, 0.5, -0.42),
     indentationMm: 8,
   },
-];
+  // Lateral to the apex the beam swings across to the right ventricle.
+  lateralApical: {
+    centre: new Vector3(120, -14, -41),
+    sigmaMm: 7,
+    axis: new Vector3(-0.98, 0.2, 0.02),
+    indentationMm: 8,
+  },
+  subcostal: {
+    centre: new Vector3(-5, -46, -4),
+    sigmaMm: 26,
+    axis: new Vector3(0.25, 0.36, -0.9),
+    indentationMm: 8,
+  },
+  suprasternal: {
+    centre: new Vector3(4, 163, -67),
+    sigmaMm: 30,
+    axis: new Vector3(0.05, -0.86, -0.5),
+    indentationMm: 10,
+  },
+});
 
 /** Writes skinNormal, neutralAxis and indentationMm of `frame` for `position`. */
-export function updateNeutralAxis(frame, { x, y }) {
-  frame.neutralAxis.copy(getSkinNormal(x, y, frame.skinNormal)).negate();
+export function updateNeutralAxis(frame, position) {
+  getSkinNormal(position.x, position.y, frame.skinNormal);
+  frame.neutralAxis.copy(frame.skinNormal).negate();
   let totalWeight = 1;
   let weightedIndentationMm = 0;
-  for (const { centre, sigmaMm, axis, indentationMm } of WINDOW_ANCHORS) {
-    const distanceSquared = (x - centre.x) ** 2 + (y - centre.y) ** 2;
+  for (const { centre, sigmaMm, axis, indentationMm } of ANCHORS) {
     const weight =
-      PEAK_WEIGHT * Math.exp(-distanceSquared / (2 * sigmaMm ** 2));
+      PEAK_WEIGHT *
+      Math.exp(-centre.distanceToSquared(position) / (2 * sigmaMm ** 2));
     frame.neutralAxis.addScaledVector(axis, weight);
     weightedIndentationMm += weight * indentationMm;
     totalWeight += weight;

@@ -1,0 +1,162 @@
+// Each view's scan plane, in terms of the anatomy's landmarks.
+//   window       a point near the skin; the probe stays close to it
+//   centre       lies in the plane, as near the central beam as the window allows
+//   inPlane      other points that the plane passes through
+//   crossAxis    for a short axis: the direction that the marker is perpendicular to
+//   rotationDeg  the textbook marker position, towards which the fit is drawn
+//   depthMm      the default depth for the normal heart
+import { Vector3 } from 'three';
+
+const mixPoints = (from, to, fraction) =>
+  new Vector3().lerpVectors(from, to, fraction);
+const movePoint = (point, x, y, z) => new Vector3(x, y, z).add(point);
+
+function getParasternalPlanes({ landmarks, flowAxes }) {
+  const { parasternalWindow: window, mitralCenter, lvApex } = landmarks;
+  const longAxis = new Vector3().subVectors(lvApex, mitralCenter).normalize();
+  const shortAxis = {
+    window,
+    crossAxis: longAxis,
+    rotationDeg: 45,
+    depthMm: 140,
+  };
+  return {
+    plax: {
+      window,
+      centre: mixPoints(landmarks.lvotCenter, landmarks.mitralLeafletTips, 0.7),
+      inPlane: [
+        landmarks.aorticSinusCenter,
+        mitralCenter,
+        landmarks.lvMidLevel,
+      ],
+      rotationDeg: 315,
+      depthMm: 160,
+    },
+    'rv-inflow': {
+      window,
+      centre: landmarks.tricuspidCenter,
+      inPlane: [landmarks.raCenter, landmarks.rvCenter],
+      rotationDeg: 315,
+      depthMm: 140,
+    },
+    'rv-outflow': {
+      window,
+      centre: landmarks.pulmonaryCenter,
+      inPlane: [landmarks.pulmonaryBifurcation],
+      rotationDeg: 345,
+      depthMm: 130,
+    },
+    'psax-aortic': {
+      ...shortAxis,
+      centre: mixPoints(
+        landmarks.aorticCenter,
+        landmarks.aorticSinusCenter,
+        0.7,
+      ),
+      crossAxis: mixPoints(flowAxes.aortic, longAxis.clone().negate(), 0.5),
+    },
+    'psax-mitral': {
+      ...shortAxis,
+      centre: landmarks.mitralLeafletTips,
+    },
+    'psax-papillary': { ...shortAxis, centre: landmarks.lvMidLevel },
+    'psax-apical': {
+      ...shortAxis,
+      window: landmarks.lowParasternalWindow,
+      centre: mixPoints(landmarks.lvApicalLevel, lvApex, 0.2),
+      depthMm: 120,
+    },
+  };
+}
+
+function getApicalPlanes({ landmarks }) {
+  const {
+    apicalWindow: window,
+    mitralCenter,
+    tricuspidCenter,
+    lvApex,
+  } = landmarks;
+  const apical = { window, depthMm: 160 };
+  return {
+    'apical-4-chamber': {
+      ...apical,
+      centre: mixPoints(mitralCenter, tricuspidCenter, 0.2),
+      inPlane: [lvApex, mitralCenter, tricuspidCenter],
+      rotationDeg: 75,
+    },
+    'apical-5-chamber': {
+      ...apical,
+      centre: mixPoints(landmarks.aorticCenter, mitralCenter, 0.28),
+      rotationDeg: 75,
+    },
+    'apical-2-chamber': {
+      ...apical,
+      centre: mitralCenter,
+      inPlane: [lvApex],
+      rotationDeg: 12,
+    },
+    'apical-3-chamber': {
+      ...apical,
+      centre: mixPoints(mitralCenter, landmarks.aorticCenter, 0.2),
+      inPlane: [lvApex, mitralCenter, landmarks.aorticCenter],
+      rotationDeg: 315,
+    },
+    'apical-rv-focused': {
+      ...apical,
+      window: movePoint(window, 10, 4, -10),
+      centre: tricuspidCenter,
+      inPlane: [lvApex, landmarks.tricuspidAnnulusLateral],
+      rotationDeg: 75,
+    },
+  };
+}
+
+function getBodyPlanes({ landmarks }) {
+  const { subcostalWindow, mitralCenter, tricuspidCenter } = landmarks;
+  return {
+    'subcostal-4-chamber': {
+      window: subcostalWindow,
+      centre: mixPoints(tricuspidCenter, landmarks.lvCenter, 0.6),
+      inPlane: [landmarks.laCenter, tricuspidCenter, landmarks.lvMidLevel],
+      rotationDeg: 100,
+      depthMm: 190,
+    },
+    'subcostal-ivc': {
+      window: subcostalWindow,
+      centre: landmarks.ivcHepatic,
+      inPlane: [landmarks.ivcJunction, landmarks.ivcDistal],
+      rotationDeg: 0,
+      depthMm: 160,
+    },
+    'abdominal-aorta': {
+      window: movePoint(subcostalWindow, 14, -48, 0),
+      centre: mixPoints(
+        landmarks.abdominalAortaProximal,
+        landmarks.infrarenalAorta,
+        0.3,
+      ),
+      inPlane: [
+        landmarks.abdominalAortaProximal,
+        landmarks.abdominalAortaDistal,
+      ],
+      rotationDeg: 0,
+      depthMm: 140,
+    },
+    suprasternal: {
+      window: landmarks.suprasternalWindow,
+      centre: landmarks.aorticArch,
+      inPlane: [landmarks.ascendingAorta, landmarks.proximalDescendingAorta],
+      rotationDeg: 20,
+      depthMm: 140,
+    },
+  };
+}
+
+/** The plane definitions for one anatomy, by view id. */
+export function getViewPlanes(anatomy) {
+  return {
+    ...getParasternalPlanes(anatomy),
+    ...getApicalPlanes(anatomy),
+    ...getBodyPlanes(anatomy),
+  };
+}
