@@ -6,6 +6,8 @@ import {
 } from '../../../src/content/references';
 import { SCHEMAS_BY_KIND } from '../../../src/content/references/schemas';
 import { getSource, SOURCES } from '../../../src/content/sources';
+import { GUIDELINES } from '../../../src/content/sources/guidelines';
+import { STUDIES } from '../../../src/content/sources/studies';
 
 const getIds = items => items.map(item => item.id);
 const getReferencesOfKind = kind =>
@@ -27,6 +29,10 @@ describe('reference content', () => {
     ['segmentMap', 1],
   ])('kind %s has %i entries', (kind, expectedCount) => {
     expect(getReferencesOfKind(kind)).toHaveLength(expectedCount);
+  });
+
+  test('every citation passes its schema', () => {
+    expect(getIds(SOURCES)).toEqual(getIds([...GUIDELINES, ...STUDIES]));
   });
 
   test('reference ids and source ids are unique', () => {

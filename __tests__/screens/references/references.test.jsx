@@ -77,6 +77,15 @@ describe('reference detail', () => {
     expect(detail.getByLabelText('Severe: < 1.0 cm²')).toBeOnTheScreen();
   });
 
+  test('the limits in a list of signs follow the unit system', async () => {
+    const detail = await openDetail(
+      'tamponade-signs',
+      'tamponade',
+      'alternative',
+    );
+    expect(detail.getByText(/The IVC is wider than 21 mm/)).toBeOnTheScreen();
+  });
+
   test('a related calculator opens from the reference', async () => {
     const detail = await openDetail('lvot-diameter', 'LVOT diameter');
     fireEvent.press(detail.getByTestId('calculator-row-stroke-volume'));

@@ -1,3 +1,4 @@
+import { parseContentList } from '../parseContentList';
 import { CATALOGUE } from './catalogue';
 import { getAttribution } from './rangeText';
 import { SCHEMAS_BY_KIND } from './schemas';
@@ -6,8 +7,8 @@ export { getAttribution, getRangeRows, getReferenceSummary } from './rangeText';
 
 function parseGroupEntries({ id: groupId, entries }) {
   return Object.entries(entries).flatMap(([kind, entriesOfKind]) =>
-    entriesOfKind.map(entry => ({
-      ...SCHEMAS_BY_KIND[kind].parse(entry),
+    parseContentList(SCHEMAS_BY_KIND[kind], entriesOfKind).map(entry => ({
+      ...entry,
       kind,
       groupId,
     })),

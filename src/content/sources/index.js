@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseContentList } from '../parseContentList';
 import { GUIDELINES } from './guidelines';
 import { STUDIES } from './studies';
 
@@ -21,7 +22,10 @@ const sourceSchema = z
     }`,
   }));
 
-export const SOURCES = z.array(sourceSchema).parse([...GUIDELINES, ...STUDIES]);
+export const SOURCES = parseContentList(sourceSchema, [
+  ...GUIDELINES,
+  ...STUDIES,
+]);
 
 const sourcesById = new Map(SOURCES.map(source => [source.id, source]));
 

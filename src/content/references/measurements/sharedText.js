@@ -18,7 +18,7 @@ export const RV_PERFORMANCE_LIMIT =
 export const AORTIC_SIZE_LIMIT =
   'The aorta widens with age and with body size.';
 export const E_PRIME_LIMIT =
-  'The velocity is unreliable with annular calcification, a mitral prosthesis or pericardial constriction.';
+  'The velocity is unreliable with annular calcification, a mitral prosthesis or pericardial constriction. The grading steps use the limit for any age, and the limits by age are an optional alternative.';
 export const FILLING_PRESSURE_LIMIT =
   'The threshold supports raised filling pressure. It is not the upper limit of a healthy population.';
 export const MITRAL_INFLOW_METHOD =

@@ -4,11 +4,15 @@ import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { useTheme } from '../../../context/ThemeContext';
+import { useWindowSize } from '../../../hooks/useWindowSize';
 import { TERRITORY_COLORS } from '../../../theme/territoryColors';
 import { FONT_FAMILIES } from '../../../theme/typography';
 import { getSegmentShape, MAP_SIZE } from './bullseyeGeometry';
 
 const HALF_SIZE = MAP_SIZE / 2;
+const MAX_WIDTH = 420;
+/** Small enough for the whole map to fit the height of the window. */
+const LANDSCAPE_PHONE_WIDTH = 300;
 const SEGMENT_GAP = 3;
 const WALL_LABEL_FONT_SIZE = 13;
 /** `baselineY` is measured before the rotation about the centre of the map. */
@@ -66,6 +70,7 @@ function SegmentButton({ segment, color, isSelected, onSelect }) {
 /** The 17-segment polar map. Each segment carries its number and artery, so colour is not the only signal. */
 export function Bullseye({ segments, selectedSegment, onSelect }) {
   const { colors, colorScheme } = useTheme();
+  const { isLandscape, isTablet } = useWindowSize();
   const getSegmentColors = segment => {
     const { fill, text } = TERRITORY_COLORS[colorScheme][segment.territoryId];
     return segment === selectedSegment
@@ -73,7 +78,11 @@ export function Bullseye({ segments, selectedSegment, onSelect }) {
       : { fill, text };
   };
   return (
-    <View style={tw`aspect-square w-full max-w-105 self-center`}>
+    <View
+      style={tw.style('aspect-square w-full self-center', {
+        maxWidth: isLandscape && !isTablet ? LANDSCAPE_PHONE_WIDTH : MAX_WIDTH,
+      })}
+    >
       <Svg
         aria-hidden
         width="100%"
