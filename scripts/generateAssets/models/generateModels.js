@@ -1,25 +1,22 @@
 import fs from 'node:fs';
-import path from 'node:path';
-import { PROJECT_DIRECTORY } from '../../support/projectDirectory';
+import { MODEL_PATHS } from '../../labHarness/labHarness';
+import { withHarness } from '../withHarness';
 import { createHeartMeshes } from './createHeartMeshes';
 import { createProbeMesh } from './createProbeMesh';
 import { createRibMesh } from './createRibMesh';
 import { createSkinMesh } from './createSkinMesh';
 import { encodeGlb } from './encodeGlb';
 
-function writeModel(fileName, meshes) {
-  const outputPath = path.join(PROJECT_DIRECTORY, 'assets/models', fileName);
-  fs.writeFileSync(outputPath, encodeGlb(meshes));
-}
-
-export async function generateMannequinModel(harness) {
-  writeModel('mannequin.glb', {
+export async function generateMannequinModel() {
+  const meshes = await withHarness(async harness => ({
     skin: await createSkinMesh(harness),
-    probe: createProbeMesh(),
     ribs: await createRibMesh(harness),
-  });
+    probe: createProbeMesh(),
+  }));
+  fs.writeFileSync(MODEL_PATHS.mannequin, encodeGlb(meshes));
 }
 
-export async function generateHeartModel(harness, caseIds) {
-  writeModel('heart.glb', await createHeartMeshes(harness, caseIds));
+export async function generateHeartModel() {
+  const meshes = await withHarness(createHeartMeshes);
+  fs.writeFileSync(MODEL_PATHS.heart, encodeGlb(meshes));
 }

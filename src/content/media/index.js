@@ -2,9 +2,9 @@ import { parseContentList } from '../parseContentList';
 import clinicalManifest from './clinicalManifest.json';
 import { INTERFACE_ASSETS } from './interfaceAssets';
 import { mediaAssetSchema } from './mediaAssetSchema';
+import { ILLUSTRATION_ASSETS, MODEL_ASSETS } from './modelAssets';
 import { OVERLAY_ASSETS } from './overlayAssets';
 import { SIMULATED_ASSETS } from './simulatedAssets';
-import { MODEL_ASSETS } from './modelAssets';
 
 export { createAppAsset } from './createAppAsset';
 
@@ -18,6 +18,7 @@ export const MEDIA_ASSETS = parseContentList(mediaAssetSchema, [
   ...SIMULATED_ASSETS,
   ...OVERLAY_ASSETS,
   ...MODEL_ASSETS,
+  ...ILLUSTRATION_ASSETS,
 ]);
 
 const assetsById = new Map(MEDIA_ASSETS.map(asset => [asset.id, asset]));

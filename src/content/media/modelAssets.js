@@ -1,4 +1,5 @@
 import { createAppAsset } from './createAppAsset';
+import { ILLUSTRATION_FILES } from './illustrationFiles';
 
 export const MODEL_ASSETS = [
   createAppAsset({
@@ -18,3 +19,7 @@ export const MODEL_ASSETS = [
     changes: 'Generated from the simulator’s anatomy.',
   }),
 ];
+
+export const ILLUSTRATION_ASSETS = ILLUSTRATION_FILES.map(file =>
+  createAppAsset({ ...file, changes: 'Rendered from the app’s 3D models.' }),
+);

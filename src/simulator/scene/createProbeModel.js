@@ -86,9 +86,10 @@ export function createProbeModel(models) {
 
   function updateProbe(state, probeFrame, camera, timeSeconds) {
     const { position } = state.pose;
+    // The skin is not deformed, so the probe is pressed in only when the fan shows.
     orientMesh(
       probe,
-      position,
+      state.isSeeInside ? probeFrame.origin : position,
       probeFrame.marker,
       normal.copy(probeFrame.beam).negate(),
     );

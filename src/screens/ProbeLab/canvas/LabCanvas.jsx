@@ -46,17 +46,15 @@ class CanvasBoundary extends Component {
 
 /**
  * The one GL canvas behind the lab. It draws the sector and the mannequin in
- * the session's `viewports`, and holds a GL context only while `isActive`.
- * Remount it with a new key to retry after an error.
+ * the session's `viewports`. Mount it only while its screen is focused, because
+ * a hidden tab would keep rendering, and with a new key to retry after an error.
  */
-function LabCanvas({ session, isActive }) {
+function LabCanvas({ session }) {
   return (
     <View style={styles.canvas}>
-      {isActive && (
-        <CanvasBoundary session={session}>
-          <ActiveCanvas session={session} />
-        </CanvasBoundary>
-      )}
+      <CanvasBoundary session={session}>
+        <ActiveCanvas session={session} />
+      </CanvasBoundary>
     </View>
   );
 }
