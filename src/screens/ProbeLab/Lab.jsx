@@ -45,7 +45,7 @@ function FocusedLab(slots) {
   return (
     <View {...viewports.root} style={tw`flex-1`}>
       <StatusBar barStyle="light-content" />
-      <LabCanvas key={canvasKey} session={session} isActive />
+      <LabCanvas key={canvasKey} session={session} />
       {hasFailed ? (
         <>
           {slots.header}

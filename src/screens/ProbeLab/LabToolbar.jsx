@@ -24,8 +24,8 @@ export function LabToolbar() {
       horizontal
       accessibilityRole="toolbar"
       alwaysBounceHorizontal={false}
-      style={tw`shrink-0 grow-0 border-b border-gray-800 bg-black`}
-      contentContainerStyle={tw`grow gap-0.5 px-1 pb-0.5`}
+      style={tw`shrink-0 grow-0`}
+      contentContainerStyle={tw`grow gap-0.5 px-2 pb-0.5`}
     >
       <ToolButton
         testID="adjust-button"

@@ -22,13 +22,11 @@ function LabControls({ layout, viewports, meter }) {
     return <AdjustPanel />;
   }
   return (
-    <>
-      {meter ?? <MatchMeter hasGuideButton={!layout.hasGuidePanel} />}
-      <ProbePanel
-        viewportProps={viewports.mannequin}
-        isCompact={layout.isProbePanelCompact}
-      />
-    </>
+    <ProbePanel
+      meter={meter ?? <MatchMeter hasGuideButton={!layout.hasGuidePanel} />}
+      viewportProps={viewports.mannequin}
+      isCompact={layout.isProbePanelCompact}
+    />
   );
 }
 
@@ -52,7 +50,7 @@ export function LabWorkspace({ viewports, header, meter, panel }) {
           {!isComparing && <LabToolbar />}
           {layout.hasGuidePanel && <GuidePanel />}
         </View>
-        <View style={layout.controlsStyle}>
+        <View style={[tw`px-2 pb-1.5 pt-0.5`, layout.controlsStyle]}>
           {panel ?? (
             <LabControls layout={layout} viewports={viewports} meter={meter} />
           )}

@@ -1,7 +1,7 @@
 import { SECTOR_ASPECT_RATIO } from '../../simulator/imaging/sectorGeometry';
 
 /** The meter and both sliders, in points at a font scale of 1. */
-const PROBE_CONTROLS_HEIGHT = 136;
+const PROBE_CONTROLS_HEIGHT = 146;
 const TOOLBAR_HEIGHT = 47;
 const MAX_CONTROLS_FONT_SCALE = 1.5;
 /** The image's share of the room that it divides with the mannequin. */
@@ -56,13 +56,14 @@ export function getLabLayout(windowSize, { isImageEnlarged, hasGuidance }) {
   const { isLandscape, isTablet } = windowSize;
   const isSideBySide = isLandscape || isTablet;
   const hasGuidePanel = isTablet && hasGuidance && !isImageEnlarged;
+  const areImagesInRow = isLandscape && !isTablet;
   const getLayout = isSideBySide ? getSideBySideLayout : getStackedLayout;
   return {
     isSideBySide,
     hasGuidePanel,
     isProbePanelCompact: isImageEnlarged && !isSideBySide,
-    imagesStyle: { flex: 1, flexDirection: isLandscape ? 'row' : 'column' },
-    referenceStyle: isLandscape
+    imagesStyle: { flex: 1, flexDirection: areImagesInRow ? 'row' : 'column' },
+    referenceStyle: areImagesInRow
       ? { flex: 1, borderLeftWidth: 1 }
       : { flex: REFERENCE_FLEX, borderTopWidth: 1 },
     ...getLayout(windowSize, { isImageEnlarged, hasGuidePanel }),

@@ -9,7 +9,7 @@ import { useBackAction } from './useBackAction';
 export function ToolPanel({ title, onClose, children, testID }) {
   useBackAction(onClose);
   return (
-    <Card testID={testID} style={tw`m-2 shrink grow`}>
+    <Card testID={testID} style={tw`shrink grow`}>
       <View style={tw`flex-row items-center pl-4 pr-1`}>
         <AppText
           variant="bodyStrong"

@@ -13,9 +13,9 @@ import { updatePreferences } from '../../../redux/features/preferencesSlice';
 import { useLabSession } from '../session/LabSessionContext';
 
 const GESTURES = [
-  { Icon: Move, text: 'Drag anywhere to slide' },
+  { Icon: Move, text: 'Drag to slide' },
   { Icon: RotateCw, text: 'Twist to rotate' },
-  { Icon: MoveVertical, text: 'Two-finger drag to tilt' },
+  { Icon: MoveVertical, text: 'Two fingers to tilt' },
 ];
 const MAX_FONT_SCALE = 1.3;
 /** The tip has done its job once the probe has been slid this far. */

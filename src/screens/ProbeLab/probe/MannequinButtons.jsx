@@ -17,7 +17,7 @@ import {
 import { useLabSelector, useLabSession } from '../session/LabSessionContext';
 
 const getCornerStyle = corner =>
-  tw`absolute min-w-16 bg-gray-950/75 px-1.5 ${corner}`;
+  tw`absolute min-w-16 bg-gray-950/80 px-1.5 ${corner}`;
 
 /** The buttons in the mannequin's four corners. Orbit is a mode, so that it never competes with a probe drag. */
 export function MannequinButtons() {

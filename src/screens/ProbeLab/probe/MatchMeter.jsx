@@ -75,7 +75,7 @@ export function MatchMeter({ hasGuideButton }) {
   const fontScale = Math.min(useWindowSize().fontScale, MAX_FONT_SCALE);
   return (
     <View
-      style={tw.style('flex-row items-center gap-1.5 pl-3 pr-1', {
+      style={tw.style('flex-row items-center gap-1 pl-2.5 pr-0.5', {
         minHeight: ROW_HEIGHT * fontScale,
       })}
     >

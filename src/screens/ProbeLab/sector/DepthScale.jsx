@@ -25,6 +25,8 @@ function Tick({ layout, depthCm, rangeMm, isNumbered }) {
     isNumbered ? MAJOR_TICK_END : MINOR_TICK_END,
   );
   const number = getEdgePoint(layout, rangeMm, NUMBER_OFFSET);
+  // A number that would cross the viewport's side moves up the edge instead.
+  const overflow = Math.max(number.x + NUMBER_HALF_WIDTH - layout.width, 0);
   return (
     <>
       <Line
@@ -37,8 +39,8 @@ function Tick({ layout, depthCm, rangeMm, isNumbered }) {
       />
       {isNumbered && (
         <Text
-          x={Math.min(number.x, layout.width - NUMBER_HALF_WIDTH)}
-          y={number.y + NUMBER_BASELINE_OFFSET}
+          x={number.x - overflow}
+          y={number.y - overflow + NUMBER_BASELINE_OFFSET}
           textAnchor="middle"
           fontFamily={FONT_FAMILIES.regular}
           fontSize={NUMBER_FONT_SIZE}

@@ -40,9 +40,12 @@ export function StructureCallout({ imagePoint, layout, onExpire }) {
 
   useEffect(() => {
     const { pose } = session.getState();
-    return session.subscribe(
-      () => session.getState().pose !== pose && onExpire(),
-    );
+    return session.subscribe(() => {
+      const state = session.getState();
+      if (state.namedPoint && state.pose !== pose) {
+        onExpire();
+      }
+    });
   }, [session, onExpire]);
 
   useEffect(() => {

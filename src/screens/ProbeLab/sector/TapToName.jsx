@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import tw from 'twrnc';
@@ -6,23 +6,31 @@ import {
   convertViewportToImage,
   isInsideSector,
 } from '../../../simulator/imaging/sectorGeometry';
+import { useLabSelector, useLabSession } from '../session/LabSessionContext';
 import { StructureCallout } from './StructureCallout';
 
 /** A layer over the image that names whatever is tapped. */
 export function TapToName({ layout }) {
-  const [imagePoint, setImagePoint] = useState(null);
-  const clearImagePoint = useCallback(() => setImagePoint(null), []);
+  const session = useLabSession();
+  const imagePoint = useLabSelector(state => state.namedPoint);
+  const clearImagePoint = useCallback(
+    () => session.setState({ namedPoint: null }),
+    [session],
+  );
+  useEffect(() => clearImagePoint, [clearImagePoint]);
   const tap = useMemo(
     () =>
       Gesture.Tap()
         .runOnJS(true)
         .onStart(event => {
           const tappedPoint = convertViewportToImage(layout, event);
-          setImagePoint(
-            isInsideSector(tappedPoint, layout.depthMm) ? tappedPoint : null,
-          );
+          session.setState({
+            namedPoint: isInsideSector(tappedPoint, layout.depthMm)
+              ? tappedPoint
+              : null,
+          });
         }),
-    [layout],
+    [session, layout],
   );
 
   return (

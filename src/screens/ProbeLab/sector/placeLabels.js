@@ -2,7 +2,10 @@ import {
   areBoundsOverlapping,
   getLabelBounds,
 } from '../../../components/media/labelBounds';
-import { getStructure } from '../../../simulator/anatomy/structures';
+import {
+  getStructure,
+  getStructureIndex,
+} from '../../../simulator/anatomy/structures';
 import { getStructureRegions } from './structureRegions';
 
 /**
@@ -11,8 +14,8 @@ import { getStructureRegions } from './structureRegions';
  */
 const LABEL_RULES = {
   chamber: { priority: 0, minimumAreaMm2: 150, maximumDriftMm: 2 },
-  vessel: { priority: 1, minimumAreaMm2: 50, maximumDriftMm: 3 },
-  valve: { priority: 2, minimumAreaMm2: 12, maximumDriftMm: 12 },
+  vessel: { priority: 2, minimumAreaMm2: 50, maximumDriftMm: 3 },
+  valve: { priority: 1, minimumAreaMm2: 12, maximumDriftMm: 12 },
   wall: { priority: 3, minimumAreaMm2: 110, maximumDriftMm: 4 },
   other: { priority: 4, minimumAreaMm2: 300, maximumDriftMm: 3 },
 };
@@ -30,7 +33,13 @@ const isLabelled = ({ id, kind }) =>
     ? LABELLED_OTHER_IDS.includes(id)
     : !UNLABELLED_WALL_IDS.includes(id);
 
-const getRule = structureId => LABEL_RULES[getStructure(structureId).kind];
+// The LVOT is a chamber, but its label must not crowd out the two valves on either side of it.
+const getRule = structureId =>
+  LABEL_RULES[structureId === 'lvot' ? 'wall' : getStructure(structureId).kind];
+
+const comparePriority = (firstId, secondId) =>
+  getRule(firstId).priority - getRule(secondId).priority ||
+  getStructureIndex(firstId) - getStructureIndex(secondId);
 
 /** The cells far enough from the structure's edge to carry its label. */
 function getInteriorCells(cells) {
@@ -117,7 +126,7 @@ export function placeLabels(
     previousLabels.map(label => [label.structureId, label]),
   );
   [...new Set([...previousLabelsById.keys(), ...regions.keys()])]
-    .sort((first, second) => getRule(first).priority - getRule(second).priority)
+    .sort(comparePriority)
     .forEach(structureId => {
       const previousLabel = previousLabelsById.get(structureId);
       if (!previousLabel || !keepLabel(previousLabel)) {

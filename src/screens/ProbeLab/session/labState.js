@@ -27,6 +27,8 @@ export function createInitialLabState() {
     isComparing: false,
     isAdjusting: false,
     areLabelsVisible: false,
+    /** The image point that the learner tapped to have it named. */
+    namedPoint: null,
     isSeeInside: false,
     isOrbiting: false,
     cameraOrbit: null,

@@ -1,7 +1,6 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
-import tw from 'twrnc';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { ToolButton } from '../../../components/ToolButton';
@@ -29,7 +28,6 @@ export function GuideButton() {
         label="Guide"
         accessibilityLabel="View guide"
         onPress={() => setIsOpen(true)}
-        style={tw`min-w-14`}
       />
       <BottomSheet
         isVisible={isOpen}

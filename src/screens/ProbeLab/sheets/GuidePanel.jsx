@@ -10,7 +10,7 @@ import { ViewGuide } from './ViewGuide';
 export function GuidePanel() {
   const view = useLabSelector(selectView);
   return (
-    <Card style={tw`m-2 flex-1 overflow-hidden`}>
+    <Card style={tw`mb-1.5 ml-2 mt-1 flex-1 overflow-hidden`}>
       <ScrollView key={view.id} contentContainerStyle={tw`gap-1 p-4`}>
         <AppText variant="heading" accessibilityRole="header">
           {view.name}
