@@ -1,6 +1,6 @@
 import { getBernoulliGradient } from '../../calculation/formulas';
 import { CENTIMETRES_PER_METRE, getVtiCm } from './flow';
-import { differentiateCurve, getCurvePeak } from './periodicCurve';
+import { getCurvePeak } from './periodicCurve';
 
 const MILLIMETRES_PER_CENTIMETRE = 10;
 
@@ -83,21 +83,20 @@ function getRegurgitationValues({ haemodynamics }, { flows, volumes }) {
 }
 
 /** The annulus moves in proportion to contraction, so its velocity is excursion × contraction rate. */
-function getAnnulusValues(cycle, heart) {
+function getAnnulusValues(cycle, contractionRates, { annularExcursionMm }) {
   const { outflowClosure, atrialOnset } = cycle.eventTimesMs;
-  const rates = differentiateCurve(
-    cycle.curves.contraction,
-    cycle.periodSeconds,
+  const excursionCm = annularExcursionMm / MILLIMETRES_PER_CENTIMETRE;
+  const earlyRates = sliceCurve(
+    contractionRates,
+    cycle,
+    outflowClosure,
+    atrialOnset,
   );
-  const earlyRate = -Math.min(
-    ...sliceCurve(rates, cycle, outflowClosure, atrialOnset),
-  );
-  const getVelocity = (excursionMm, rate) =>
-    (excursionMm * rate) / MILLIMETRES_PER_CENTIMETRE;
+  const ePrime = -excursionCm * Math.min(...earlyRates);
   return {
-    septalEPrime: getVelocity(heart.septalExcursionMm, earlyRate),
-    lateralEPrime: getVelocity(heart.lateralExcursionMm, earlyRate),
-    septalSPrime: getVelocity(heart.septalExcursionMm, getCurvePeak(rates)),
+    septalEPrime: ePrime,
+    lateralEPrime: ePrime,
+    septalSPrime: excursionCm * getCurvePeak(contractionRates),
   };
 }
 
@@ -106,12 +105,13 @@ function getAnnulusValues(cycle, heart) {
  * no such flow. Velocities are in m/s, except E, A, e′ and s′ in cm/s; VTIs in cm; times in ms;
  * areas in cm²; volumes in mL; pressures in mmHg.
  */
-export function computeDopplerGroundTruth(
+export function computeDopplerGroundTruth({
   clinicalCase,
   cycle,
+  contractionRates,
   haemodynamics,
   heart,
-) {
+}) {
   return {
     heartRate: cycle.timing.heartRateBpm,
     strokeVolume: haemodynamics.volumes.ejectedMl,
@@ -119,6 +119,6 @@ export function computeDopplerGroundTruth(
     ...getOutflowValues(clinicalCase, cycle, haemodynamics.flows),
     ...getInflowValues(cycle, haemodynamics.flows),
     ...getRegurgitationValues(clinicalCase, haemodynamics),
-    ...getAnnulusValues(cycle, heart),
+    ...getAnnulusValues(cycle, contractionRates, heart),
   };
 }

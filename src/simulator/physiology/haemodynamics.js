@@ -65,6 +65,7 @@ function computeVolumes(strokeVolumeMl, parameters) {
   return {
     mitralRegurgitantMl,
     aorticRegurgitantMl,
+    tricuspidRegurgitantMl: parameters.tricuspidRegurgitantVolumeMl,
     ejectedMl: strokeVolumeMl - mitralRegurgitantMl,
     mitralInflowMl: strokeVolumeMl - aorticRegurgitantMl,
     forwardMl: strokeVolumeMl - mitralRegurgitantMl - aorticRegurgitantMl,

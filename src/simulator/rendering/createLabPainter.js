@@ -1,6 +1,7 @@
 import { Color } from 'three';
 import { getCaseAnatomy } from '../anatomy/caseAnatomy';
 import { createImager } from '../imaging/createImager';
+import { createImagingModes } from '../imaging/modes/createImagingModes';
 import { createMannequinView } from '../scene/createMannequinView';
 import { LAB_BACKGROUND_COLOR } from '../scene/sceneColors';
 import { createFrameInput, updateFrameInput } from './frameInput';
@@ -16,13 +17,13 @@ export function createLabPainter(renderer, { models, caseId, qualityLevel }) {
   renderer.setClearColor(BLACK, 0);
   const anatomy = getCaseAnatomy(caseId);
   const imager = createImager(renderer, { anatomy, qualityLevel });
+  const modes = createImagingModes(renderer, { imager, caseId });
   const mannequinView = createMannequinView(renderer, {
     models,
     caseId,
     imageTexture: imager.imageTexture,
   });
   const frame = createFrameInput();
-  const sectorDisplay = { width: 0, height: 0, zoom: 1, zoomCenter: null };
 
   function clearCanvas() {
     renderer.setScissorTest(false);
@@ -30,15 +31,6 @@ export function createLabPainter(renderer, { models, caseId, qualityLevel }) {
     renderer.clear(true, true, false);
     // Offscreen passes expect to clear to zero.
     renderer.setClearColor(BLACK, 0);
-  }
-
-  function drawSector({ viewports, zoom, zoomCenter }) {
-    selectViewport(renderer, viewports.sector);
-    sectorDisplay.width = viewports.sector.width;
-    sectorDisplay.height = viewports.sector.height;
-    sectorDisplay.zoom = zoom;
-    sectorDisplay.zoomCenter = zoomCenter;
-    imager.drawSector(sectorDisplay);
   }
 
   /**
@@ -49,13 +41,14 @@ export function createLabPainter(renderer, { models, caseId, qualityLevel }) {
     const { sector, mannequin } = state.viewports;
     updateFrameInput(frame, state, liveTimeSeconds);
     imager.renderImage(frame);
+    modes.renderMode(state, frame);
     const isSettling =
       isDrawable(mannequin) &&
       mannequinView.updateView(state, frame, elapsedSeconds);
 
     clearCanvas();
     if (isDrawable(sector)) {
-      drawSector(state);
+      modes.drawMode(state, sector);
     }
     if (isDrawable(mannequin)) {
       selectViewport(renderer, mannequin);
@@ -70,6 +63,7 @@ export function createLabPainter(renderer, { models, caseId, qualityLevel }) {
     paintFrame,
     dispose() {
       mannequinView.dispose();
+      modes.dispose();
       imager.dispose();
     },
   };

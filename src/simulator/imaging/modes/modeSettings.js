@@ -1,3 +1,5 @@
+import { MINIMUM_RANGE_MM, SECTOR_ANGLE_DEG } from '../sectorGeometry';
+
 export const MODE_IDS = ['2d', 'colour', 'm-mode', 'pw', 'cw', 'tdi'];
 const SPECTRAL_MODE_IDS = ['pw', 'cw', 'tdi'];
 
@@ -48,4 +50,39 @@ export function getVelocityRange({ mode, scalesMps, baselineShifts }) {
     maxMps: scalesMps[mode] * (1 - baselineShifts[mode]),
     minMps: -scalesMps[mode] * (1 + baselineShifts[mode]),
   };
+}
+
+/** The interval of `size` about `center`, shifted and if necessary shortened to lie within the limits. */
+function fitInterval(center, size, lowerLimit, upperLimit) {
+  const start = Math.max(
+    Math.min(center - size / 2, upperLimit - size),
+    lowerLimit,
+  );
+  return [start, Math.min(start + size, upperLimit)];
+}
+
+/** The colour box as it is drawn: inside the sector at the current depth. */
+export function getColourBoxBounds({ colourBox, depthMm }) {
+  const { centerAngleDeg, widthDeg, centerDepthMm, heightMm } = colourBox;
+  const [minAngleDeg, maxAngleDeg] = fitInterval(
+    centerAngleDeg,
+    widthDeg,
+    -SECTOR_ANGLE_DEG / 2,
+    SECTOR_ANGLE_DEG / 2,
+  );
+  const [minDepthMm, maxDepthMm] = fitInterval(
+    centerDepthMm,
+    heightMm,
+    MINIMUM_RANGE_MM,
+    depthMm,
+  );
+  return { minAngleDeg, maxAngleDeg, minDepthMm, maxDepthMm };
+}
+
+/** The ranges along the cursor that the current mode listens to: its gate, or else the whole line. */
+export function getListeningRange({ mode, gateDepthMm, depthMm }) {
+  const [startMm, endMm] = isGatedMode(mode)
+    ? fitInterval(gateDepthMm, GATE_LENGTH_MM[mode], 0, depthMm)
+    : [0, depthMm];
+  return { startMm, endMm };
 }

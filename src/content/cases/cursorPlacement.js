@@ -1,0 +1,126 @@
+import { MathUtils } from 'three';
+import {
+  DEFAULT_MODE_SETTINGS,
+  SCALE_OPTIONS_MPS,
+} from '../../simulator/imaging/modes/modeSettings';
+import {
+  SECTOR_ANGLE_DEG,
+  convertBodyToImage,
+  convertImageToPolar,
+} from '../../simulator/imaging/sectorGeometry';
+import { getFlowGeometry } from '../../simulator/physiology/heartStreams';
+import { getCurvePeak } from '../../simulator/physiology/periodicCurve';
+import { getProbeFrame } from '../../simulator/probe/probeFrame';
+import { getViewTarget } from '../views';
+import { getCaseFlow } from './caseFlow';
+import { CURSOR_SITES } from './cursorSites';
+
+const BASELINE_SHIFT = 0.4;
+// The peak should fill no more than this fraction of its side of the baseline.
+const MAX_PEAK_FRACTION = 0.88;
+const SITE_COLOUR_BOX = { widthDeg: 34, heightMm: 90 };
+const RIGHT_UPPER_VEIN_INDEX = 2;
+
+export const getCursorSite = siteId =>
+  CURSOR_SITES.find(({ id }) => id === siteId);
+
+/** False if the site is for a leak or an obstruction that the case lacks. */
+export const hasCursorSite = (caseId, { flowId }) =>
+  getCaseFlow(caseId).flows[flowId] !== null;
+
+function getSitePoint(site, { anatomy, streams }) {
+  const veins = streams.filter(({ flowId }) => flowId === 'pulmonaryVeins');
+  const [origin, mouth] = veins[RIGHT_UPPER_VEIN_INDEX].nodes;
+  return site.getPoint({
+    ...anatomy,
+    ...getFlowGeometry(anatomy),
+    rightUpperPulmonaryVein: origin.point.clone().lerp(mouth.point, 0.5),
+  });
+}
+
+/** The smallest scale that holds the site's flow, with the baseline shifted away from it. */
+function getSiteScale({ mode, flowId, direction, scaleMps }, { flows }) {
+  if (!flowId) {
+    return {
+      scaleMps: scaleMps ?? DEFAULT_MODE_SETTINGS.scalesMps[mode],
+      baselineShift: 0,
+    };
+  }
+  // A cursor through the aortic valve also crosses any obstruction below it.
+  const flow =
+    (flowId === 'aorticValve' && flows.lvotObstruction) || flows[flowId];
+  const neededMps =
+    getCurvePeak(flow.velocityCurve) / MAX_PEAK_FRACTION / (1 + BASELINE_SHIFT);
+  const options = SCALE_OPTIONS_MPS[mode];
+  return {
+    scaleMps:
+      options.find(option => option >= neededMps) ?? Math.max(...options),
+    baselineShift: -direction * BASELINE_SHIFT,
+  };
+}
+
+/**
+ * The mode settings (see DEFAULT_MODE_SETTINGS) with which a good operator examines `siteId`, from
+ * `pose` or else from the target pose of the site's first view.
+ */
+export function getSiteSettings(siteId, caseId, pose) {
+  const site = getCursorSite(siteId);
+  const caseFlow = getCaseFlow(caseId);
+  const probeFrame = getProbeFrame(
+    pose ?? getViewTarget(site.viewIds[0], caseId).pose,
+  );
+  const { angleRad, rangeMm } = convertImageToPolar(
+    convertBodyToImage(probeFrame, getSitePoint(site, caseFlow)),
+  );
+  const angleDeg = MathUtils.clamp(
+    MathUtils.radToDeg(angleRad),
+    -SECTOR_ANGLE_DEG / 2,
+    SECTOR_ANGLE_DEG / 2,
+  );
+  const { mode } = site;
+  const settings = {
+    ...DEFAULT_MODE_SETTINGS,
+    mode,
+    cursorAngleDeg: angleDeg,
+    gateDepthMm: rangeMm,
+    colourBox: {
+      ...SITE_COLOUR_BOX,
+      centerAngleDeg: angleDeg,
+      centerDepthMm: rangeMm,
+    },
+  };
+  if (mode === 'm-mode') {
+    return settings;
+  }
+  const { scaleMps, baselineShift } = getSiteScale(site, caseFlow);
+  return {
+    ...settings,
+    scalesMps: { ...settings.scalesMps, [mode]: scaleMps },
+    baselineShifts: { ...settings.baselineShifts, [mode]: baselineShift },
+  };
+}
+
+/** The sites that `viewId` shows in `mode` for this case; the first is the usual one. */
+export const listCursorSites = (caseId, viewId, mode) =>
+  CURSOR_SITES.filter(
+    site =>
+      site.mode === mode &&
+      site.viewIds.includes(viewId) &&
+      hasCursorSite(caseId, site),
+  );
+
+/** The lab state of a good operator who examines `siteId` in `viewId`: pose, depth and mode settings. */
+export function getSiteState(
+  siteId,
+  caseId,
+  viewId = getCursorSite(siteId).viewIds[0],
+) {
+  const { pose, depthMm } = getViewTarget(viewId, caseId);
+  return {
+    caseId,
+    viewId,
+    pose,
+    depthMm,
+    ...getSiteSettings(siteId, caseId, pose),
+  };
+}

@@ -1,0 +1,107 @@
+import { formatScalar } from '../../compiler/formatGlsl';
+import { COMMON_GLSL } from '../../shaders/commonGlsl';
+import {
+  FIELD_SAMPLERS_GLSL,
+  compileFieldReads,
+} from '../../shaders/fieldAccess';
+import { compileMotion } from '../../shaders/motionGlsl';
+import { PRIMITIVES_GLSL } from '../../shaders/primitivesGlsl';
+import { SCAN_GLSL } from '../../shaders/scanGlsl';
+import { STRIP_ROW_COUNT } from '../createSweep';
+import { SIGNAL_ROWS } from '../signalTable';
+import { compileFlow } from './flowGlsl';
+import { SIGNAL_GLSL } from './signalGlsl';
+import { STRIP_WRITE_GLSL } from './stripShaders';
+
+/**
+ * Samples the cursor's line: x is the sweep's column, and y runs over the listening range.
+ * Output: (velocity towards the probe in two bytes, square root of power, turbulence).
+ */
+export const createLineSampleShader = caseFlow => /* glsl */ `
+${COMMON_GLSL}${SCAN_GLSL}${FIELD_SAMPLERS_GLSL}${SIGNAL_GLSL}${compileMotion(
+  caseFlow.anatomy,
+)}${compileFlow(caseFlow)}
+uniform vec2 uListeningRange;
+uniform int uSampleCount;
+uniform float uBeamRadius, uBloodPower;
+out vec4 outColor;
+
+const float CONTRACTION_STEP = .05, METRES_PER_MM = .001;
+
+// The anatomy's own motion: displacement per unit of contraction, times the rate of contraction.
+vec3 getTissueVelocity(vec2 polar, int column) {
+  ${compileFieldReads(['pericardium'])}
+  vec3 restPoint = getRestPoint(getBodyPoint(polar)), displacement = vec3(0.);
+  float currentContraction = contraction;
+  for (float side = -.5; side < 1.; side++) {
+    contraction = currentContraction + side * CONTRACTION_STEP;
+    displacement += 2. * side * getMovedPoint(restPoint);
+  }
+  float rate = readSignal(column, ${SIGNAL_ROWS.contractionRate});
+  return displacement * (computeRamp(8., 2., pericardium) * rate * METRES_PER_MM / CONTRACTION_STEP);
+}
+
+void main() {
+  int column = int(gl_FragCoord.x);
+  float range = mix(uListeningRange.x, uListeningRange.y, gl_FragCoord.y / float(uSampleCount));
+  vec2 polar = vec2(gl_FragCoord.x / uImageSize.x, range / uDepth);
+  loadMotionState(polar.x);
+  Flow flow = sampleFlow(polar, column, uBeamRadius);
+  float bloodPower = uBloodPower * flow.blood * flow.filling, tissuePower = 1. - flow.blood;
+  // Blood dominates in the flow modes, whose wall filter removes most of the tissue's echo.
+  bool isBlood = uBloodPower > 0. && flow.blood > .2;
+  vec3 velocity = flow.velocity;
+  if (!isBlood) velocity = getTissueVelocity(polar, column);
+  float power = (isBlood ? bloodPower : tissuePower) * flow.transmission * flow.transmission;
+  outColor = vec4(encodeSignal(-dot(velocity, getBeamDirection(polar))), sqrt(power), isBlood ? flow.turbulence : 0.);
+}`;
+
+/** Sums the line's samples into a spectrum. The outer edge of the envelope is the true velocity. */
+export const SPECTRUM_SHADER = /* glsl */ `
+${COMMON_GLSL}${PRIMITIVES_GLSL}${STRIP_WRITE_GLSL}
+uniform sampler2D uLineSamples;
+uniform int uSampleCount;
+uniform vec2 uVelocityRange;
+uniform bool uIsPulsed;
+uniform float uWallFilter, uLaminarFill, uBandFraction, uClickPower, uGain, uSpeckleOrigin;
+
+const float ROW_COUNT = ${formatScalar(STRIP_ROW_COUNT)};
+const float DYNAMIC_RANGE_DB = 27., PEAK_LEVEL_DB = 1., NOISE_POWER = .0028;
+const float EDGE_SPAN_FRACTION = .008, TURBULENT_FILL = .55, CLICK_REACH_MPS = .7;
+const vec2 SPECKLE_CELL = vec2(1.1, 3.2);
+
+// Power at a velocity that is deficit short of a sample's speed. Laminar flow leaves a clear window.
+float getDensity(float deficit, float speed, float turbulence, float edgeWidth) {
+  float bandWidth = uBandFraction * speed + 2. * edgeWidth;
+  float band = computeRamp(2. * bandWidth, .5 * bandWidth, deficit);
+  float fill = mix(uLaminarFill, TURBULENT_FILL, turbulence);
+  float edges = computeRamp(-edgeWidth, 2. * edgeWidth, deficit) * computeRamp(speed + 2. * edgeWidth, speed, deficit);
+  return edges * edges * mix(fill, 1., band * (1. - turbulence));
+}
+
+void main() {
+  int column = getSweepColumn();
+  float span = uVelocityRange.y - uVelocityRange.x, edgeWidth = EDGE_SPAN_FRACTION * span;
+  float velocity = uVelocityRange.y - span * gl_FragCoord.y / ROW_COUNT;
+  vec4 speckle = sampleNoise(vec3(vec2(float(column) + uSpeckleOrigin, gl_FragCoord.y) / SPECKLE_CELL, .5));
+
+  float power = 0.;
+  for (int index = 0; index < uSampleCount; index++) {
+    vec4 lineSample = texelFetch(uLineSamples, ivec2(column, index), 0);
+    float sampleVelocity = decodeSignal(lineSample.rg);
+    float deficit = (sampleVelocity < 0. ? -1. : 1.) * (sampleVelocity - velocity) + edgeWidth * speckle.z;
+    // Pulses cannot tell apart velocities that differ by the whole span: this is aliasing.
+    if (uIsPulsed) deficit = mod(deficit + edgeWidth, span) - edgeWidth;
+    power += lineSample.b * lineSample.b * getDensity(deficit, abs(sampleVelocity), lineSample.a, edgeWidth);
+  }
+  // A gate averages its samples; a continuous beam adds up everything on its line.
+  power /= uIsPulsed ? float(uSampleCount) : 9.;
+  power += uClickPower * readSignal(column, ${
+    SIGNAL_ROWS.valveClick
+  }) * exp(-computeSquare(velocity / CLICK_REACH_MPS));
+  power *= computeSquare(computeRamp(.5 * uWallFilter, uWallFilter + 1e-4, abs(velocity) + 1e-4));
+
+  float levelDb = .5 * convertToDecibels(power + NOISE_POWER) + 7. * speckle.x + 3. * speckle.y + uGain - PEAK_LEVEL_DB;
+  float level = clamp(1. + levelDb / DYNAMIC_RANGE_DB, 0., 1.);
+  writeStripTexel(column, level * (.35 + .65 * level));
+}`;

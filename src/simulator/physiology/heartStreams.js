@@ -1,0 +1,185 @@
+// Distances are in mm. Node arguments: point, radius, relative speed.
+import { Vector3 } from 'three';
+import { getCurvePeak } from './periodicCurve';
+import {
+  createJet,
+  createNode,
+  getDirection,
+  getOrificeRadiusMm,
+  movePoint,
+} from './streamShapes';
+
+// Forward flow that is faster than this breaks up into a jet.
+const STENOTIC_AORTIC_VELOCITY_MPS = 2;
+const STENOTIC_MITRAL_VELOCITY_MPS = 1.7;
+// Outflow runs between the axis of the aortic root (0) and the line from the apex (1).
+const OUTFLOW_APICAL_WEIGHT = 0.65;
+// A regurgitant jet reaches further with the square root of its volume.
+const LEAK_BASE_LENGTH_MM = 9;
+const LEAK_LENGTH_MM_PER_ROOT_ML = 6;
+
+/** The points and directions that the streams, and an operator's cursor, are laid along. */
+export function getFlowGeometry({ landmarks, flowAxes, layout, parameters }) {
+  const getValvePoint = (valveName, point) =>
+    new Vector3(
+      ...layout.convertToBody(layout.getValvePoint(valveName, point)),
+    );
+  const outflowDirection = new Vector3()
+    .copy(flowAxes.aortic)
+    .lerp(
+      getDirection(landmarks.lvApexEpicardial, landmarks.aorticCenter),
+      OUTFLOW_APICAL_WEIGHT,
+    )
+    .normalize();
+  const getOutflowPoint = distanceMm =>
+    movePoint(landmarks.aorticCenter, outflowDirection, distanceMm);
+  return {
+    outflowDirection,
+    getOutflowPoint,
+    aorticOrifice: getValvePoint('aortic', [0, 0, 8]),
+    obstructionOrifice: getOutflowPoint(-16),
+    mitralDirection: getDirection(landmarks.mitralCenter, landmarks.lvApex),
+    mitralCoaptation: getValvePoint('mitral', [
+      2,
+      -3.5 * layout.annulusScale,
+      parameters.mitralTentingMm - 1,
+    ]),
+    tricuspidDirection: getDirection(
+      landmarks.tricuspidCenter,
+      landmarks.lvApexEpicardial,
+    ),
+    tricuspidCoaptation: getValvePoint('tricuspid', [0, 3, 5]),
+  };
+}
+
+/** Laminar filling: it gathers in the atrium, is fastest at the leaflet tips and fades towards the apex. */
+function createInflowNodes(flow, annulusCenter, direction, ventricleLengthMm) {
+  const radiusMm = getOrificeRadiusMm(flow);
+  const createAxialNode = (distanceMm, radiusRatio, speed) =>
+    createNode(
+      movePoint(annulusCenter, direction, distanceMm),
+      radiusRatio * radiusMm,
+      speed,
+    );
+  return [
+    createAxialNode(-34, 1.5, 0.2),
+    createAxialNode(-6, 1.15, 0.65),
+    createAxialNode(7, 1, 1),
+    createAxialNode(26, 1, 1),
+    createAxialNode(0.85 * ventricleLengthMm, 0.9, 0.2),
+  ];
+}
+
+function createMitralInflow({ landmarks, parameters }, geometry, flow) {
+  const { mitralCenter, mitralLeafletTips } = landmarks;
+  const direction = geometry.mitralDirection;
+  const { lvLengthMm } = parameters;
+  return getCurvePeak(flow.velocityCurve) > STENOTIC_MITRAL_VELOCITY_MPS
+    ? createJet(flow, {
+        origin: movePoint(mitralLeafletTips, direction, -4),
+        direction,
+        lengthMm: 0.75 * lvLengthMm,
+      })
+    : { nodes: createInflowNodes(flow, mitralCenter, direction, lvLengthMm) };
+}
+
+function createLvotNodes({ landmarks }, { getOutflowPoint }, flow) {
+  const radiusMm = getOrificeRadiusMm(flow);
+  return [
+    createNode(landmarks.lvApicalLevel, 14, 0.12),
+    createNode(getOutflowPoint(-36), 14, 0.42),
+    createNode(getOutflowPoint(-16), radiusMm, 1),
+    createNode(getOutflowPoint(3), radiusMm, 1),
+  ];
+}
+
+function createAorticOutflow(geometry, flow) {
+  const { aorticOrifice: origin, outflowDirection: direction } = geometry;
+  if (getCurvePeak(flow.velocityCurve) > STENOTIC_AORTIC_VELOCITY_MPS) {
+    return createJet(flow, { origin, direction, lengthMm: 55 });
+  }
+  const radiusMm = getOrificeRadiusMm(flow);
+  return {
+    nodes: [
+      createNode(origin, radiusMm, 1),
+      createNode(movePoint(origin, direction, 12), radiusMm, 1),
+      createNode(movePoint(origin, direction, 28), radiusMm, 0.7),
+    ],
+  };
+}
+
+const createLeakJet = (flow, volumeMl, origin, forwardDirection) =>
+  flow &&
+  createJet(flow, {
+    origin,
+    direction: forwardDirection.clone().negate(),
+    lengthMm:
+      LEAK_BASE_LENGTH_MM + LEAK_LENGTH_MM_PER_ROOT_ML * Math.sqrt(volumeMl),
+  });
+
+function createLeftHeartShapes(anatomy, geometry, { flows, volumes }) {
+  return {
+    mitralInflow: createMitralInflow(anatomy, geometry, flows.mitralInflow),
+    lvot: { nodes: createLvotNodes(anatomy, geometry, flows.lvot) },
+    aorticValve: createAorticOutflow(geometry, flows.aorticValve),
+    lvotObstruction:
+      flows.lvotObstruction &&
+      createJet(flows.lvotObstruction, {
+        origin: geometry.obstructionOrifice,
+        direction: geometry.outflowDirection,
+        lengthMm: 60,
+      }),
+    mitralRegurgitation: createLeakJet(
+      flows.mitralRegurgitation,
+      volumes.mitralRegurgitantMl,
+      geometry.mitralCoaptation,
+      geometry.mitralDirection,
+    ),
+    aorticRegurgitation: createLeakJet(
+      flows.aorticRegurgitation,
+      volumes.aorticRegurgitantMl,
+      geometry.aorticOrifice,
+      geometry.outflowDirection,
+    ),
+  };
+}
+
+function createRightHeartShapes({ landmarks }, geometry, { flows, volumes }) {
+  const { tricuspidCenter, rvApex } = landmarks;
+  return {
+    tricuspidInflow: {
+      nodes: createInflowNodes(
+        flows.tricuspidInflow,
+        tricuspidCenter,
+        getDirection(tricuspidCenter, rvApex),
+        new Vector3().copy(tricuspidCenter).distanceTo(rvApex),
+      ),
+    },
+    tricuspidRegurgitation: createLeakJet(
+      flows.tricuspidRegurgitation,
+      volumes.tricuspidRegurgitantMl,
+      geometry.tricuspidCoaptation,
+      geometry.tricuspidDirection,
+    ),
+  };
+}
+
+const listStreams = (shapesByFlowId, compartment) =>
+  Object.entries(shapesByFlowId)
+    .filter(([, shape]) => shape !== null)
+    .map(([flowId, shape]) => ({ flowId, compartment, ...shape }));
+
+/** The streams through the valves; see streamShapes.js. */
+export function createHeartStreams(anatomy, haemodynamics) {
+  const geometry = getFlowGeometry(anatomy);
+  return [
+    ...listStreams(
+      createLeftHeartShapes(anatomy, geometry, haemodynamics),
+      'leftHeart',
+    ),
+    ...listStreams(
+      createRightHeartShapes(anatomy, geometry, haemodynamics),
+      'rightHeart',
+    ),
+  ];
+}
