@@ -17,6 +17,10 @@ const CENTRE_LATERAL_WEIGHT = 0.08;
 const WINDOW_WEIGHT = 0.7;
 const CROSS_AXIS_WEIGHT = 40;
 const ROTATION_WEIGHT = 0.2;
+const EXCESS_TILT_WEIGHT = 2;
+
+// Leaves the learner room to overshoot before the control's limit.
+const COMFORTABLE_TILT_DEG = 35;
 
 const SEARCH_STEPS = [8, 4, 2, 1, 0.5, 0.25, 0.1];
 const POSITION_KEYS = ['x', 'y'];
@@ -49,6 +53,8 @@ function getCost(pose, plane, skinPoint) {
     WINDOW_WEIGHT * skinPoint.distanceTo(pose.position),
     ROTATION_WEIGHT *
       getRotationDifferenceDeg(pose.rotationDeg, plane.rotationDeg),
+    EXCESS_TILT_WEIGHT *
+      Math.max(Math.abs(pose.tiltDeg) - COMFORTABLE_TILT_DEG, 0),
     plane.crossAxis ? CROSS_AXIS_WEIGHT * frame.marker.dot(plane.crossAxis) : 0,
     ...(plane.inPlane ?? []).map(
       point => convertBodyToImage(frame, point).elevationMm,
