@@ -184,6 +184,7 @@ export const REGURGITATION_TABLES = [
       {
         name: 'Effective regurgitant orifice, five-grade scheme',
         unit: 'cm²',
+        note: 'This scheme, from Hahn 2017, divides severe TR into three grades.',
         bands: {
           Mild: '(-∞, 0.20)',
           Moderate: '[0.20, 0.40)',
