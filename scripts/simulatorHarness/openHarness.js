@@ -6,6 +6,7 @@ import { launchChromium } from '../support/launchChromium';
 const BUILT_IN_MODULES = {
   imaging: path.join(__dirname, 'page/imaging.js'),
   sampling: path.join(__dirname, 'page/sampling.js'),
+  timing: path.join(__dirname, 'page/timing.js'),
 };
 
 async function bundlePage(pageModules) {

@@ -33,7 +33,7 @@ function getParasternalPlanes({ landmarks, flowAxes }) {
       depthMm: 160,
     },
     'rv-inflow': {
-      window,
+      window: movePoint(window, 5, -3, 0),
       centre: landmarks.tricuspidCenter,
       inPlane: [landmarks.raCenter, landmarks.rvCenter],
       rotationDeg: 315,
@@ -42,8 +42,12 @@ function getParasternalPlanes({ landmarks, flowAxes }) {
     'rv-outflow': {
       window,
       centre: landmarks.pulmonaryCenter,
-      inPlane: [landmarks.pulmonaryBifurcation],
-      rotationDeg: 345,
+      inPlane: [
+        landmarks.rightPulmonaryArtery,
+        landmarks.leftPulmonaryArtery,
+        mixPoints(landmarks.rvotCenter, landmarks.lvMidLevel, 0.2),
+      ],
+      rotationDeg: 330,
       depthMm: 130,
     },
     'psax-aortic': {
@@ -51,7 +55,7 @@ function getParasternalPlanes({ landmarks, flowAxes }) {
       centre: mixPoints(
         landmarks.aorticCenter,
         landmarks.aorticSinusCenter,
-        0.7,
+        0.55,
       ),
       crossAxis: mixPoints(flowAxes.aortic, longAxis.clone().negate(), 0.5),
     },
@@ -86,8 +90,8 @@ function getApicalPlanes({ landmarks }) {
     },
     'apical-5-chamber': {
       ...apical,
-      centre: mixPoints(landmarks.aorticCenter, mitralCenter, 0.28),
-      rotationDeg: 75,
+      centre: mixPoints(landmarks.aorticCenter, mitralCenter, 0.14),
+      rotationDeg: 79,
     },
     'apical-2-chamber': {
       ...apical,
@@ -129,12 +133,8 @@ function getBodyPlanes({ landmarks }) {
       depthMm: 160,
     },
     'abdominal-aorta': {
-      window: movePoint(subcostalWindow, 14, -48, 0),
-      centre: mixPoints(
-        landmarks.abdominalAortaProximal,
-        landmarks.infrarenalAorta,
-        0.3,
-      ),
+      window: landmarks.abdominalWindow,
+      centre: landmarks.infrarenalAorta,
       inPlane: [
         landmarks.abdominalAortaProximal,
         landmarks.abdominalAortaDistal,

@@ -10,9 +10,9 @@ const SYSTOLIC_DISTENSION_MM = 0.5;
 
 /** Right, left and non-coronary sinus centres in the annular plane. */
 const SINUS_CENTERS = [
-  [0, 5.4],
-  [4.7, -2.7],
-  [-4.7, -2.7],
+  [0, 6.4],
+  [5.5, -3.2],
+  [-5.5, -3.2],
 ];
 
 /** Nodes from the sinuses to the start of the arch. */
@@ -35,7 +35,7 @@ export function getAscendingAortaNodes(
 
 export function createAorticRoot(parameters, layout) {
   const sinusRadiusMm =
-    parameters.lvotDiameterMm / 2 + 0.8 + parameters.aorticRootDilationMm;
+    parameters.lvotDiameterMm / 2 + 0.2 + parameters.aorticRootDilationMm;
   const sinuses = SINUS_CENTERS.map(([x, y]) =>
     createSphere(
       layout.getValvePoint('aortic', [x, y, SINUS_LEVEL_MM]),
@@ -44,7 +44,7 @@ export function createAorticRoot(parameters, layout) {
   );
   return {
     aorta: {
-      blend: 2,
+      blend: 1.5,
       parts: [
         ...sinuses,
         createTube(...getAscendingAortaNodes(parameters, layout)),

@@ -10,27 +10,27 @@ import {
   createTube,
 } from './shapes';
 
-const FOSSA_OVALIS_CENTER = [-18, 11, -23];
+const FOSSA_OVALIS_CENTER = [-18, 11, -21];
 const FOSSA_THICKNESS_MM = 1;
 const SEPTAL_RIM_THICKNESS_MM = 4.5;
 
 /** Left inferior, left superior, right superior and right inferior veins, from the atrium outwards. */
 const PULMONARY_VEIN_NODES = [
   [
-    [12, -9, -31, 5.5],
-    [27, -18, -52, 4.5],
+    [12, -9, -28, 5.5],
+    [29, -19, -48, 4.5],
   ],
   [
-    [12, 3, -34, 6],
-    [38, 0, -46, 4.5],
+    [13, 3, -31, 6],
+    [38, -1, -44, 4.5],
   ],
   [
-    [-8, 5, -36, 5.5],
-    [-17, 11, -62, 4.5],
+    [-7, 4, -32, 5.5],
+    [-16, 10, -58, 4.2],
   ],
   [
-    [-11, -7, -35, 5.5],
-    [-30, -10, -62, 4.5],
+    [-10, -7, -31, 5.5],
+    [-30, -12, -56, 4.2],
   ],
 ];
 const APPENDAGE_NODES = [
@@ -58,9 +58,9 @@ const getRightAtrialOffset = ({ rightAtrialDilationMm }, { tricuspidOffset }) =>
   );
 
 export const getAtrialCenters = (parameters, layout) => ({
-  left: translatePoint([1, -1.5, -22], getLeftAtrialOffset(parameters)),
+  left: translatePoint([2, -1.5, -20], getLeftAtrialOffset(parameters)),
   right: translatePoint(
-    [-36, 23, -14.5],
+    [-35, 24.5, -11.5],
     getRightAtrialOffset(parameters, layout),
   ),
   fossaOvalis: translatePoint(
@@ -95,12 +95,12 @@ export function createLeftAtrium(parameters, layout) {
       parts: [
         createEllipsoid(
           centers.left,
-          [25.5, 17, 20.5].map(radius => radius + dilationMm),
+          [23, 17, 19].map(radius => radius + dilationMm),
           [0, -0.3, 1],
         ),
         createTube(
           [0, -3, -4, vestibuleRadiusMm],
-          [-2, 0, -15, vestibuleRadiusMm],
+          translatePoint([12, 11.5, -24, 14.5], offset),
         ),
       ],
       offset: createFillingOffset(2, 0),
@@ -148,7 +148,7 @@ export function createRightAtrium(parameters, layout) {
       parts: [
         createEllipsoid(
           centers.right,
-          [19, 20, 20.5].map(
+          [19, 20, 18.5].map(
             radius => radius + parameters.rightAtrialDilationMm,
           ),
           [0.1, 0, 1],
@@ -156,11 +156,11 @@ export function createRightAtrium(parameters, layout) {
         ),
         createTube(
           getValvePoint('tricuspid', [0, 0, -3, vestibuleRadiusMm]),
-          [-25, 18, -20, 15],
+          [-25, 21, -17, 15],
         ),
         createTube(
-          getAtrialPoint([-33, 38, -12, 10]),
-          getAtrialPoint([-21, 55, -6, 4.5]),
+          getAtrialPoint([-27, 37, -15, 14.5]),
+          getAtrialPoint([-24, 48, -12, 8]),
         ),
       ],
       offset: createFillingOffset(1.4, 7),
@@ -169,7 +169,7 @@ export function createRightAtrium(parameters, layout) {
       [-27, 34, -26, 9.5],
       ...SVC_NODES.map(convertToHeart),
     ),
-    ivcInlet: createTube([-42, 12, -17, 9.5], convertToHeart(IVC_JUNCTION)),
+    ivcInlet: createTube([-42, 14, -12, 11], convertToHeart(IVC_JUNCTION)),
     rightAtrium: {
       blend: 5,
       parts: ['rightAtrialBody', 'superiorVenaCava', 'ivcInlet'],

@@ -22,7 +22,7 @@ import { createEllipsoid, createReference, createTube } from './shapes';
 const RIB_CENTER_OFFSET_MM = 6;
 const RIB_HALF_THICKNESS_MM = 3.2;
 const THIRD_INTERCOSTAL_SPACE_Y_MM = 56;
-const STERNUM_HALF_WIDTH_MM = 13;
+const STERNUM_HALF_WIDTH_MM = 12;
 const STERNUM_TOP_Y_MM = 128;
 const XIPHOID_TIP_Y_MM = -6;
 

@@ -36,7 +36,7 @@ function createHeartToBody(parameters, rvOffset) {
 
 function createValveFrames({ aorticOffset, tricuspidOffset, pulmonaryOffset }) {
   return {
-    mitral: createFrame([0, -2, 0], [0, 0.12, 1], [0, 1, 0]),
+    mitral: createFrame([0, -2, 0], [0, 0.06, 1], [0, 1, 0]),
     aortic: createFrame(
       translatePoint([1.5, 24.5, -1], aorticOffset),
       [0.05, 0.46, -0.89],
@@ -44,7 +44,7 @@ function createValveFrames({ aorticOffset, tricuspidOffset, pulmonaryOffset }) {
     ),
     tricuspid: createFrame(
       translatePoint([-38, 29.5, 7], tricuspidOffset),
-      [0.1, 0.04, 1],
+      [0.16, 0.13, 1],
       [0.82, -0.57, 0],
     ),
     pulmonary: createFrame(

@@ -43,7 +43,11 @@ function getHeartLandmarks(parameters, layout) {
     anterolateralPapillary: getLvPoint(PAPILLARY_MUSCLE_NODES.anterolateral[1]),
     posteromedialPapillary: getLvPoint(PAPILLARY_MUSCLE_NODES.posteromedial[1]),
     mitralCenter,
-    mitralLeafletTips: getLvPoint([0, 0, 17]),
+    mitralLeafletTips: [
+      layout.lvCenter[0],
+      layout.lvCenter[1],
+      parameters.mitralTentingMm + 10.5,
+    ],
     mitralAnnulusSeptal: translatePoint(
       mitralCenter,
       SEPTAL_DIRECTION,
@@ -70,6 +74,7 @@ function getHeartLandmarks(parameters, layout) {
     pulmonaryCenter: getValvePoint('pulmonary', [0, 0, 0]),
     pulmonaryBifurcation: pulmonaryNodes.trunk[2],
     rightPulmonaryArtery: pulmonaryNodes.right[1],
+    leftPulmonaryArtery: pulmonaryNodes.left[1],
     laCenter: atrialCenters.left,
     raCenter: atrialCenters.right,
     fossaOvalis: atrialCenters.fossaOvalis,
@@ -96,7 +101,8 @@ function getBodyLandmarks(parameters, layout) {
     ivcHepatic: translatePoint(ivcNodes[1], [0, -10, 0]),
     ivcDistal: ivcNodes[2],
     hepaticVein: MIDDLE_HEPATIC_VEIN_NODES[1],
-    subcostalWindow: [-6, -48, -2],
+    subcostalWindow: [-8, -52, -2],
+    abdominalWindow: [7, parameters.aneurysmDiameterMm ? -138 : -108, -2],
     suprasternalWindow: [4, 160, -73],
   };
 }

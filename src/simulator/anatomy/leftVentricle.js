@@ -25,9 +25,9 @@ const INFARCT_THINNING_FRACTION = 0.4;
 /** Nodes from tip to base, measured from the long axis of the normal LV. */
 export const PAPILLARY_MUSCLE_NODES = {
   anterolateral: [
-    [14.5, 1, 31, 2.2],
-    [17.5, 0.5, 42, 4.8],
-    [18.5, -1, 58, 4.6],
+    [15.5, 0, 31, 2.2],
+    [18.8, -0.5, 42, 5],
+    [19, -1.5, 57, 5],
   ],
   posteromedial: [
     [-8.5, -12, 32, 2.2],

@@ -15,18 +15,18 @@ export function getPulmonaryNodes(
     trunk: [
       getValvePoint('pulmonary', [0, 0, 2, 10.5]),
       dilate(getValvePoint('pulmonary', [0, 0, 12, 11.5])),
-      getBranchNode([41, 26, -21, 11]),
+      getBranchNode([40, 27, -18, 11]),
     ],
     right: [
-      getBranchNode([41, 27, -24, 8.5]),
-      getBranchNode([37, 26, -43, 8]),
+      getBranchNode([40, 28, -22, 8.5]),
+      getBranchNode([38, 28, -41, 8]),
       dilate(convertToHeart([-18, 86, -114, 8])),
       convertToHeart([-46, 81, -116, 7.5]),
     ],
     left: [
-      getBranchNode([44, 22, -21, 8.5]),
-      getBranchNode([55, 7, -22, 7.5]),
-      getBranchNode([65, -8, -19, 6]),
+      getBranchNode([43, 23, -18, 8.5]),
+      getBranchNode([52, 7, -19, 7.5]),
+      getBranchNode([60, -8, -17, 6]),
     ],
   };
 }

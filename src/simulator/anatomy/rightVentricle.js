@@ -99,8 +99,8 @@ export function createRightVentricle(parameters, layout) {
         ),
         createTube(...nodes.margin),
         createTube(
-          transformNode([-6, 35, 54, 5.5], 0.5),
-          transformNode([6, 45, 26, 11], 0.5),
+          transformNode([-3, 36, 54, 6.5], 0.5),
+          transformNode([10, 46, 27, 12], 0.5),
         ),
       ],
       clip: [createDownstreamSide(valveFrames.tricuspid, -1)],

@@ -62,7 +62,7 @@ function createMitralValve(parameters, { annulusScale, mitralRadiiMm }) {
   const freeAngleRad = multiply(
     'mitralOpening',
     commissureWeight,
-    mix(toRadians(50), toRadians(82), anteriorWeight),
+    mix(toRadians(38), toRadians(72), anteriorWeight),
   );
   const prolapseRad =
     mitralProlapseDeg &&
@@ -89,13 +89,13 @@ function createMitralValve(parameters, { annulusScale, mitralRadiiMm }) {
       .slice(1)
       .map((point, index) => [smile[index], point]),
     tipDepthMm: mix(
-      mitralTentingMm + 2.5,
-      mitralTentingMm - 1.5,
-      'contraction',
+      mitralTentingMm + 3.5,
+      mitralTentingMm - 0.5,
+      ramp(0, 0.5, 'contraction'),
     ),
     bellyRatio: mix(0.45, -0.1, 'contraction'),
     commissureRiseMm: 0,
-    coaptationLengthMm: 4,
+    coaptationLengthMm: mix(5.5, 4, 'contraction'),
     coaptationGapMm: 0,
     tipAngleRad,
     bellyAngleRad: add(
@@ -117,7 +117,7 @@ function createMitralValve(parameters, { annulusScale, mitralRadiiMm }) {
 }
 
 function createTricuspidValve({ tricuspidRadiiMm }) {
-  const tipAngleRad = multiply(toRadians(60), 'tricuspidOpening');
+  const tipAngleRad = multiply(toRadians(50), 'tricuspidOpening');
   return {
     radiiMm: tricuspidRadiiMm,
     coaptationLines: createRadialLines([0, 3], 10, 270 + 55),
@@ -141,14 +141,14 @@ function createSemilunarValve({
   calcification = 0,
   coaptationGapMm = 0,
 }) {
-  const tipAngleRad = multiply(openingFraction * toRadians(52), opening);
+  const tipAngleRad = multiply(openingFraction * toRadians(53), opening);
   return {
     radiiMm: [radiusMm, radiusMm],
     coaptationLines: createRadialLines([0, 0], 2 * radiusMm, 270),
-    tipDepthMm: 6.5,
+    tipDepthMm: 5.5,
     bellyRatio: -0.2,
     commissureRiseMm: 7,
-    coaptationLengthMm: 3,
+    coaptationLengthMm: 4,
     coaptationGapMm,
     tipAngleRad,
     bellyAngleRad: multiply(1.4, tipAngleRad),
@@ -156,7 +156,7 @@ function createSemilunarValve({
       ? multiply(calcification, add(1.3, multiply(1.3, createNoise([3, 3, 3]))))
       : 0.05 + 0.2 * coaptationGapMm,
     tipThickeningMm: 0.5 * calcification,
-    echoLevelDb: -19 + 9 * calcification,
+    echoLevelDb: -17.5 + 8 * calcification,
   };
 }
 
@@ -172,7 +172,7 @@ function createChordae(
     return [
       createSegment(tip, [
         x,
-        mix(-7, 17, opening),
+        mix(-7, 14, opening),
         mix(mitralTentingMm + 5, 22, opening),
       ]),
       createSegment(tip, [

@@ -1,7 +1,7 @@
 // Image points are { x, y } in mm from the sector apex: +x towards the marker
 // (screen right), +y along the central beam (screen down).
 
-export const SECTOR_ANGLE_DEG = 80;
+export const SECTOR_ANGLE_DEG = 84;
 export const SECTOR_ANGLE_RAD = (SECTOR_ANGLE_DEG * Math.PI) / 180;
 /** Width of the sector divided by its depth. */
 export const SECTOR_ASPECT_RATIO = 2 * Math.sin(SECTOR_ANGLE_RAD / 2);

@@ -50,7 +50,7 @@ export const TISSUE_LAYERS = [
     levelDb: -33,
     textureDb: 15,
     edge: createEdge(-16, 0.9),
-    attenuation: 3,
+    attenuation: 2.2,
   },
   {
     label: 'liver',

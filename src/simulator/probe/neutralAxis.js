@@ -12,7 +12,7 @@ const ANCHORS = Object.values({
   parasternal: {
     centre: new Vector3(28, 58, -6),
     sigmaMm: 40,
-    axis: new Vector3(0.1, -0.38, -0.92),
+    axis: new Vector3(0.06, -0.35, -0.93),
     indentationMm: 3,
   },
   apical: {
@@ -31,7 +31,13 @@ const ANCHORS = Object.values({
   subcostal: {
     centre: new Vector3(-5, -46, -4),
     sigmaMm: 26,
-    axis: new Vector3(0.25, 0.36, -0.9),
+    axis: new Vector3(0.48, 0.34, -0.81),
+    indentationMm: 8,
+  },
+  abdominal: {
+    centre: new Vector3(7, -120, -4),
+    sigmaMm: 24,
+    axis: new Vector3(0, -0.12, -0.99),
     indentationMm: 8,
   },
   suprasternal: {

@@ -14,7 +14,7 @@ uniform mediump sampler3D uNoise;
 out vec4 outColor;
 
 const float APERTURE_RAD = .034, TIME_GAIN_DB_PER_MM = .1, MAXIMUM_TIME_GAIN_DB = 16.;
-const float NEAR_FIELD_CUT_DB = 11., STEERING_LOSS_DB = 11., ABERRATION_DB = 7., TISSUE_GAIN_DB = 3.1;
+const float NEAR_FIELD_CUT_DB = 11., STEERING_LOSS_DB = 9., ABERRATION_DB = 7., TISSUE_GAIN_DB = 3.1;
 const float SHADOW_ONSET_DB = -12., FULL_SHADOW_DB = -24.;
 
 vec4 readNoise(vec3 coordinate) { return textureLod(uNoise, coordinate, 0.) * 2. - 1.; }

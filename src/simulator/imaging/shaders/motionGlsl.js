@@ -73,7 +73,7 @@ vec3 invertRadialMotion(vec3 p) {
   float restRadius = LV_RADIUS * sqrt(max(1. - height * height, 0.));
   // The fibrous base does not contract, and extends further on the outflow side.
   float outflowShift = OUTFLOW_DELAY_MM * computeRamp(0., 22., radial.y);
-  float activation = contraction * computeRamp(outflowShift - 10., 18. + .6 * outflowShift, p.z)
+  float activation = contraction * computeRamp(outflowShift - 10., 18. + .45 * outflowShift, p.z)
     * (1. - getAkinesia(vec3(LV_CENTER.xy + radial * (restRadius / radius), p.z)));
 
   float scale = 1. - LV_SHORTENING * activation, cavityRadius = restRadius * scale;
