@@ -5,7 +5,10 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Settings from 'lucide-react-native/icons/settings';
 import { CalculatorDetailScreen } from '../screens/Calculators/CalculatorDetailScreen';
 import { CalculatorListScreen } from '../screens/Calculators/CalculatorListScreen';
+import { LessonDetailScreen } from '../screens/Lessons/LessonDetailScreen';
+import { LessonListScreen } from '../screens/Lessons/LessonListScreen';
 import { ProbeLabScreen } from '../screens/ProbeLab/ProbeLabScreen';
+import { LessonTaskScreen } from '../screens/ProbeLab/task/LessonTaskScreen';
 import { ReferenceDetailScreen } from '../screens/References/ReferenceDetailScreen';
 import { ReferenceListScreen } from '../screens/References/ReferenceListScreen';
 import { AboutScreen } from '../screens/Settings/AboutScreen';
@@ -47,7 +50,19 @@ export const TABS = [
     title: 'Lessons',
     testID: 'tab-lessons',
     icon: GraduationCap,
-    screens: [],
+    screens: [
+      {
+        name: 'LessonList',
+        component: LessonListScreen,
+        options: { title: 'Lessons' },
+      },
+      { name: 'LessonDetail', component: LessonDetailScreen },
+      {
+        name: 'LessonTask',
+        component: LessonTaskScreen,
+        options: { headerShown: false, gestureEnabled: false },
+      },
+    ],
   },
   {
     name: 'CalculatorsTab',

@@ -1,0 +1,95 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import { useCallback, useEffect, useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import tw from 'twrnc';
+import { EmptyState } from '../../components/EmptyState';
+import { ListDetailLayout } from '../../components/ListDetailLayout';
+import { getLesson, MODULES } from '../../content/lessons';
+import { useContentInsets } from '../../hooks/useContentInsets';
+import { useWindowSize } from '../../hooks/useWindowSize';
+import { selectProgressEntries } from '../../redux/features/progressSlice';
+import { CourseOverview } from './list/CourseOverview';
+import { ModuleCard } from './list/ModuleCard';
+import { LessonPlayer } from './player/LessonPlayer';
+import { PaneHeader } from './player/PaneHeader';
+
+const INITIAL_MODULE_COUNT = 2;
+
+function DetailPane({ lesson, onOpenLesson }) {
+  if (!lesson) {
+    return (
+      <EmptyState
+        icon={GraduationCap}
+        tone="accent"
+        title="Choose a lesson"
+        message="Each one takes a few minutes: see it, try it in the Probe Lab, then check what you have learnt."
+      />
+    );
+  }
+  return (
+    <View style={tw`flex-1`}>
+      <PaneHeader lesson={lesson} />
+      <LessonPlayer
+        key={lesson.id}
+        lesson={lesson}
+        onOpenLesson={onOpenLesson}
+        onClose={() => onOpenLesson(null)}
+      />
+    </View>
+  );
+}
+
+export function LessonListScreen({ navigation }) {
+  const { isWide } = useWindowSize();
+  const contentInsets = useContentInsets();
+  const [selectedId, setSelectedId] = useState(null);
+  const hasProgress = useSelector(
+    state => selectProgressEntries(state).length > 0,
+  );
+  const openLesson = useCallback(
+    lessonId =>
+      isWide
+        ? setSelectedId(lessonId)
+        : navigation.navigate('LessonDetail', { lessonId }),
+    [isWide, navigation],
+  );
+
+  // An open lesson counts as started, so resetting progress closes it.
+  useEffect(() => {
+    if (!hasProgress) {
+      setSelectedId(null);
+    }
+  }, [hasProgress]);
+
+  return (
+    <ListDetailLayout
+      list={
+        <FlatList
+          testID="lesson-list"
+          data={MODULES}
+          initialNumToRender={INITIAL_MODULE_COUNT}
+          contentContainerStyle={[
+            tw`w-full max-w-180 gap-4 self-center`,
+            contentInsets,
+          ]}
+          ListHeaderComponent={<CourseOverview onOpenLesson={openLesson} />}
+          renderItem={({ item, index }) => (
+            <ModuleCard
+              courseModule={item}
+              moduleNumber={index + 1}
+              selectedLessonId={isWide ? selectedId : null}
+              onOpenLesson={openLesson}
+            />
+          )}
+        />
+      }
+      detail={
+        <DetailPane
+          lesson={getLesson(selectedId)}
+          onOpenLesson={setSelectedId}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import Play from 'lucide-react-native/icons/play';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import tw from 'twrnc';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { getModule } from '../../../content/lessons';
+import { selectLessonProgress } from '../../../redux/features/progressSlice';
+import { Thumbnail } from '../pictures/Thumbnail';
+import { describeProgress } from './describeProgress';
+
+const THUMBNAIL_WIDTH = 112;
+
+export function ContinueCard({ lesson, isFirstVisit, onOpenLesson }) {
+  const progress = useSelector(state => selectLessonProgress(state, lesson.id));
+  const isStarted = progress.state === 'inProgress';
+  const startLabel = isFirstVisit ? 'Start the course' : 'Start lesson';
+  const label = isStarted ? 'Continue' : startLabel;
+  return (
+    <Card testID="continue-card" style={tw`gap-4 p-4`}>
+      <View style={tw`flex-row items-center gap-4`}>
+        <Thumbnail picture={lesson.thumbnail} width={THUMBNAIL_WIDTH} />
+        <View style={tw`flex-1 gap-1`}>
+          <AppText variant="overline" tone="accent">
+            {getModule(lesson.moduleId).title}
+          </AppText>
+          <AppText variant="heading">{lesson.title}</AppText>
+          <AppText variant="caption" tone="muted">
+            {isStarted ? describeProgress(lesson, progress) : lesson.summary}
+          </AppText>
+        </View>
+      </View>
+      <Button
+        testID="lesson-continue"
+        label={label}
+        accessibilityLabel={`${label}: ${lesson.title}`}
+        icon={Play}
+        onPress={() => onOpenLesson(lesson.id)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import Markdown, { MarkdownIt } from 'react-native-markdown-display';
+import tw from 'twrnc';
+import { useTheme } from '../../../context/ThemeContext';
+import { FONT_FAMILIES } from '../../../theme/typography';
+
+// An image would be fetched from the network.
+const PARSER = MarkdownIt().disable('image');
+
+function createMarkdownStyles(colors) {
+  const listMarker = tw.style('ml-1 mr-2.5', {
+    color: colors.accent,
+    fontFamily: FONT_FAMILIES.bold,
+  });
+  return {
+    body: {
+      color: colors.text,
+      fontFamily: FONT_FAMILIES.regular,
+      fontSize: 16,
+      lineHeight: 24,
+      gap: 10,
+    },
+    paragraph: tw`my-0`,
+    strong: { fontFamily: FONT_FAMILIES.semibold, fontWeight: 'normal' },
+    link: { color: colors.accent },
+    bullet_list: tw`gap-1.5`,
+    ordered_list: tw`gap-1.5`,
+    bullet_list_icon: listMarker,
+    ordered_list_icon: listMarker,
+  };
+}
+
+function LessonMarkdownView({ body }) {
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+
+  function openLink(url) {
+    navigation.navigate('SourcePage', { url });
+    // False stops the library from also opening the system browser.
+    return false;
+  }
+
+  return (
+    <Markdown
+      markdownit={PARSER}
+      style={createMarkdownStyles(colors)}
+      onLinkPress={openLink}
+    >
+      {body}
+    </Markdown>
+  );
+}
+
+export const LessonMarkdown = memo(LessonMarkdownView);
