@@ -1,7 +1,7 @@
 import { G } from 'react-native-svg';
 import { Arrow, Envelope, Label, Stroke } from '../parts/marks';
 
-const FILLING_PATTERNS = [
+const PATTERNS = [
   { name: 'Normal', eHeight: 58, eEnd: 38, aHeight: 38, ePrimeHeight: 36 },
   {
     name: 'Slow\nrelaxation',
@@ -24,27 +24,25 @@ function FillingPatterns() {
   return (
     <>
       <Stroke d="M8 132 H312 M8 166 H312" color="muted" />
-      {FILLING_PATTERNS.map(
-        ({ name, eHeight, eEnd, aHeight, ePrimeHeight }, index) => (
-          <G key={name} transform={`translate(${10 + 76 * index} 0)`}>
-            <Label at={[34, 14]} text={name} isStrong />
-            <Envelope
-              d={`M4 132 L16 ${132 - eHeight} L${eEnd} 132 H46 L55 ${
-                132 - aHeight
-              } L64 132`}
-            />
-            <Label at={[16, 122 - eHeight]} text="E" />
-            <Label at={[55, 122 - aHeight]} text="A" />
-            <Envelope
-              d={`M6 166 L16 ${166 + ePrimeHeight} L28 166 H46 L55 ${
-                166 + 0.45 * aHeight
-              } L64 166`}
-              color="calliper"
-            />
-            <Label at={[16, 176 + ePrimeHeight]} text="e′" />
-          </G>
-        ),
-      )}
+      {PATTERNS.map(({ name, eHeight, eEnd, aHeight, ePrimeHeight }, index) => (
+        <G key={name} transform={`translate(${10 + 76 * index} 0)`}>
+          <Label at={[34, 14]} text={name} isStrong />
+          <Envelope
+            d={`M4 132 L16 ${132 - eHeight} L${eEnd} 132 H46 L55 ${
+              132 - aHeight
+            } L64 132`}
+          />
+          <Label at={[16, 122 - eHeight]} text="E" />
+          <Label at={[55, 122 - aHeight]} text="A" />
+          <Envelope
+            d={`M6 166 L16 ${166 + ePrimeHeight} L28 166 H46 L55 ${
+              166 + 0.45 * aHeight
+            } L64 166`}
+            color="calliper"
+          />
+          <Label at={[16, 176 + ePrimeHeight]} text="e′" />
+        </G>
+      ))}
       <Label at={[160, 149]} text="Blood above, annulus below" color="muted" />
       <Arrow from={[176, 218]} to={[308, 218]} color="towards" />
       <Label at={[240, 205]} text="Rising LA pressure" color="towards" />
