@@ -5,6 +5,7 @@ import { PROJECT_DIRECTORY } from '../../support/projectDirectory';
 import { withHarness } from '../withHarness';
 import { writeSourceFile } from '../writeSourceFile';
 import { LESSON_STILLS } from './lessonStills';
+import { MODE_STILLS } from './modeStills';
 import { FRAME_SIZE, renderMedia } from './renderMedia';
 import { VIEW_MEDIA } from './viewMedia';
 
@@ -12,9 +13,12 @@ const MEDIA_DIRECTORY = 'assets/simulated';
 const FILE_LIST_PATH = 'src/content/media/simulatedFiles.js';
 const OVERLAYS_PATH = 'src/content/views/overlays/simulatedOverlays.json';
 const FONT_PATH = path.join(PROJECT_DIRECTORY, 'assets/fonts/Inter-Medium.ttf');
-const PAGE_MODULES = { scanner: path.join(__dirname, 'scannerPage.js') };
+const PAGE_MODULES = {
+  scanner: path.join(__dirname, 'scannerPage.js'),
+  modes: path.join(__dirname, 'modePage.js'),
+};
 
-const ALL_MEDIA = [...VIEW_MEDIA, ...LESSON_STILLS];
+const ALL_MEDIA = [...VIEW_MEDIA, ...LESSON_STILLS, ...MODE_STILLS];
 
 const getFile = ({ id, kind }) =>
   `${MEDIA_DIRECTORY}/${id}.${kind === 'loop' ? 'mp4' : 'jpg'}`;

@@ -71,8 +71,17 @@ async function renderImage(harness, media, outputPath) {
   return [request];
 }
 
-/** Writes the file for `media`. Returns its overlay entry, or undefined for a thumbnail. */
+async function renderModeStill(harness, { state }, outputPath) {
+  const request = { state, ...FRAME_SIZE, qualityLevel: 'high' };
+  const png = await harness.call('modes', 'renderFrame', request);
+  encodeJpeg(Buffer.from(png, 'base64'), FRAME_SIZE, outputPath);
+}
+
+/** Writes the file for `media`. Returns its overlay entry; thumbnails and mode stills have none. */
 export async function renderMedia(harness, media, outputPath) {
+  if (media.kind === 'modeStill') {
+    return renderModeStill(harness, media, outputPath);
+  }
   const render = media.kind === 'loop' ? renderLoop : renderImage;
   const requests = await render(harness, media, outputPath);
   return media.kind === 'thumbnail'

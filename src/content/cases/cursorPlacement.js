@@ -15,9 +15,9 @@ import { getViewTarget } from '../views';
 import { getCaseFlow } from './caseFlow';
 import { CURSOR_SITES } from './cursorSites';
 
-const BASELINE_SHIFT = 0.4;
+const BASELINE_SHIFT = 0.6;
 // The peak should fill no more than this fraction of its side of the baseline.
-const MAX_PEAK_FRACTION = 0.88;
+const MAX_PEAK_FRACTION = 0.84;
 const SITE_COLOUR_BOX = { widthDeg: 34, heightMm: 90 };
 const RIGHT_UPPER_VEIN_INDEX = 2;
 

@@ -17,8 +17,8 @@ export const GATE_LENGTH_MM = { pw: 4, tdi: 6 };
 /** The velocity at either edge of the display while the baseline is central, in ascending order. */
 export const SCALE_OPTIONS_MPS = {
   colour: [0.15, 0.25, 0.35, 0.45, 0.6, 0.75],
-  pw: [0.3, 0.4, 0.6, 0.8, 1, 1.2],
-  cw: [1, 1.5, 2, 3, 4, 6],
+  pw: [0.3, 0.4, 0.5, 0.6, 0.8, 1, 1.2],
+  cw: [1, 1.5, 2, 2.5, 3, 4, 5, 6],
   tdi: [0.1, 0.15, 0.2, 0.3],
 };
 
@@ -39,7 +39,7 @@ export const DEFAULT_MODE_SETTINGS = {
     centerDepthMm: 90,
     heightMm: 80,
   },
-  scalesMps: { colour: 0.6, pw: 0.8, cw: 3, tdi: 0.2 },
+  scalesMps: { colour: 0.6, pw: 0.8, cw: 3, tdi: 0.15 },
   baselineShifts: { colour: 0, pw: 0, cw: 0, tdi: 0 },
   sweepMmPerSecond: 50,
 };

@@ -1,3 +1,4 @@
+import { reducePrecision } from '../../../calculation/rounding';
 import { wrapPhase } from '../../physiology/periodicCurve';
 import { getVelocityRange, isStripMode } from './modeSettings';
 
@@ -10,6 +11,9 @@ const SIDE_BY_SIDE_ASPECT = 1.9;
 /** Width in points of the margin, right of the strip, that holds the scale's numbers. */
 export const STRIP_AXIS_WIDTH = 40;
 const STRIP_MARGIN = 8;
+// Both m/s and mm, in ascending order; ticks are at least MIN_TICK_SPACING points apart.
+const TICK_STEPS = [0.05, 0.1, 0.2, 0.5, 1, 2, 4, 10, 20, 50, 100];
+const MIN_TICK_SPACING = 24;
 
 /**
  * Splits an image viewport into `sector` and `strip` rectangles ({ x, y, width, height } in points,
@@ -80,4 +84,24 @@ export function convertStripToPoint(axes, { timeSeconds, value }) {
     x: rectangle.x + xFraction * rectangle.width,
     y: rectangle.y + yFraction * rectangle.height,
   };
+}
+
+/** Round values for the strip's vertical axis, each with its viewport `y`. */
+export function listStripTicks(axes) {
+  const { rectangle, topValue, bottomValue, endTimeSeconds } = axes;
+  const span = Math.abs(topValue - bottomValue);
+  const step =
+    TICK_STEPS.find(
+      candidate => (candidate / span) * rectangle.height >= MIN_TICK_SPACING,
+    ) ?? span;
+  // The tolerance keeps a tick that rounding error puts just outside the strip.
+  const firstIndex = Math.ceil(Math.min(topValue, bottomValue) / step - 1e-6);
+  const lastIndex = Math.floor(Math.max(topValue, bottomValue) / step + 1e-6);
+  return Array.from({ length: lastIndex - firstIndex + 1 }, (_, offset) => {
+    const value = reducePrecision((firstIndex + offset) * step);
+    return {
+      value,
+      y: convertStripToPoint(axes, { timeSeconds: endTimeSeconds, value }).y,
+    };
+  });
 }

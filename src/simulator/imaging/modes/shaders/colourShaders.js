@@ -39,15 +39,17 @@ uniform float uColourSeed;
 out vec4 outColor;
 
 const float BEAM_RADIUS_MM = 1.3, WALL_FILTER_FRACTION = .17;
+// Colour shows the mean velocity in the beam, whereas a spectrum's edge shows the peak.
+const float MEAN_TO_PEAK_RATIO = .72;
 // The estimator's noise is as wide as the beam and as long as the pulse; eddies are larger.
-const vec2 SPECKLE_CELL = vec2(.026, 1.7);
-const float EDDY_CELL_MM = 8., EDDY_FRACTION = .22, ESTIMATOR_NOISE_FRACTION = .13, TURBULENCE_FRACTION = .45;
+const vec2 SPECKLE_CELL = vec2(.028, 2.1);
+const float EDDY_CELL_MM = 8., EDDY_OFFSET_MM = 3., EDDY_FRACTION = .22, ESTIMATOR_NOISE_FRACTION = .19, TURBULENCE_FRACTION = .45;
 
 void main() {
   vec2 polar = uBox.xy + uBox.zw * gl_FragCoord.xy / uColourSize;
-  Flow flow = sampleFlow(polar, 0, BEAM_RADIUS_MM);
   vec4 speckle = sampleNoise(vec3(vec2(getBeamAngle(polar), polar.y * uDepth) / SPECKLE_CELL, 3.7 * uColourSeed));
-  vec4 eddies = sampleNoise(flowPoint / EDDY_CELL_MM + .35 * uColourSeed);
+  vec4 eddies = sampleNoise(getBodyPoint(polar) / EDDY_CELL_MM + .35 * uColourSeed);
+  Flow flow = sampleFlow(polar, 0, BEAM_RADIUS_MM, EDDY_OFFSET_MM * (eddies.wzy + .6 * speckle.wxy), MEAN_TO_PEAK_RATIO);
 
   float span = uVelocityRange.y - uVelocityRange.x, nyquist = .5 * span, speed = length(flow.velocity);
   float velocity = -dot(flow.velocity, getBeamDirection(polar));
@@ -55,11 +57,11 @@ void main() {
   float spread = flow.turbulence * TURBULENCE_FRACTION * speed;
   // The wall filter removes slow flow, and flow that crosses the beam.
   float strength = (abs(velocity) + .5 * spread) / (WALL_FILTER_FRACTION * nyquist) * (1. + .6 * speckle.z + .5 * eddies.y);
-  velocity += min(spread, 2. * nyquist) * speckle.y;
+  velocity += min(spread, 1.6 * nyquist) * speckle.y;
 
   float aliased = mod(velocity - uVelocityRange.x, span) + uVelocityRange.x;
   vec3 colour = getMapColour(aliased / abs(aliased > 0. ? uVelocityRange.y : uVelocityRange.x));
-  float variance = computeRamp(.35, 1.2, spread / nyquist) * computeRamp(-.35, .35, speckle.w);
+  float variance = computeRamp(.25, 1., spread / nyquist) * computeRamp(-.3, .45, speckle.w + .6 * eddies.z);
   colour = mix(colour, ${formatColour(VARIANCE_RGB)}, .85 * variance);
   float echo = flow.blood * flow.transmission * (1. + .5 * speckle.z);
   outColor = vec4(colour, min(.5 * strength, echo));

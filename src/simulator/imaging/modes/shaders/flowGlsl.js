@@ -17,7 +17,7 @@ const float END_FALLOFF = 2.5;
 // Where streams overlap, the fastest dominates. flowTraits is (turbulence, fraction of the beam filled).
 vec3 flowPoint, weightedVelocity;
 vec2 weightedTraits;
-float totalWeight, beamRadius;
+float totalWeight, beamRadius, streamSpeedRatio;
 
 void addFlow(vec3 direction, float speed, float turbulence, float radius) {
   float weight = computeSquare(speed * speed);
@@ -34,7 +34,7 @@ void addSegment(float speed, vec3 start, vec3 axis, float axisLength, vec3 start
   // The beam has a width, so it meets a narrow jet that its centre misses.
   float across = max(length(offset - along * axis) - beamRadius, 0.);
   float profile = computeRamp(EDGE_RADII, PLUG_RADII, length(vec2(across, END_FALLOFF * (along - inside))) / node.x);
-  addFlow(mix(startDirection, endDirection, fraction), speed * node.y * profile, node.z, node.x);
+  addFlow(mix(startDirection, endDirection, fraction), streamSpeedRatio * speed * node.y * profile, node.z, node.x);
 }
 
 // Upstream of an orifice, equal flow crosses every hemisphere, so speed falls with distance squared.
@@ -135,7 +135,8 @@ struct Flow {
   float filling, blood, transmission;
 };
 
-Flow sampleFlow(vec2 polar, int column, float radius) {
+// The beam has the given radius. offset displaces the streams, and speedRatio scales all but their convergence.
+Flow sampleFlow(vec2 polar, int column, float radius, vec3 offset, float speedRatio) {
   ${compileFieldReads([
     'heartBlood',
     'vessels',
@@ -144,8 +145,9 @@ Flow sampleFlow(vec2 polar, int column, float radius) {
     'displacementZ',
   ])}
   float leftHeart = min(leftVentricleAndAorta, leftAtrium), bloodDistance = min(heartBlood, vessels);
-  flowPoint = getBodyPoint(polar) - vec3(displacementX, displacementY, displacementZ);
+  flowPoint = getBodyPoint(polar) - vec3(displacementX, displacementY, displacementZ) + offset;
   beamRadius = radius;
+  streamSpeedRatio = speedRatio;
   // Still blood has this small weight, so the quotients below are always defined.
   totalWeight = 1e-9;
   weightedVelocity = vec3(0.);

@@ -46,7 +46,7 @@ void main() {
   float range = mix(uListeningRange.x, uListeningRange.y, gl_FragCoord.y / float(uSampleCount));
   vec2 polar = vec2(gl_FragCoord.x / uImageSize.x, range / uDepth);
   loadMotionState(polar.x);
-  Flow flow = sampleFlow(polar, column, uBeamRadius);
+  Flow flow = sampleFlow(polar, column, uBeamRadius, vec3(0.), 1.);
   float bloodPower = uBloodPower * flow.blood * flow.filling, tissuePower = 1. - flow.blood;
   // Blood dominates in the flow modes, whose wall filter removes most of the tissue's echo.
   bool isBlood = uBloodPower > 0. && flow.blood > .2;
@@ -66,42 +66,52 @@ uniform bool uIsPulsed;
 uniform float uWallFilter, uLaminarFill, uBandFraction, uClickPower, uGain, uSpeckleOrigin;
 
 const float ROW_COUNT = ${formatScalar(STRIP_ROW_COUNT)};
-const float DYNAMIC_RANGE_DB = 27., PEAK_LEVEL_DB = 1., NOISE_POWER = .0028;
-const float EDGE_SPAN_FRACTION = .008, TURBULENT_FILL = .55, CLICK_REACH_MPS = .7;
-const vec2 SPECKLE_CELL = vec2(1.1, 3.2);
+const float DYNAMIC_RANGE_DB = 28., PEAK_LEVEL_DB = 1.5, NOISE_POWER = .0032;
+const float EDGE_SPAN_FRACTION = .008, TURBULENT_FILL = .6, CLICK_REACH_MPS = .5;
+// A continuous beam adds up everything on its line; this many samples give full brightness.
+const float CONTINUOUS_SAMPLE_COUNT = 9.;
+// Slow eddies and wall motion leave a ragged band on each side of the wall filter.
+const float CLUTTER_POWER = .9, QUIET_CLUTTER_FRACTION = .12, CLUTTER_WIDTH_FILTERS = .9;
+const vec2 SPECKLE_CELL = vec2(1., 6.);
 
 // Power at a velocity that is deficit short of a sample's speed. Laminar flow leaves a clear window.
 float getDensity(float deficit, float speed, float turbulence, float edgeWidth) {
   float bandWidth = uBandFraction * speed + 2. * edgeWidth;
-  float band = computeRamp(2. * bandWidth, .5 * bandWidth, deficit);
-  float fill = mix(uLaminarFill, TURBULENT_FILL, turbulence);
-  float edges = computeRamp(-edgeWidth, 2. * edgeWidth, deficit) * computeRamp(speed + 2. * edgeWidth, speed, deficit);
-  return edges * edges * mix(fill, 1., band * (1. - turbulence));
+  float band = computeRamp(2.2 * bandWidth, .4 * bandWidth, deficit);
+  // Fewer cells move at the highest speeds, so a filled spectrum fades towards its edge.
+  float fill = mix(uLaminarFill, TURBULENT_FILL, turbulence) * (.35 + 1.3 * deficit / (speed + 2. * edgeWidth));
+  float edges = computeRamp(-2. * edgeWidth, 3. * edgeWidth, deficit) * computeRamp(speed + 2. * edgeWidth, speed, deficit);
+  return edges * edges * mix(fill, 1., band * float(uIsPulsed) * (1. - turbulence));
 }
 
 void main() {
   int column = getSweepColumn();
   float span = uVelocityRange.y - uVelocityRange.x, edgeWidth = EDGE_SPAN_FRACTION * span;
-  float velocity = uVelocityRange.y - span * gl_FragCoord.y / ROW_COUNT;
-  vec4 speckle = sampleNoise(vec3(vec2(float(column) + uSpeckleOrigin, gl_FragCoord.y) / SPECKLE_CELL, .5));
+  float velocity = uVelocityRange.y - span * gl_FragCoord.y / ROW_COUNT, time = float(column) + uSpeckleOrigin;
+  vec4 speckle = sampleNoise(vec3(vec2(time, gl_FragCoord.y) / SPECKLE_CELL, .5));
+  vec4 flutter = sampleNoise(vec3(.3 * time, velocity > 0. ? 7. : 19., 3.));
 
-  float power = 0.;
+  float power = 0., echoPower = 0.;
   for (int index = 0; index < uSampleCount; index++) {
     vec4 lineSample = texelFetch(uLineSamples, ivec2(column, index), 0);
-    float sampleVelocity = decodeSignal(lineSample.rg);
-    float deficit = (sampleVelocity < 0. ? -1. : 1.) * (sampleVelocity - velocity) + edgeWidth * speckle.z;
+    float sampleVelocity = decodeSignal(lineSample.rg), samplePower = lineSample.b * lineSample.b;
+    float deficit = (sampleVelocity < 0. ? -1. : 1.) * (sampleVelocity - velocity) + edgeWidth * (speckle.z + flutter.y);
     // Pulses cannot tell apart velocities that differ by the whole span: this is aliasing.
-    if (uIsPulsed) deficit = mod(deficit + edgeWidth, span) - edgeWidth;
-    power += lineSample.b * lineSample.b * getDensity(deficit, abs(sampleVelocity), lineSample.a, edgeWidth);
+    if (uIsPulsed) deficit = mod(deficit + 2. * edgeWidth, span) - 2. * edgeWidth;
+    power += samplePower * getDensity(deficit, abs(sampleVelocity), lineSample.a, edgeWidth);
+    echoPower += samplePower * mix(QUIET_CLUTTER_FRACTION, 1., min(2. * abs(sampleVelocity), 1.)) / float(uSampleCount);
   }
-  // A gate averages its samples; a continuous beam adds up everything on its line.
-  power /= uIsPulsed ? float(uSampleCount) : 9.;
+  power /= uIsPulsed ? float(uSampleCount) : CONTINUOUS_SAMPLE_COUNT;
   power += uClickPower * readSignal(column, ${
     SIGNAL_ROWS.valveClick
   }) * exp(-computeSquare(velocity / CLICK_REACH_MPS));
-  power *= computeSquare(computeRamp(.5 * uWallFilter, uWallFilter + 1e-4, abs(velocity) + 1e-4));
+  if (uWallFilter > 0.) {
+    float clutterWidth = CLUTTER_WIDTH_FILTERS * uWallFilter * (1. + .55 * flutter.x);
+    power += CLUTTER_POWER * echoPower * exp(-computeSquare(velocity / clutterWidth));
+    power *= computeSquare(computeRamp(.35 * uWallFilter, uWallFilter, abs(velocity)));
+  }
 
-  float levelDb = .5 * convertToDecibels(power + NOISE_POWER) + 7. * speckle.x + 3. * speckle.y + uGain - PEAK_LEVEL_DB;
-  float level = clamp(1. + levelDb / DYNAMIC_RANGE_DB, 0., 1.);
+  float levelDb = .5 * convertToDecibels(power + NOISE_POWER) + 5.5 * speckle.x + 2. * speckle.y + 2. * flutter.z;
+  float level = clamp(1. + (levelDb + uGain - PEAK_LEVEL_DB) / DYNAMIC_RANGE_DB, 0., 1.);
   writeStripTexel(column, level * (.35 + .65 * level));
 }`;
