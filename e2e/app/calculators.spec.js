@@ -22,7 +22,8 @@ test.describe('the continuity calculator', () => {
     await enterValues(page, { avVti: '99' });
     await page.getByTestId('calculator-reset').tap();
     await page.getByTestId('calculator-input-lvotDiameter').tap();
-    for (const text of Object.values(CONTINUITY_VALUES)) {
+    for (const [key, text] of Object.entries(CONTINUITY_VALUES)) {
+      await expect(page.getByTestId(`calculator-input-${key}`)).toBeFocused();
       await page.keyboard.type(text);
       await page.keyboard.press('Enter');
     }

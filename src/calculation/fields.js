@@ -73,6 +73,14 @@ export function formatInputRange({ min, max, baseUnit, decimals }, unit) {
   return appendUnit(limits, unit);
 }
 
+/** True if more digits could make the field valid, as with the "1" of "175". */
+export function isPartialEntry(input, { text, unit }) {
+  const { status, value } = parseNumber(text);
+  return status === 'number'
+    ? value >= 0 && convertUnit(value, unit, input.baseUnit) < input.min
+    : /^[-−]?[.,٫]?$/.test(text.trim());
+}
+
 /** Returns the one other unit in which the typed number would be in range. */
 function findPlausibleUnit(input, { value, unit }) {
   const units = getUnitOptions(input).filter(

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   formatInputRange,
+  isPartialEntry,
   readField,
   switchFieldUnit,
   toggleSign,
@@ -149,4 +150,16 @@ test.each([
   ['', '−'],
 ])('toggleSign turns %j into %j', (text, expected) => {
   expect(toggleSign(text)).toBe(expected);
+});
+
+test.each([
+  ['17', true],
+  ['.', true],
+  ['175', false],
+  ['231', false],
+  ['abc', false],
+])('isPartialEntry of a height of %j cm is %s', (text, expected) => {
+  expect(isPartialEntry(MEASUREMENTS.height, { text, unit: 'cm' })).toBe(
+    expected,
+  );
 });

@@ -137,6 +137,15 @@ describe('detail', () => {
     expect(getResult()).toHaveTextContent('3.14');
   });
 
+  test('a half-typed number shows its error once the field loses focus', async () => {
+    await renderCalculator('body-surface-area', {});
+    fireEvent(getField('height'), 'focus');
+    fireEvent.changeText(getField('height'), '17');
+    expect(screen.queryByTestId('calculator-error-height')).toBeNull();
+    fireEvent(getField('height'), 'blur');
+    expect(screen.getByTestId('calculator-error-height')).toBeOnTheScreen();
+  });
+
   test('a suggested unit keeps the typed number', async () => {
     await renderCalculator('body-surface-area', {
       height: '1.8',

@@ -12,10 +12,9 @@ function SuggestionChip(chipProps) {
 }
 
 /** One-tap corrections for a field: another unit, or a shared value if it is blank. */
-export function FieldSuggestions({ input, field, form }) {
+export function FieldSuggestions({ input, field, suggestedUnit, form }) {
   const sharedValues = useSelector(selectSharedValues);
   const { key, measurementId } = input;
-  const { suggestedUnit } = form.readings[key];
   const text = field.text.trim();
 
   if (suggestedUnit) {

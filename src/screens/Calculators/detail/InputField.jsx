@@ -3,13 +3,18 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 import tw from 'twrnc';
-import { formatInputRange, toggleSign } from '../../../calculation/fields';
+import {
+  formatInputRange,
+  isPartialEntry,
+  toggleSign,
+} from '../../../calculation/fields';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { useTheme } from '../../../context/ThemeContext';
 import { FONT_FAMILIES } from '../../../theme/typography';
 import { FieldSuggestions } from './FieldSuggestions';
 import { UnitPicker } from './UnitPicker';
+import { useIsSettled } from './useIsSettled';
 
 const NUMBER_STYLE = { fontFamily: FONT_FAMILIES.semibold, fontSize: 18 };
 const FOCUS_RING_STYLE = { outlineStyle: 'solid', outlineWidth: 1 };
@@ -32,7 +37,10 @@ export function InputField({ input, form, nextKey }) {
     name: key,
     control: form.control,
   }).field;
-  const { error } = form.readings[key];
+  const isSettled = useIsSettled(field.text);
+  // Without this delay, typing "175" would flash an error at "1" and at "17".
+  const isTyping = isFocused && !isSettled && isPartialEntry(input, field);
+  const { error, suggestedUnit } = isTyping ? {} : form.readings[key];
   const message = error ?? getHint(input, field);
   const validBorderColor = isFocused ? colors.accent : colors.borderStrong;
   const borderColor = error ? colors.error : validBorderColor;
@@ -90,7 +98,12 @@ export function InputField({ input, form, nextKey }) {
       >
         {message}
       </AppText>
-      <FieldSuggestions input={input} field={field} form={form} />
+      <FieldSuggestions
+        input={input}
+        field={field}
+        suggestedUnit={suggestedUnit}
+        form={form}
+      />
     </View>
   );
 }

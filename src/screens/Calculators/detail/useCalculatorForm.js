@@ -38,7 +38,7 @@ function evaluateFields(calculator, fields) {
 export function useCalculatorForm(calculator) {
   const dispatch = useDispatch();
   const unitSystem = useSelector(selectUnitSystem);
-  const { control, getValues, setValue, setFocus, reset } = useForm({
+  const { control, getValues, setValue, setFocus } = useForm({
     defaultValues: mapInputs(calculator, input => ({
       text: '',
       unit: getPreferredUnit(input, unitSystem),
@@ -101,14 +101,9 @@ export function useCalculatorForm(calculator) {
   }
 
   function resetFields() {
-    reset(
-      mapInputs(calculator, ({ key }) => ({
-        text: '',
-        unit: fields[key].unit,
-      })),
+    calculator.inputs.forEach(input =>
+      enterText(input, '', fields[input.key].unit),
     );
-    calculator.inputs.forEach(input => publishValue(input.measurementId));
-    publishResult();
   }
 
   return {
