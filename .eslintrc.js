@@ -54,5 +54,6 @@ module.exports = {
       },
     },
     { files: NODE_FILES, env: { node: true, browser: true } },
+    { files: ['__tests__/**'], env: { jest: true } },
   ],
 };

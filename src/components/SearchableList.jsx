@@ -4,6 +4,7 @@ import { FlatList, ScrollView, View } from 'react-native';
 import tw from 'twrnc';
 import { useTheme } from '../context/ThemeContext';
 import { useContentInsets } from '../hooks/useContentInsets';
+import { useWindowSize } from '../hooks/useWindowSize';
 import { createSearchIndex, search } from '../search/search';
 import { Button } from './Button';
 import { Chip } from './Chip';
@@ -73,6 +74,8 @@ export function SearchableList({
   const [groupId, setGroupId] = useState(ALL_GROUPS.id);
   const listRef = useRef(null);
   const { paddingLeft, paddingRight } = useContentInsets();
+  const { isLandscape, isTablet } = useWindowSize();
+  const isFilterInOneRow = isLandscape && !isTablet;
   const isGroupChosen = groupId !== ALL_GROUPS.id;
   const visibleGroups = useMemo(
     () => groups.filter(({ id }) => !isGroupChosen || id === groupId),
@@ -95,22 +98,30 @@ export function SearchableList({
 
   return (
     <View style={tw`flex-1`}>
-      <View style={[tw`pt-3`, { paddingLeft, paddingRight }]}>
-        <SearchField
-          testID={`${itemType}-search-input`}
-          placeholder={placeholder}
-          value={query}
-          onChangeText={text => updateFilter(text, groupId)}
-        />
-      </View>
-      <View>
+      <View
+        style={isFilterInOneRow ? tw`flex-row items-center py-1` : tw`pt-3`}
+      >
+        <View
+          style={[
+            { paddingLeft },
+            isFilterInOneRow ? tw`mr-2 w-2/5` : { paddingRight },
+          ]}
+        >
+          <SearchField
+            testID={`${itemType}-search-input`}
+            placeholder={placeholder}
+            value={query}
+            onChangeText={text => updateFilter(text, groupId)}
+          />
+        </View>
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             tw`gap-2 py-1`,
-            { paddingLeft, paddingRight },
+            { paddingRight },
+            !isFilterInOneRow && { paddingLeft },
           ]}
         >
           {[ALL_GROUPS, ...groups].map(({ id, title }) => (
