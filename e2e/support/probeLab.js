@@ -4,6 +4,8 @@ import { FINE_MM_PER_POINT } from '../../src/screens/ProbeLab/probe/dragGain';
 import { MAX_TILT_DEG } from '../../src/simulator/probe/pose';
 import { getCenter, performTouch } from './touch';
 
+export const MODEL_URL_PATTERN = /\.(glb|bin)\b/;
+
 const MAX_STROKE_COUNT = 20;
 const MAX_STROKE_POINTS = 160;
 const POSITION_TOLERANCE_MM = 1;
@@ -72,7 +74,9 @@ export async function dragProbeTo(page, target) {
       y: getStrokeEnd(start.y, y - target.y, height),
     };
     const touchDown = { x: start.x - ACTIVATION_POINTS, y: start.y };
-    await performTouch(page, [[touchDown], [start], [end]]);
+    // The move that leaves the mannequin is reported only with the next one.
+    const nearEnd = { x: end.x, y: end.y + 1 };
+    await performTouch(page, [[touchDown], [start], [nearEnd], [end]]);
   }
   throw new Error(
     `The probe did not reach x=${target.x}, y=${target.y} in ${MAX_STROKE_COUNT} strokes`,
@@ -118,4 +122,9 @@ export async function showView(page, viewId) {
   await selectView(page, viewId);
   await page.getByTestId('show-target').tap();
   await page.getByTestId('match-score').getByText('100%').waitFor();
+}
+
+/** Leaves the mannequin's download pending, so the lab stays loading and software GL draws no frames. */
+export function holdLabLoading(page) {
+  return page.route(MODEL_URL_PATTERN, () => {});
 }

@@ -7,11 +7,17 @@ import { openApp } from '../support/openApp';
 import { PROJECT_DIRECTORY } from '../support/projectDirectory';
 import { startPreviewServer } from '../support/startPreviewServer';
 import { CALCULATOR_SCENES } from './scenes/calculators';
+import { PROBE_LAB_SCENES } from './scenes/probeLab';
 import { REFERENCE_SCENES } from './scenes/references';
 import { SHELL_SCENES } from './scenes/shell';
 
 // A scene is { name, storage?, query?, prepare(page) }.
-const SCENES = [...SHELL_SCENES, ...REFERENCE_SCENES, ...CALCULATOR_SCENES];
+const SCENES = [
+  ...SHELL_SCENES,
+  ...PROBE_LAB_SCENES,
+  ...REFERENCE_SCENES,
+  ...CALCULATOR_SCENES,
+];
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
 const ACTION_TIMEOUT_MS = 90_000;

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import tw from 'twrnc';
+import { offsetPose } from '../../../simulator/probe/pose';
 import { getAdjustableProps } from '../parts/adjustableProps';
-import { changePose } from '../session/labActions';
 import { useLabSelector, useLabSession } from '../session/LabSessionContext';
 
 const STEP_MM = 2;
@@ -30,7 +30,11 @@ export function SlideAdjuster({ axis }) {
         label,
         valueText: `${Math.abs(valueMm)} mm ${describe(valueMm)}`,
         onStep: sign =>
-          changePose(session, { [axis]: valueMm + sign * STEP_MM }),
+          session.setState({
+            pose: offsetPose(session.getState().pose, {
+              [axis]: sign * STEP_MM,
+            }),
+          }),
       })}
     />
   );

@@ -1,0 +1,51 @@
+import { removeOverlappingLabels } from '../../../src/components/media/labelBounds';
+import {
+  getLetterboxedFrame,
+  positionLabelInFrame,
+} from '../../../src/components/media/letterbox';
+import { chooseReferenceMedia } from '../../../src/screens/ProbeLab/compare/chooseReferenceMedia';
+
+const NORMAL_CLIP = { 'plax_normal.mp4': 1 };
+const BOTH_CLIPS = { ...NORMAL_CLIP, 'plax_mitral_stenosis.mp4': 2 };
+
+test.each([
+  ['normal', {}, 'plax-loop', false],
+  ['normal', BOTH_CLIPS, 'plax_normal', false],
+  ['mitral-stenosis', BOTH_CLIPS, 'plax_mitral_stenosis', false],
+  ['mitral-stenosis', NORMAL_CLIP, 'plax_normal', true],
+  ['mitral-stenosis', {}, 'plax-loop', true],
+])(
+  'the %s case with %j bundled is compared with %s',
+  (caseId, clinicalMedia, mediaId, showsOtherHeart) => {
+    expect(
+      chooseReferenceMedia({ viewId: 'plax', caseId, clinicalMedia }),
+    ).toEqual({ mediaId, showsOtherHeart });
+  },
+);
+
+test.each([
+  // A 400 x 300 frame with 100 points of bar on each side.
+  ['wide', { width: 600, height: 300 }, { x: 200, y: 150 }],
+  // A 200 x 150 frame with 125 points of bar above and below.
+  ['tall', { width: 200, height: 400 }, { x: 50, y: 200 }],
+])(
+  'a label stays on its structure in a %s letterbox',
+  (_, container, expectedPoint) => {
+    const frame = getLetterboxedFrame(container, 4 / 3);
+    expect(positionLabelInFrame({ x: 0.25, y: 0.5 }, frame)).toEqual(
+      expectedPoint,
+    );
+  },
+);
+
+test('of two clip labels that collide, the first is kept', () => {
+  const labels = [
+    { text: 'LV', x: 100, y: 100 },
+    { text: 'MV', x: 110, y: 105 },
+    { text: 'LA', x: 160, y: 100 },
+  ];
+  expect(removeOverlappingLabels(labels).map(({ text }) => text)).toEqual([
+    'LV',
+    'LA',
+  ]);
+});

@@ -1,0 +1,120 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createProgressAtStep } from '../../../e2e/support/lessonTask';
+import {
+  flushPromises,
+  openTab,
+  pressTestId,
+  renderApp,
+} from '../../support/renderApp';
+import {
+  adjustProbeToView,
+  adjustValue,
+  advanceTime,
+  changeAppState,
+  getAnnouncements,
+  setUpLabTests,
+} from './labActions';
+
+setUpLabTests();
+
+/** Returns a function that reads whether the step is stored as passed. */
+async function openTask(lessonId, stepId) {
+  const progress = createProgressAtStep(lessonId, stepId);
+  const { storage } = await renderApp({ storedValues: { progress } });
+  await openTab('lessons');
+  await pressTestId('lesson-continue');
+  fireEvent.press(screen.getByLabelText('Open in Probe Lab'));
+  return async function readIsPassed() {
+    await flushPromises();
+    const { lessons } = JSON.parse(await storage.getItem('progress'));
+    return lessons[0].passedStepIds.includes(stepId);
+  };
+}
+
+const expectAbsent = testIds =>
+  expect(testIds.filter(testId => screen.queryByTestId(testId))).toEqual([]);
+
+describe('a probe task', () => {
+  test('offers no Show me, view picker or rock', async () => {
+    await openTask('plax', 'find-plax');
+    expectAbsent(['show-target', 'view-picker']);
+    await pressTestId('adjust-button');
+    expect(screen.getByTestId('gain-slider')).toBeOnTheScreen();
+    expectAbsent(['rock-slider']);
+  });
+
+  test('fills the ring, passes after one second and leads back to the lesson', async () => {
+    const readIsPassed = await openTask('plax', 'find-plax');
+    adjustProbeToView('plax');
+    advanceTime(500);
+    const holdPercent =
+      screen.getByTestId('task-hold-ring').props['aria-valuenow'];
+    expect(Math.abs(holdPercent - 50)).toBeLessThan(3);
+    advanceTime(500);
+    expect(await readIsPassed()).toBe(true);
+    expect(getAnnouncements()).toContainEqual(
+      expect.stringMatching(/^Task passed/),
+    );
+    await pressTestId('task-continue');
+    expect(screen.getByTestId('lesson-task-passed')).toBeOnTheScreen();
+  });
+
+  test('does not count time in the background', async () => {
+    const readIsPassed = await openTask('plax', 'find-plax');
+    adjustProbeToView('plax');
+    changeAppState('background');
+    advanceTime(3000);
+    changeAppState('active');
+    advanceTime(900);
+    expect(await readIsPassed()).toBe(false);
+  });
+
+  test('passes nothing when it is left during the hold', async () => {
+    const readIsPassed = await openTask('plax', 'find-plax');
+    adjustProbeToView('plax');
+    advanceTime(500);
+    await pressTestId('task-leave');
+    advanceTime(2000);
+    expect(await readIsPassed()).toBe(false);
+  });
+});
+
+describe('the final check', () => {
+  async function handInView(viewId) {
+    adjustProbeToView(viewId);
+    advanceTime(2000);
+    await pressTestId('check-done');
+  }
+
+  test('hides every aid, and Done waits for the probe to move', async () => {
+    await openTask('final-check', 'apical-round');
+    expectAbsent([
+      'match-score',
+      'probe-hint',
+      'labels-toggle',
+      'guide-button',
+      'see-inside-toggle',
+      'show-target',
+    ]);
+    expect(screen.getByTestId('check-done')).toBeDisabled();
+    adjustValue('tilt-slider', 1);
+    expect(screen.getByTestId('check-done')).toBeEnabled();
+  });
+
+  test('debriefs a miss, and passes once that view is found on a retry', async () => {
+    const readIsPassed = await openTask('final-check', 'apical-round');
+    await handInView('apical-4-chamber');
+    await handInView('apical-4-chamber');
+    await handInView('apical-3-chamber');
+    expect(screen.getByLabelText('Views found: 2 of 3')).toBeOnTheScreen();
+    expect(
+      screen.getByTestId('check-result-apical-2-chamber'),
+    ).toHaveTextContent(/Missed: \d+% in 0:02.*too far clockwise/);
+    expect(await readIsPassed()).toBe(false);
+
+    await pressTestId('check-retry');
+    await handInView('apical-2-chamber');
+    expect(screen.getByText('Check passed')).toBeOnTheScreen();
+    expect(await readIsPassed()).toBe(true);
+  });
+});

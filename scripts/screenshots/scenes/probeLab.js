@@ -1,0 +1,133 @@
+import {
+  createProgressAtStep,
+  openCurrentTask,
+} from '../../../e2e/support/lessonTask';
+import {
+  dragProbeToView,
+  holdLabLoading,
+  MODEL_URL_PATTERN,
+  showView,
+  waitForLabReady,
+} from '../../../e2e/support/probeLab';
+import { RETURNING_USER_PREFS } from '../../support/openApp';
+
+/** A scene that shows `viewId` at its target, taps `testIds` in order and waits for `readyTestId`. */
+function createViewScene(name, { viewId = 'plax', testIds, readyTestId }) {
+  return {
+    name,
+    async prepare(page) {
+      await waitForLabReady(page);
+      await showView(page, viewId);
+      for (const testId of testIds) {
+        await page.getByTestId(testId).tap();
+      }
+      await page.getByTestId(readyTestId).waitFor();
+    },
+  };
+}
+
+function createTaskScene(name, [lessonId, stepId], performTask) {
+  return {
+    name,
+    storage: { progress: createProgressAtStep(lessonId, stepId) },
+    async prepare(page) {
+      await openCurrentTask(page);
+      await waitForLabReady(page);
+      await performTask?.(page);
+    },
+  };
+}
+
+/** A scene that reloads the app after `interfere` has changed what it can load. */
+function createInterferenceScene(name, interfere, readyTestId) {
+  return {
+    name,
+    async prepare(page) {
+      await interfere(page);
+      await page.reload();
+      await page.getByTestId(readyTestId).waitFor();
+    },
+  };
+}
+
+const PROBE_TASK = ['plax', 'fix-plax'];
+const FINAL_CHECK = ['final-check', 'apical-round'];
+
+export const PROBE_LAB_SCENES = [
+  {
+    name: 'lab-first-use',
+    storage: { prefs: { ...RETURNING_USER_PREFS, hasSeenGestureTip: false } },
+    prepare: waitForLabReady,
+  },
+  createInterferenceScene('lab-loading', holdLabLoading, 'lab-loading'),
+  createInterferenceScene(
+    'lab-error',
+    page => page.route(MODEL_URL_PATTERN, route => route.abort()),
+    'lab-error',
+  ),
+  createViewScene('lab-labels', {
+    viewId: 'apical-4-chamber',
+    testIds: ['labels-toggle'],
+    readyTestId: 'live-label-left-ventricle',
+  }),
+  createViewScene('lab-tap-to-name', {
+    testIds: ['sector-image'],
+    readyTestId: 'structure-name',
+  }),
+  createViewScene('lab-see-inside', {
+    testIds: ['see-inside-toggle', 'orbit-toggle'],
+    readyTestId: 'reset-camera',
+  }),
+  createViewScene('lab-view-picker', {
+    testIds: ['view-picker'],
+    readyTestId: 'view-option-plax',
+  }),
+  createViewScene('lab-adjust', {
+    testIds: ['adjust-button'],
+    readyTestId: 'adjust-panel',
+  }),
+  createViewScene('lab-credits', {
+    testIds: ['compare-button', 'lab-info'],
+    readyTestId: 'sheet-close',
+  }),
+  createViewScene('lab-compare', {
+    testIds: ['compare-button'],
+    readyTestId: 'clip-label-overlay',
+  }),
+  createViewScene('lab-compare-simulated', {
+    viewId: 'rv-inflow',
+    testIds: ['compare-button'],
+    readyTestId: 'reference-clip',
+  }),
+  // Compare has the Guide button on every device; a tablet's lab shows the guide without one.
+  createViewScene('lab-guide', {
+    testIds: ['compare-button', 'guide-button'],
+    readyTestId: 'view-guide',
+  }),
+  {
+    name: 'lab-compare-missing-clip',
+    async prepare(page) {
+      await page.route(/\.mp4\b/, route => route.abort());
+      await waitForLabReady(page);
+      await page.getByTestId('compare-button').tap();
+      await page.getByTestId('media-placeholder').waitFor();
+    },
+  },
+  createTaskScene('lab-task', PROBE_TASK),
+  createTaskScene('lab-task-passed', PROBE_TASK, async page => {
+    await dragProbeToView(page, 'plax');
+    await page.getByTestId('task-passed').waitFor();
+  }),
+  createTaskScene('lab-final-check', FINAL_CHECK),
+  createTaskScene('lab-final-check-debrief', FINAL_CHECK, async page => {
+    for (const viewId of [
+      'apical-4-chamber',
+      'apical-4-chamber',
+      'apical-3-chamber',
+    ]) {
+      await dragProbeToView(page, viewId);
+      await page.getByTestId('check-done').tap();
+    }
+    await page.getByTestId('check-debrief').waitFor();
+  }),
+];
