@@ -45,7 +45,7 @@ function getParasternalPlanes({ landmarks, flowAxes }) {
       inPlane: [
         landmarks.rightPulmonaryArtery,
         landmarks.leftPulmonaryArtery,
-        mixPoints(landmarks.rvotCenter, landmarks.lvMidLevel, 0.2),
+        mixPoints(landmarks.rvotCenter, landmarks.lvMidLevel, 0.34),
       ],
       rotationDeg: 330,
       depthMm: 130,
@@ -55,7 +55,7 @@ function getParasternalPlanes({ landmarks, flowAxes }) {
       centre: mixPoints(
         landmarks.aorticCenter,
         landmarks.aorticSinusCenter,
-        0.55,
+        0.68,
       ),
       crossAxis: mixPoints(flowAxes.aortic, longAxis.clone().negate(), 0.5),
     },
@@ -80,7 +80,7 @@ function getApicalPlanes({ landmarks }) {
     tricuspidCenter,
     lvApex,
   } = landmarks;
-  const apical = { window, depthMm: 160 };
+  const apical = { window, depthMm: 170 };
   return {
     'apical-4-chamber': {
       ...apical,
@@ -90,8 +90,8 @@ function getApicalPlanes({ landmarks }) {
     },
     'apical-5-chamber': {
       ...apical,
-      centre: mixPoints(landmarks.aorticCenter, mitralCenter, 0.14),
-      rotationDeg: 79,
+      centre: mixPoints(landmarks.aorticCenter, mitralCenter, 0.1),
+      rotationDeg: 70,
     },
     'apical-2-chamber': {
       ...apical,
@@ -116,7 +116,7 @@ function getApicalPlanes({ landmarks }) {
 }
 
 function getBodyPlanes({ landmarks }) {
-  const { subcostalWindow, mitralCenter, tricuspidCenter } = landmarks;
+  const { subcostalWindow, tricuspidCenter } = landmarks;
   return {
     'subcostal-4-chamber': {
       window: subcostalWindow,

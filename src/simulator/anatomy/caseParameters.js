@@ -25,6 +25,7 @@ export const CASE_PARAMETERS = {
     mitralAnnularExcursionMm: 10,
     leftAtrialDilationMm: 4,
     mitralOpeningFraction: 0.9,
+    systolicAnteriorMotionMm: 16,
   },
   'hypertensive-heart': {
     lvDiastolicDiameterMm: 45,
@@ -50,7 +51,7 @@ export const CASE_PARAMETERS = {
     posteriorWallThicknessMm: 11,
     mitralAnnularExcursionMm: 12,
     leftAtrialDilationMm: 1.5,
-    aorticOpeningFraction: 0.55,
+    aorticOpeningFraction: 0.68,
     aorticCalcification: 0.55,
   },
   'severe-aortic-stenosis': {
@@ -59,7 +60,7 @@ export const CASE_PARAMETERS = {
     lvSystolicDiameterMm: 30,
     mitralAnnularExcursionMm: 10,
     leftAtrialDilationMm: 3.5,
-    aorticOpeningFraction: 0.38,
+    aorticOpeningFraction: 0.55,
     aorticCalcification: 1,
   },
   'aortic-regurgitation': {
@@ -84,7 +85,7 @@ export const CASE_PARAMETERS = {
     mitralAnnularExcursionMm: 11,
     lvotDiameterMm: 19.5,
     leftAtrialDilationMm: 7,
-    mitralOpeningFraction: 0.3,
+    mitralOpeningFraction: 0.46,
     mitralRheumaticSeverity: 1,
     mitralTentingMm: 9,
   },
@@ -94,7 +95,7 @@ export const CASE_PARAMETERS = {
     lvLengthMm: 91,
     mitralAnnularExcursionMm: 15,
     leftAtrialDilationMm: 7,
-    mitralProlapseDeg: 55,
+    mitralProlapseDeg: 48,
     mitralTentingMm: 5,
   },
   'pulmonary-hypertension': {
@@ -106,7 +107,7 @@ export const CASE_PARAMETERS = {
     mitralAnnularExcursionMm: 11,
     lvotDiameterMm: 19.5,
     septalFlatteningMm: 8,
-    rvDilationMm: 13,
+    rvDilationMm: 11,
     rvWallThicknessMm: 6.5,
     rvWallExcursionMm: 3.5,
     tricuspidAnnularExcursionMm: 14,

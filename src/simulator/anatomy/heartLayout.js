@@ -25,9 +25,11 @@ function createHeartToBody(parameters, rvOffset) {
   const anteriorGrowthMm =
     Math.max(rvOffset[1], 0) + 0.35 * rvDilationMm + 0.4 * effusionThicknessMm;
   const apicalGrowthMm =
-    getExcess(parameters, 'lvLengthMm') + 0.4 * effusionThicknessMm;
+    getExcess(parameters, 'lvLengthMm') +
+    0.6 * rvDilationMm +
+    0.4 * effusionThicknessMm;
   const origin = transformPoint(NORMAL_HEART_TO_BODY, [
-    0,
+    0.5 * rvDilationMm,
     -0.8 * anteriorGrowthMm,
     -apicalGrowthMm,
   ]);

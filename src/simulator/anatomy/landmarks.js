@@ -101,8 +101,8 @@ function getBodyLandmarks(parameters, layout) {
     ivcHepatic: translatePoint(ivcNodes[1], [0, -10, 0]),
     ivcDistal: ivcNodes[2],
     hepaticVein: MIDDLE_HEPATIC_VEIN_NODES[1],
-    subcostalWindow: [-8, -52, -2],
-    abdominalWindow: [7, parameters.aneurysmDiameterMm ? -138 : -108, -2],
+    subcostalWindow: [-8, -59, -2],
+    abdominalWindow: [7, parameters.aneurysmDiameterMm ? -128 : -108, -2],
     suprasternalWindow: [4, 160, -73],
   };
 }

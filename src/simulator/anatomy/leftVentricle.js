@@ -1,14 +1,5 @@
 // Heart frame, mm, at end-diastole.
-import {
-  Z,
-  add,
-  max,
-  mix,
-  multiply,
-  projectOnto,
-  ramp,
-  subtract,
-} from './expressions';
+import { Z, add, max, mix, multiply, projectOnto, ramp } from './expressions';
 import { translatePoint } from './frames';
 import { MID_SEPTAL_DIRECTION } from './heartLayout';
 import {
@@ -20,14 +11,18 @@ import {
   createTube,
 } from './shapes';
 
+/** Keeps the mid-systolic diameter at `lvotDiameterMm` while the base contracts. */
+const OUTFLOW_DISTENSION_MM = 0.3;
 const INFARCT_THINNING_FRACTION = 0.4;
+/** Offsets the shrinkage that the muscles would share with the cavity. */
+const PAPILLARY_THICKENING_MM = 2;
 
 /** Nodes from tip to base, measured from the long axis of the normal LV. */
 export const PAPILLARY_MUSCLE_NODES = {
   anterolateral: [
-    [15.5, 0, 31, 2.2],
-    [18.8, -0.5, 42, 5],
-    [19, -1.5, 57, 5],
+    [15, -4, 31, 2.2],
+    [18, -5.5, 42, 4.8],
+    [18.3, -6, 57, 4.6],
   ],
   posteromedial: [
     [-8.5, -12, 32, 2.2],
@@ -100,11 +95,21 @@ export function createLeftVentricle(parameters, layout) {
 
   return {
     lvBody: createLvBody(parameters, layout),
-    lvOutflow: createTube(
-      getLvPoint([0, 9 - parameters.septalFlatteningMm, 25, 0.57 * lvRadiusMm]),
-      getValvePoint('aortic', [0, 0, -6, lvotRadiusMm]),
-      getValvePoint('aortic', [0, 0, 2, lvotRadiusMm]),
-    ),
+    lvOutflow: {
+      parts: [
+        createTube(
+          getLvPoint([
+            0,
+            9 - parameters.septalFlatteningMm,
+            25,
+            0.57 * lvRadiusMm,
+          ]),
+          getValvePoint('aortic', [0, 0, -6, lvotRadiusMm]),
+          getValvePoint('aortic', [0, 0, 2, lvotRadiusMm]),
+        ),
+      ],
+      offset: multiply(OUTFLOW_DISTENSION_MM, 'aorticOpening'),
+    },
     lvWall: {
       blend: 4,
       parts: [
@@ -141,9 +146,10 @@ export function createLeftVentricle(parameters, layout) {
     ),
     papillaryMuscles: {
       parts: ['anterolateralPapillaryMuscle', 'posteromedialPapillaryMuscle'],
-      offset: subtract(
+      offset: add(
         multiply(1.1, 'trabeculation'),
-        0.1 * (8.5 - parameters.posteriorWallThicknessMm),
+        multiply(PAPILLARY_THICKENING_MM, 'contraction'),
+        0.1 * (parameters.posteriorWallThicknessMm - 8.5),
       ),
     },
   };

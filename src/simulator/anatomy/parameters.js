@@ -34,6 +34,8 @@ export const NORMAL_PARAMETERS = {
   mitralTentingMm: 7,
   /** Systolic displacement of the posterior leaflet into the atrium. */
   mitralProlapseDeg: 0,
+  /** Length of the anterior leaflet that systolic flow drags into the outflow tract. */
+  systolicAnteriorMotionMm: 0,
   /** 0 to 1: thick, bright cusps. */
   aorticCalcification: 0,
   /** Distance by which each closed cusp falls short of the centre. */

@@ -3,6 +3,7 @@
 // `zones` whose expression is negative there.
 import { Y, Z, add, max, min, multiply, negate, subtract } from './expressions';
 import { SINOTUBULAR_LEVEL_MM } from './aorticRoot';
+import { toRadians } from './frames';
 import {
   createDownstreamSide,
   createHalfSpace,
@@ -105,7 +106,7 @@ function createCavityRegions({ valveFrames, getValvePoint }) {
 
 function createLvWallRegions({ lvLengthMm }, { lvCenter }) {
   const segments = WALL_AZIMUTHS_DEG.map(([structureId, azimuthDeg]) => {
-    const azimuthRad = (azimuthDeg * Math.PI) / 180;
+    const azimuthRad = toRadians(azimuthDeg);
     return [
       structureId,
       createHalfSpace(lvCenter, [

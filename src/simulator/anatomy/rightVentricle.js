@@ -12,9 +12,9 @@ import {
 
 /** Along the acute margin, from the base to the apex. */
 const MARGIN_NODES = [
-  [-41, 24, 18, 18.5],
-  [-37, 22, 41, 17],
-  [-24, 15, 65, 10.5],
+  [-41, 26, 18, 18],
+  [-38, 25, 41, 17.5],
+  [-27, 18, 63, 11],
 ];
 const OUTFLOW_NODES = [
   [-20, 46, 16, 11.5],
@@ -22,9 +22,9 @@ const OUTFLOW_NODES = [
   [17, 49, 12, 11.5],
 ];
 const MODERATOR_BAND_NODES = [
-  [-22, 16, 47, 2.6],
-  [-32, 23, 53, 2],
-  [-43, 30, 55, 2.8],
+  [-22, 18, 46, 2.8],
+  [-33, 25, 52, 2.2],
+  [-45, 32, 54, 2.8],
 ];
 const ANTERIOR_PAPILLARY_NODES = [
   [-38, 38, 50, 3],
@@ -54,7 +54,7 @@ export function getRvNodes(parameters, layout) {
 
 /** Inward systolic motion of the free wall: greatest at the margin, none at the valves. */
 function createWallMotion({ rvWallExcursionMm }) {
-  const outflowWeight = mix(1, 0.62, ramp(-20, 5, X));
+  const outflowWeight = mix(1, 0.55, ramp(-20, 5, X));
   const inferiorWeight = mix(1, 0.45, ramp(26, 8, Y));
   const annulusWeight = ramp(
     -6,
@@ -93,7 +93,7 @@ export function createRightVentricle(parameters, layout) {
       parts: [
         createEllipsoid(
           translatePoint([-15, 26, 27], rvOffset),
-          [31 + growthMm, 27.5 + growthMm, 50 + growthMm],
+          [29.5 + growthMm, 26.5 + growthMm, 49 + growthMm],
           [0.13, -0.19, 1],
           [-0.57, 0.82, 0],
         ),

@@ -41,7 +41,7 @@ const SPINE_NODES = [
 const VERTEBRA_HEIGHT_MM = 33;
 const AORTIC_DISTENSION_MM = 0.5;
 
-export const ANEURYSM_CENTER = [7, -152, -84];
+export const ANEURYSM_CENTER = [7, -150, -76];
 
 /** Moves the nodes that lie behind the heart out of its way. */
 function displaceNodes(nodes, { posteriorDisplacementMm }) {
@@ -66,7 +66,7 @@ function createArteries({ aneurysmDiameterMm }, layout) {
     aneurysmRadiusMm,
   ]);
   // An aneurysm lifts the superior mesenteric artery off the aorta.
-  const liftMm = 0.5 * aneurysmDiameterMm;
+  const liftMm = 0.62 * aneurysmDiameterMm;
   return {
     aorticArch: createTube(...arch),
     descendingAorta: {
@@ -100,7 +100,7 @@ function createArteries({ aneurysmDiameterMm }, layout) {
       [9, -107, -97, 3.6],
       [9, -114 + 0.2 * liftMm, -83 + 0.5 * liftMm, 3.5],
       [8, -134, -74 + liftMm, 3.2],
-      [6, -190, -64 + liftMm, 2.6],
+      [6 - liftMm, -190, -64 + 0.6 * liftMm, 2.6],
     ),
     arteries: {
       blend: 2,

@@ -4,23 +4,13 @@
 // blood flows along +z. Each leaflet runs from the annulus to the nearest of the
 // `coaptationLines`. Its belly and its tip turn about the hinge by separate
 // angles, so it bends as it moves.
+import { add, createNoise, mix, multiply } from './expressions';
+import { toRadians } from './frames';
 import {
-  X,
-  Y,
-  abs,
-  add,
-  createNoise,
-  min,
-  mix,
-  multiply,
-  ramp,
-  square,
-  subtract,
-} from './expressions';
-import { PAPILLARY_MUSCLE_NODES } from './leftVentricle';
-import { createSegment } from './shapes';
-
-const toRadians = degrees => (degrees * Math.PI) / 180;
+  createChordae,
+  createMitralValve,
+  createTrailingAngle,
+} from './mitralValve';
 
 /** Three lines that meet at `center`, the first at `startDeg`. */
 function createRadialLines(center, lengthMm, startDeg) {
@@ -36,100 +26,17 @@ function createRadialLines(center, lengthMm, startDeg) {
   });
 }
 
-/** The belly trails the tip until the leaflet is fully open. */
-const createTrailingAngle = (tipAngleRad, opening) =>
-  multiply(tipAngleRad, mix(0.55, 1.08, opening));
-
-function createMitralValve(parameters, { annulusScale, mitralRadiiMm }) {
-  const {
-    mitralOpeningFraction,
-    mitralRheumaticSeverity,
-    mitralTentingMm,
-    mitralProlapseDeg,
-  } = parameters;
-  const smile = [
-    [-15, -0.5],
-    [-6, -5.5],
-    [6, -5.5],
-    [15, -0.5],
-  ].map(point => point.map(value => value * annulusScale));
-  const anteriorWeight = ramp(
-    -7.5 * annulusScale,
-    -3.5 * annulusScale,
-    subtract(Y, multiply(0.022, square(X))),
-  );
-  const commissureWeight = subtract(1, min(multiply(0.0013, square(X)), 0.5));
-  const freeAngleRad = multiply(
-    'mitralOpening',
-    commissureWeight,
-    mix(toRadians(38), toRadians(72), anteriorWeight),
-  );
-  const prolapseRad =
-    mitralProlapseDeg &&
-    multiply(
-      -toRadians(mitralProlapseDeg),
-      ramp(0, 0.6, 'contraction'),
-      subtract(1, anteriorWeight),
-      subtract(1, 'mitralOpening'),
-      ramp(15, 6, abs(X)),
-    );
-  const tipAngleRad = add(
-    multiply(mitralOpeningFraction, freeAngleRad),
-    prolapseRad,
-  );
-  const domeAngleRad = multiply(
-    toRadians(62),
-    ramp(0, 0.5, 'mitralOpening'),
-    anteriorWeight,
-    commissureWeight,
-  );
-  return {
-    radiiMm: mitralRadiiMm,
-    coaptationLines: smile
-      .slice(1)
-      .map((point, index) => [smile[index], point]),
-    tipDepthMm: mix(
-      mitralTentingMm + 3.5,
-      mitralTentingMm - 0.5,
-      ramp(0, 0.5, 'contraction'),
-    ),
-    bellyRatio: mix(0.45, -0.1, 'contraction'),
-    commissureRiseMm: 0,
-    coaptationLengthMm: mix(5.5, 4, 'contraction'),
-    coaptationGapMm: 0,
-    tipAngleRad,
-    bellyAngleRad: add(
-      mix(
-        createTrailingAngle(
-          multiply(mitralOpeningFraction, freeAngleRad),
-          'mitralOpening',
-        ),
-        domeAngleRad,
-        mitralRheumaticSeverity,
-      ),
-      multiply(1.6, prolapseRad),
-    ),
-    thicknessMm:
-      0.3 + 0.3 * mitralRheumaticSeverity + 0.008 * mitralProlapseDeg,
-    tipThickeningMm: 1.4 * mitralRheumaticSeverity,
-    echoLevelDb: -16 + 3 * mitralRheumaticSeverity,
-  };
-}
-
 function createTricuspidValve({ tricuspidRadiiMm }) {
-  const tipAngleRad = multiply(toRadians(50), 'tricuspidOpening');
+  const tipAngleRad = multiply(toRadians(43), 'tricuspidOpening');
   return {
     radiiMm: tricuspidRadiiMm,
     coaptationLines: createRadialLines([0, 3], 10, 270 + 55),
     tipDepthMm: mix(7, 4.5, 'contraction'),
     bellyRatio: mix(0.45, -0.1, 'contraction'),
-    commissureRiseMm: 0,
     coaptationLengthMm: 2,
-    coaptationGapMm: 0,
     tipAngleRad,
     bellyAngleRad: createTrailingAngle(tipAngleRad, 'tricuspidOpening'),
     thicknessMm: 0.2,
-    tipThickeningMm: 0,
     echoLevelDb: -16,
   };
 }
@@ -153,41 +60,13 @@ function createSemilunarValve({
     tipAngleRad,
     bellyAngleRad: multiply(1.4, tipAngleRad),
     thicknessMm: calcification
-      ? multiply(calcification, add(1.3, multiply(1.3, createNoise([3, 3, 3]))))
+      ? multiply(
+          calcification,
+          add(0.85, multiply(1.2, createNoise([3, 3, 3]))),
+        )
       : 0.05 + 0.2 * coaptationGapMm,
-    tipThickeningMm: 0.5 * calcification,
-    echoLevelDb: -17.5 + 8 * calcification,
-  };
-}
-
-/** Each papillary muscle holds the edge of both leaflets, so its chordae swing as the valve opens. */
-function createChordae(
-  { mitralOpeningFraction, mitralTentingMm, mitralRheumaticSeverity },
-  { getLvPoint, lvCenter, lvRadiusMm },
-) {
-  const opening = multiply(mitralOpeningFraction, 'mitralOpening');
-  const parts = Object.values(PAPILLARY_MUSCLE_NODES).flatMap(([tipNode]) => {
-    const tip = getLvPoint(tipNode).slice(0, 3);
-    const x = 0.45 * tip[0];
-    return [
-      createSegment(tip, [
-        x,
-        mix(-7, 14, opening),
-        mix(mitralTentingMm + 5, 22, opening),
-      ]),
-      createSegment(tip, [
-        x,
-        mix(-7, -15, opening),
-        mix(mitralTentingMm + 5, 14, opening),
-      ]),
-    ];
-  });
-  return {
-    structureId: 'chordae',
-    bounds: [lvCenter[0] + 2, lvCenter[1] - 1, 21, lvRadiusMm + 1],
-    radialMotionFraction: 0.8,
-    distance: { parts, offset: 0.7 * mitralRheumaticSeverity },
-    echoLevelDb: -24 + 6 * mitralRheumaticSeverity,
+    tipThickeningMm: 0.4 * calcification,
+    echoLevelDb: -19 + 8.5 * calcification,
   };
 }
 

@@ -96,7 +96,7 @@ export const BODY_TEXTURES = [
     storeValue('trunkCavity', [-12, 30]),
     storeValue('lung'),
     storeValue('abdominalCavity'),
-    storeValue('attenuation', [0, 32]),
+    storeValue('attenuation', [0, 64]),
   ],
   [
     storeValue('liver'),

@@ -67,7 +67,7 @@ export const TISSUE_LAYERS = [
     levelDb: -35,
     textureDb: 3,
     edge: createEdge('edgeLevel', 1),
-    attenuation: mix(32, 6, 'cartilageFraction'),
+    attenuation: mix(60, 8, 'cartilageFraction'),
   },
   {
     label: 'pericardial-effusion',
@@ -79,7 +79,7 @@ export const TISSUE_LAYERS = [
   {
     label: 'fat',
     distance: add('epicardium', 0.6),
-    levelDb: -31,
+    levelDb: -34,
     textureDb: 11,
     edge: createEdge(-19, 0.7),
     attenuation: 1.4,
@@ -95,7 +95,8 @@ export const TISSUE_LAYERS = [
     labelField: 'lvWallIndex',
     distance: insidePericardium('lvWall'),
     levelDb: 'lvWallLevel',
-    textureDb: 5,
+    textureDb: 6.5,
+    edge: createEdge(-27, 0.7),
     attenuation: 1.3,
   },
   {
@@ -105,9 +106,9 @@ export const TISSUE_LAYERS = [
   {
     label: 'aortic-wall',
     distance: 'aorticRootWall',
-    levelDb: -24,
-    textureDb: 4,
-    edge: createEdge(-16, 0.7),
+    levelDb: -26,
+    textureDb: 5,
+    edge: createEdge(-20, 0.6),
     attenuation: 1.4,
   },
   {

@@ -29,9 +29,9 @@ const ANCHORS = Object.values({
     indentationMm: 8,
   },
   subcostal: {
-    centre: new Vector3(-5, -46, -4),
+    centre: new Vector3(-7, -54, -4),
     sigmaMm: 26,
-    axis: new Vector3(0.48, 0.34, -0.81),
+    axis: new Vector3(0.46, 0.4, -0.79),
     indentationMm: 8,
   },
   abdominal: {

@@ -14,12 +14,13 @@ function compileLeaflets(frame, leaflets) {
   const profile = [
     leaflets.tipDepthMm,
     leaflets.bellyRatio,
-    leaflets.commissureRiseMm,
+    leaflets.commissureRiseMm ?? 0,
     leaflets.coaptationLengthMm,
-    leaflets.coaptationGapMm,
+    leaflets.coaptationGapMm ?? 0,
     leaflets.bellyAngleRad,
     leaflets.tipAngleRad,
-    leaflets.tipThickeningMm,
+    leaflets.freeEdgeAngleRad ?? 0,
+    leaflets.tipThickeningMm ?? 0,
   ].map(compileExpression);
   return `p = ${formatLocalPoint(frame)};
   LeafletProfile profile = LeafletProfile(${profile.join(', ')});

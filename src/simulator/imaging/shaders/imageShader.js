@@ -20,7 +20,7 @@ uniform sampler2D uEnvelope;
 uniform float uGain;
 out vec4 outColor;
 
-const float DYNAMIC_RANGE_DB = 49., DEFAULT_GAIN_DB = 4.5, EDGE_CONTRAST_DB = 16., SMOOTHING_FRACTION = .2;
+const float DYNAMIC_RANGE_DB = 49., DEFAULT_GAIN_DB = 5., EDGE_CONTRAST_DB = 16., SMOOTHING_FRACTION = .2;
 
 vec4 readEnvelope(vec2 pixelOffset) {
   return texelFetch(uEnvelope, ivec2(clamp(gl_FragCoord.xy + pixelOffset, vec2(0.), uImageSize - 1.)), 0);

@@ -1,7 +1,8 @@
 /** One function describes the leaflets of all four valves; see anatomy/valves.js. */
 export const LEAFLET_GLSL = /* glsl */ `
 struct LeafletProfile {
-  float tipDepth, bellyRatio, commissureRise, coaptationLength, coaptationGap, bellyAngle, tipAngle, tipThickening;
+  float tipDepth, bellyRatio, commissureRise, coaptationLength, coaptationGap;
+  float bellyAngle, tipAngle, freeEdgeAngle, tipThickening;
 };
 
 // Leaflets shorter than this, near a commissure, are proportionally shallower.
@@ -25,7 +26,7 @@ float getLeafletDistance(vec3 p, vec2 radii, float coaptationDistance, LeafletPr
   vec2 control = rotateAboutHinge(vec2(.65 * span, mix(profile.bellyRatio, .6, openness) * depth), profile.bellyAngle);
   vec2 tip = rotateAboutHinge(vec2(span - profile.coaptationGap * computeRamp(.6, 1., span / radii.x), depth), profile.tipAngle);
   vec2 firstThird = control * (4. / 9.) + tip / 9., secondThird = (control + tip) * (4. / 9.);
-  vec2 freeEdge = tip + vec2(0., profile.coaptationLength + 6. * openness * (1. - spanFraction));
+  vec2 freeEdge = tip + rotateAboutHinge(vec2(0., profile.coaptationLength + 6. * openness * (1. - spanFraction)), profile.freeEdgeAngle);
 
   float nearest = min(
     min(getSegmentDistance(point, vec2(-1.5, 0.), firstThird), getSegmentDistance(point, firstThird, secondThird)),

@@ -39,7 +39,7 @@ ${PRIMITIVES_GLSL}${LEAFLET_GLSL}${BOUNDARY_GLSL}${compileThinStructure(
 )}
 out vec4 outColor;
 
-const float DIFFUSE_FRACTION = .3, ECHO_HALF_WIDTH_MM = .55, LABEL_HALF_WIDTH_MM = 1.;
+const float DIFFUSE_FRACTION = .4, ECHO_HALF_WIDTH_MM = .55, LABEL_HALF_WIDTH_MM = 1.;
 
 void main() {
   vec2 polar = gl_FragCoord.xy / uImageSize;
