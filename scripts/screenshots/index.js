@@ -7,6 +7,7 @@ import { openApp } from '../support/openApp';
 import { PROJECT_DIRECTORY } from '../support/projectDirectory';
 import { startPreviewServer } from '../support/startPreviewServer';
 import { CALCULATOR_SCENES } from './scenes/calculators';
+import { LESSON_SCENES } from './scenes/lessons';
 import { PROBE_LAB_SCENES } from './scenes/probeLab';
 import { REFERENCE_SCENES } from './scenes/references';
 import { SHELL_SCENES } from './scenes/shell';
@@ -15,6 +16,7 @@ import { SHELL_SCENES } from './scenes/shell';
 const SCENES = [
   ...SHELL_SCENES,
   ...PROBE_LAB_SCENES,
+  ...LESSON_SCENES,
   ...REFERENCE_SCENES,
   ...CALCULATOR_SCENES,
 ];

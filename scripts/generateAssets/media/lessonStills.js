@@ -1,48 +1,33 @@
-// The stills that lessons show. A row holds `id`, `title`, and the parameters
+// The stills and loops that lessons show. A row holds `id`, `title`, and the parameters
 // of createFrameRequest. `extraStructureIds` adds labels to the view's own.
 import { getCase } from '../../../src/content/cases';
+import { FAULTS } from '../../../src/content/lessons/faults';
 import { getView } from '../../../src/content/views';
 
 const FAULT_STILLS = [
-  {
-    id: 'fault-rib-shadow',
-    title: 'Rib shadow',
-    viewId: 'apical-2-chamber',
-    poseOffset: { y: 10 },
-    extraStructureIds: ['rib'],
-  },
-  {
-    id: 'fault-lung',
-    title: 'Lung over the heart',
-    viewId: 'psax-papillary',
-    poseOffset: { x: 35, y: 5 },
-    extraStructureIds: ['lung'],
-  },
+  { id: 'fault-rib-shadow', title: 'Rib shadow', ...FAULTS.ribShadow },
+  { id: 'fault-lung', title: 'Lung over the heart', ...FAULTS.lung },
   {
     id: 'fault-foreshortened',
     title: 'Foreshortened apical 4-chamber view',
-    viewId: 'apical-4-chamber',
-    poseOffset: { x: -10, y: 35, tiltDeg: 15 },
+    ...FAULTS.foreshortened,
   },
   {
     id: 'fault-oblique-plax',
     title: 'Oblique long axis',
-    viewId: 'plax',
-    poseOffset: { rotationDeg: 25 },
+    ...FAULTS.obliquePlax,
   },
   {
     id: 'fault-oblique-psax',
     title: 'Oblique short axis',
-    viewId: 'psax-papillary',
-    poseOffset: { rotationDeg: -40 },
+    ...FAULTS.obliquePsax,
   },
   {
     id: 'fault-reversed-marker',
     title: 'Reversed marker',
-    viewId: 'apical-4-chamber',
-    poseOffset: { rotationDeg: 180 },
+    ...FAULTS.reversedMarker,
   },
-  { id: 'fault-gain-high', title: 'Too much gain', viewId: 'plax', gainDb: 18 },
+  { id: 'fault-gain-high', title: 'Too much gain', viewId: 'plax', gainDb: 15 },
   {
     id: 'fault-gain-low',
     title: 'Too little gain',
@@ -73,11 +58,9 @@ const PHASE_STILLS = [
   ['plax', 'midSystole'],
   ['plax', 'endSystole'],
   ['plax', 'earlyDiastole'],
-  ['psax-aortic', 'midSystole'],
   ['psax-mitral', 'earlyDiastole'],
   ['psax-papillary', 'endSystole'],
   ['apical-4-chamber', 'endSystole'],
-  ['apical-2-chamber', 'endSystole'],
 ].map(([viewId, phase]) => ({
   id: `${viewId}-${PHASE_NAMES[phase]}`,
   title: `${getView(viewId).name}: ${PHASE_NAMES[phase]}`,
@@ -85,38 +68,65 @@ const PHASE_STILLS = [
   phase,
 }));
 
-const SNIFF_STILL = {
-  id: 'subcostal-ivc-sniff',
-  title: 'Inferior vena cava during a sniff',
-  viewId: 'subcostal-ivc',
-  motion: { sniff: 1 },
-};
+const IVC_STILLS = [
+  {
+    id: 'subcostal-ivc-sniff',
+    title: 'Inferior vena cava during a sniff',
+    viewId: 'subcostal-ivc',
+    motion: { sniff: 1 },
+  },
+  // A reversed probe with the dot on the left gives the image of an abdominal preset.
+  {
+    id: 'subcostal-ivc-mirrored',
+    title: 'Inferior vena cava in the radiology convention',
+    ...FAULTS.reversedIvc,
+    isMarkerOnLeft: true,
+  },
+];
+
+const createCaseMedia = (id, caseId, viewId) => ({
+  id,
+  title: `${getCase(caseId).name}: ${getView(viewId).name}`,
+  caseId,
+  viewId,
+  extraStructureIds: ['pericardial-effusion'],
+});
 
 const CASE_STILLS = [
   ['dilated-cardiomyopathy', 'plax', 'earlyDiastole'],
   ['hypertrophic-cardiomyopathy', 'plax', 'endDiastole'],
-  ['hypertensive-heart', 'psax-papillary', 'endDiastole'],
+  ['hypertensive-heart', 'plax', 'endDiastole'],
   ['regional-infarct', 'apical-4-chamber', 'endSystole'],
   ['moderate-aortic-stenosis', 'plax', 'midSystole'],
   ['severe-aortic-stenosis', 'plax', 'midSystole'],
   ['aortic-regurgitation', 'plax', 'endDiastole'],
   ['mitral-stenosis', 'plax', 'earlyDiastole'],
   ['mitral-regurgitation', 'apical-4-chamber', 'endSystole'],
-  ['pulmonary-hypertension', 'apical-4-chamber', 'endDiastole'],
+  ['pulmonary-hypertension', 'psax-papillary', 'endSystole'],
   ['pericardial-effusion', 'plax', 'endSystole'],
   ['abdominal-aortic-aneurysm', 'abdominal-aorta', 'endDiastole'],
 ].map(([caseId, viewId, phase]) => ({
-  id: `case-${caseId}`,
-  title: getCase(caseId).name,
-  caseId,
-  viewId,
+  ...createCaseMedia(`case-${caseId}`, caseId, viewId),
   phase,
-  extraStructureIds: ['pericardial-effusion'],
 }));
+
+const CASE_LOOPS = [
+  ['dilated-cardiomyopathy-loop', 'dilated-cardiomyopathy', 'plax'],
+  ['mitral-stenosis-loop', 'mitral-stenosis', 'plax'],
+  ['mitral-regurgitation-loop', 'mitral-regurgitation', 'plax'],
+  ['pulmonary-hypertension-loop', 'pulmonary-hypertension', 'apical-4-chamber'],
+  ['pericardial-effusion-loop', 'pericardial-effusion', 'plax'],
+  [
+    'pericardial-effusion-subcostal-loop',
+    'pericardial-effusion',
+    'subcostal-4-chamber',
+  ],
+].map(row => ({ ...createCaseMedia(...row), kind: 'loop' }));
 
 export const LESSON_STILLS = [
   ...FAULT_STILLS,
   ...PHASE_STILLS,
-  SNIFF_STILL,
+  ...IVC_STILLS,
   ...CASE_STILLS,
-].map(still => ({ kind: 'still', ...still }));
+  ...CASE_LOOPS,
+].map(media => ({ kind: 'still', ...media }));

@@ -96,7 +96,7 @@ export function renderFrame(request) {
     const layout = createSectorLayout(request);
     drawDepthScale(layout, request.depthMm);
     drawDot(
-      layout.apexX + MARKER.offsetX,
+      layout.apexX + (request.isMarkerOnLeft ? -1 : 1) * MARKER.offsetX,
       layout.apexY + MARKER.offsetY,
       MARKER.radius,
       MARKER_COLOR,

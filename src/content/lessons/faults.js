@@ -8,14 +8,17 @@ function createReversedStart(viewId) {
 
 /** Typical faults. Each is both the pose of a generated still and the start of the task that corrects it. */
 export const FAULTS = {
-  ribShadow: { viewId: 'apical-2-chamber', poseOffset: { y: 10 } },
-  lung: { viewId: 'psax-papillary', poseOffset: { x: 35, y: 5 } },
+  ribShadow: { viewId: 'apical-2-chamber', poseOffset: { y: 19 } },
+  lung: { viewId: 'plax', poseOffset: { x: 70, y: 30 } },
   foreshortened: {
     viewId: 'apical-4-chamber',
-    poseOffset: { x: -10, y: 35, tiltDeg: 15 },
+    poseOffset: { x: -20, y: 38, tiltDeg: 8 },
   },
-  obliquePlax: { viewId: 'plax', poseOffset: { rotationDeg: 25 } },
-  obliquePsax: { viewId: 'psax-papillary', poseOffset: { rotationDeg: -40 } },
+  obliquePlax: { viewId: 'plax', poseOffset: { rotationDeg: 32 } },
+  obliquePsax: {
+    viewId: 'psax-papillary',
+    poseOffset: { rotationDeg: -45, tiltDeg: -8 },
+  },
   reversedMarker: createReversedStart('apical-4-chamber'),
   reversedIvc: createReversedStart('subcostal-ivc'),
 };

@@ -6,6 +6,7 @@ import { MediaView } from '../../../components/media/MediaView';
 import { getPictureMediaId } from '../../../content/lessons/pictureMedia';
 import { usePlatform } from '../../../context/PlatformContext';
 import { Illustration } from '../illustrations/Illustration';
+import { CalliperOverlay } from './CalliperOverlay';
 import { ComparisonPicture } from './ComparisonPicture';
 
 /** With `isQuestion`, no label names anything in the picture. */
@@ -33,6 +34,7 @@ export function StepPicture({
       />
     );
   }
+  const { lengthIds } = picture;
   const mediaId = getPictureMediaId(picture, clinicalMedia);
   return (
     <View style={tw`gap-2`}>
@@ -42,9 +44,10 @@ export function StepPicture({
           mediaId={mediaId}
           accessibilityLabel={description}
           markedStructureId={picture.markedStructureId}
-          areLabelsVisible={isQuestion ? false : undefined}
+          areLabelsVisible={isQuestion || lengthIds ? false : undefined}
           isActive={isActive}
         />
+        {lengthIds && <CalliperOverlay picture={picture} />}
       </View>
       {clinicalNote && mediaId === picture.clinicalMediaId && (
         <AppText variant="caption" tone="muted">

@@ -5,8 +5,10 @@ import { useContentInsets } from '../../../hooks/useContentInsets';
 import { useWindowSize } from '../../../hooks/useWindowSize';
 import { LessonMarkdown } from './LessonMarkdown';
 
-// The share of the window's height that a picture's width may take beside the text.
-const SIDE_PICTURE_WIDTH_RATIO = 0.68;
+// A picture's width is limited by the window's height, so that the text starts on screen.
+const PICTURE_WIDTH_RATIO = 0.68;
+// Below this, an illustration's labels would be under 12 points.
+const MIN_PICTURE_WIDTH = 324;
 
 /** Title, `picture`, body, then `children`. In a low window the picture stands beside the rest. */
 export function StepLayout({
@@ -19,7 +21,10 @@ export function StepLayout({
   const { isLandscape, isTablet, height } = useWindowSize();
   const { paddingLeft, paddingRight } = useContentInsets();
   const isSideBySide = Boolean(picture) && isLandscape && !isTablet;
-  const pictureWidth = height * SIDE_PICTURE_WIDTH_RATIO;
+  const pictureWidth = Math.max(
+    height * PICTURE_WIDTH_RATIO,
+    MIN_PICTURE_WIDTH,
+  );
   const heading = (
     <View style={tw`gap-0.5`}>
       {overline && (

@@ -28,7 +28,7 @@ export const AORTIC_STENOSIS_LESSON = {
       title: 'Thick cusps that barely part',
       picture: {
         options: [
-          { label: 'Stenotic', mediaId: 'aortic-stenosis-mid-systole' },
+          { label: 'Stenotic', mediaId: 'case-severe-aortic-stenosis' },
           { label: 'Normal', mediaId: 'plax-mid-systole' },
         ],
       },

@@ -41,7 +41,7 @@ export const RIGHT_HEART_PRESSURE_LESSON = {
         options: [
           {
             label: 'High RV pressure',
-            mediaId: 'pulmonary-hypertension-end-systole',
+            mediaId: 'case-pulmonary-hypertension',
           },
           { label: 'Normal', mediaId: 'psax-papillary-end-systole' },
         ],

@@ -25,7 +25,7 @@ export const PROBE_MOVEMENTS_LESSON = {
       kind: 'probeTask',
       title: 'Slide to the window',
       paragraphs: [
-        'Sliding finds the window. The probe is one rib space too low: drag it towards the head, and watch the image fade and return as you cross the rib.',
+        'Sliding finds the window. The probe is one rib space too low: drag it towards the head, and watch the aortic valve come into the plane.',
       ],
       targetViewId: 'plax',
       start: { viewId: 'plax', poseOffset: { x: 5, y: -24 } },

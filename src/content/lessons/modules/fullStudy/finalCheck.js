@@ -99,6 +99,7 @@ export const FINAL_CHECK_LESSON = {
       paragraphs: [
         'Four views from the left sternal edge. When you are lost, go back to PLAX and set out again from there.',
       ],
+      requiredMatch: 70,
       rounds: [
         {
           targetViewId: 'plax',
@@ -122,6 +123,7 @@ export const FINAL_CHECK_LESSON = {
       paragraphs: [
         'Three views from the apex. Check each time that the ventricle is as long as you can make it.',
       ],
+      requiredMatch: 70,
       rounds: [
         { targetViewId: 'apical-4-chamber', start: { viewId: 'plax' } },
         {
@@ -141,6 +143,7 @@ export const FINAL_CHECK_LESSON = {
       paragraphs: [
         'Three views with the patient on their back. Prove the vein by its landmarks before you press Done.',
       ],
+      requiredMatch: 70,
       rounds: [
         {
           targetViewId: 'subcostal-4-chamber',

@@ -15,12 +15,12 @@ export const RIBS_AND_LUNG_LESSON = {
       picture: {
         options: [
           { label: 'On a rib', mediaId: 'fault-rib-shadow' },
-          { label: 'Clear', mediaId: 'plax-still' },
+          { label: 'Clear', mediaId: 'apical-2-chamber-still' },
         ],
       },
       paragraphs: [
         'Bone lets almost no sound through. Behind it lies a **dark wedge** that starts at the top of the sector and stays put while the heart beats.',
-        'The rest of the image may be fine, which tells you that you are close. Slide a few millimetres **across** the rib, into the space.',
+        'In this 2-chamber view it has swallowed the right of the sector, and the anterior wall with it. The rest is fine, so you are close. Slide a few millimetres **across** the rib, into the space.',
       ],
     },
     {
@@ -30,7 +30,7 @@ export const RIBS_AND_LUNG_LESSON = {
       paragraphs: [
         'Leave the rotation and tilt alone. Slide a little towards the head or the feet, and keep going whichever way makes the shadow shrink.',
       ],
-      targetViewId: 'plax',
+      targetViewId: 'apical-2-chamber',
       start: FAULTS.ribShadow,
     },
     {
@@ -75,7 +75,7 @@ export const RIBS_AND_LUNG_LESSON = {
       kind: 'probeTask',
       title: 'Get out from behind the lung',
       paragraphs: [
-        'The heart touches the chest wall only in a small notch in the left lung. Slide back towards the sternum until you are over it.',
+        'The heart touches the chest wall only in a small notch in the left lung. Slide back towards the sternum and down a space, until you are over it.',
       ],
       targetViewId: 'plax',
       start: FAULTS.lung,

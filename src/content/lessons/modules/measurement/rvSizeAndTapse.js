@@ -11,7 +11,7 @@ export const RV_SIZE_AND_TAPSE_LESSON = {
       id: 'basal-diameter',
       kind: 'media',
       title: 'The basal diameter',
-      picture: { mediaId: 'apical-rv-focused-still', lengthIds: ['rvBasal'] },
+      picture: { mediaId: 'apical-4-chamber-still', lengthIds: ['rvBasal'] },
       paragraphs: [
         'Use the **RV-focused** view at end-diastole. Measure the widest part of the basal third, from the free wall to the septum, parallel to the tricuspid annulus.',
         'Stay on the ventricular side of the valve: this is not the width of the annulus.',

@@ -13,7 +13,7 @@ function DopplerAngle() {
             <G transform={`translate(0 104) rotate(${-angleDeg})`}>
               <Shape d="M-14 -40 H14 V40 H-14 Z" color="blood" />
               <Stroke d="M-15 -40 V40 M15 -40 V40" color="muscle" width={4} />
-              <Arrow from={[0, -26]} to={[0, 28]} color="towards" width={3} />
+              <Arrow from={[0, -26]} to={[0, 28]} color="ink" width={3} />
             </G>
             <Stroke d="M0 50 V150" color="accent" isDashed />
             <Probe at={[0, 50]} scale={0.62} />

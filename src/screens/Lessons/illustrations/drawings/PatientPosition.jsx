@@ -9,20 +9,24 @@ function PatientPosition() {
       <Stroke d="M258 158 H296" color="panel" width={22} />
       <Stroke d="M118 150 L70 156 L22 156" color="cloth" width={26} />
       <Stroke d="M118 122 L72 138 L24 130" color="cloth" width={28} />
-      <Limb d="M222 156 L286 152 L294 112" width={17} />
+      <Limb d="M218 157 L284 154 L293 118" width={16} />
       <Limb d="M226 126 H254" width={20} />
       <Shape
-        d="M124 106 C150 114 176 96 214 92 C232 92 236 110 236 126 C236 150 234 168 214 168 H124 Z"
+        d="M124 106 C150 114 176 98 210 94 C224 94 228 108 238 116 V136 C228 144 228 168 210 168 C180 168 150 160 124 168 Z"
         color="skin"
         edgeColor="skinEdge"
       />
       <Shape d="M126 105 Q110 102 100 114 V168 H126 Z" color="cloth" />
       <Disc at={[264, 124]} radius={21} color="skin" edgeColor="skinEdge" />
       <Shape
-        d="M266 103 A21 21 0 0 1 266 145 Q282 124 266 103 Z"
+        d="M262 103 A21 21 0 1 1 262 145 Q284 132 272 116 Q270 108 262 103 Z"
         color="probeEdge"
       />
-      <Limb d="M216 98 L166 98 L118 102" width={16} />
+      <Stroke
+        d="M264 114 q-2 3 0 6 M264 128 q-2 3 0 6 M253 120 q-3 4 0 8"
+        color="skinEdge"
+      />
+      <Limb d="M212 102 L166 98 L120 106" width={15} />
       <Shape
         d="M208 128 C214 140 202 152 188 157 C178 160 174 154 176 146 C178 132 196 120 208 128 Z"
         color="muscle"

@@ -1,0 +1,143 @@
+import {
+  createCompletedEntry,
+  createProgressStorage,
+  createStorageAtStep,
+} from '../../__tests__/support/lessonProgress';
+import { DEVICES } from '../../scripts/support/devices';
+import { getLesson } from '../../src/content/lessons';
+import {
+  dragProbeToView,
+  holdLabLoading,
+  MODEL_URL_PATTERN,
+  waitForLabReady,
+} from '../support/probeLab';
+import { expect, test } from '../support/test';
+import { dragFinger, getCenter } from '../support/touch';
+
+const LESSON = getLesson('how-the-image-forms');
+const SWIPE_DISTANCE = 140;
+
+const getRow = page => page.getByTestId(`lesson-row-${LESSON.id}`);
+const getStepNumber = page => page.getByTestId('lesson-step-number');
+
+async function openLesson(page) {
+  await page.getByTestId('tab-lessons').tap();
+  await getRow(page).tap();
+}
+
+async function passStep(page, step) {
+  if (step.kind === 'quiz') {
+    await page.getByTestId(`quiz-choice-${step.correctIndex}`).tap();
+  }
+  if (step.kind === 'probeTask') {
+    await page.unroute(MODEL_URL_PATTERN);
+    await page.getByTestId('lesson-open-lab').tap();
+    await waitForLabReady(page);
+    await dragProbeToView(page, step.targetViewId);
+    await page.getByTestId('task-continue').tap();
+  }
+}
+
+async function swipePage(page, direction) {
+  const start = await getCenter(page.getByTestId('lesson-step-title'));
+  await dragFinger(page, start, {
+    ...start,
+    x: start.x - direction * SWIPE_DISTANCE,
+  });
+}
+
+test.beforeEach(({ page }) => holdLabLoading(page));
+
+test('acceptance 4: going through a lesson completes it and fills its module’s ring', async ({
+  page,
+  openApp,
+}) => {
+  await openApp();
+  await page.getByTestId('tab-lessons').tap();
+  await expect(getRow(page)).toContainText('Not started');
+  await expect(page.getByTestId('module-ring-foundations')).toHaveText('0/7');
+
+  await getRow(page).tap();
+  for (const step of LESSON.steps) {
+    await expect(page.getByTestId('lesson-step-title')).toHaveText(step.title);
+    await passStep(page, step);
+    await page.getByTestId('lesson-next').tap();
+  }
+  await page.getByTestId('finish-close').tap();
+
+  await expect(getRow(page)).toContainText('Completed');
+  await expect(page.getByTestId('module-ring-foundations')).toHaveText('1/7');
+});
+
+test('acceptance 5: a lesson left at step 3 resumes there after a relaunch', async ({
+  page,
+  openApp,
+}) => {
+  await openApp();
+  await openLesson(page);
+  await page.getByTestId('lesson-next').tap();
+  await page.getByTestId('lesson-next').tap();
+  await expect(getStepNumber(page)).toHaveText('Step 3 of 7');
+
+  await page.reload();
+  await openLesson(page);
+  await expect(getStepNumber(page)).toHaveText('Step 3 of 7');
+});
+
+test('acceptance 10: Reset progress clears every lesson and keeps the favourites', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({
+    storage: createProgressStorage(
+      createCompletedEntry(LESSON.id),
+      createCompletedEntry('plax'),
+    ),
+  });
+  await page.getByTestId('tab-calculators').tap();
+  const star = page.getByTestId(
+    'favourite-toggle-calculator-body-surface-area',
+  );
+  await star.tap();
+
+  await page.getByTestId('tab-settings').tap();
+  await page.getByTestId('settings-reset-progress').tap();
+  await page.getByTestId('reset-progress-confirm').tap();
+  await page.reload();
+
+  await page.getByTestId('tab-lessons').tap();
+  await expect(getRow(page)).toContainText('Not started');
+  await expect(page.getByTestId('lesson-row-plax')).toContainText(
+    'Not started',
+  );
+  await page.getByTestId('tab-calculators').tap();
+  // One star under Favourites, and one in the calculator's category.
+  await expect(star).toHaveCount(2);
+});
+
+test('a swipe turns back from an unanswered quiz, but not past it', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ storage: createStorageAtStep(LESSON.id, 'nearest-chamber') });
+  await openLesson(page);
+  await swipePage(page, 1);
+  await swipePage(page, -1);
+  await expect(getStepNumber(page)).toHaveText('Step 2 of 7');
+});
+
+test.describe('on a tablet', () => {
+  test.use(DEVICES.tablet);
+
+  test('a lesson opens beside the list, which follows its progress', async ({
+    page,
+    openApp,
+  }) => {
+    await openApp();
+    await openLesson(page);
+    await page.getByTestId('lesson-next').tap();
+    await expect(getStepNumber(page)).toBeInViewport();
+    await expect(getRow(page)).toContainText('step 2 of 7');
+    await expect(getRow(page)).toBeInViewport();
+  });
+});
