@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { MODEL_PATHS } from '../../labHarness/labHarness';
+import { MODEL_FILES } from '../../labHarness/labFixtures';
 import { withHarness } from '../withHarness';
 import { createHeartMeshes } from './createHeartMeshes';
 import { createProbeMesh } from './createProbeMesh';
@@ -13,10 +13,10 @@ export async function generateMannequinModel() {
     ribs: await createRibMesh(harness),
     probe: createProbeMesh(),
   }));
-  fs.writeFileSync(MODEL_PATHS.mannequin, encodeGlb(meshes));
+  fs.writeFileSync(MODEL_FILES.mannequin, encodeGlb(meshes));
 }
 
 export async function generateHeartModel() {
   const meshes = await withHarness(createHeartMeshes);
-  fs.writeFileSync(MODEL_PATHS.heart, encodeGlb(meshes));
+  fs.writeFileSync(MODEL_FILES.heart, encodeGlb(meshes));
 }

@@ -6,6 +6,8 @@ const LABEL_READ_INTERVAL_MS = 250;
 const FRAME_TOLERANCE_MS = 5;
 /** After a pause, the camera resumes its movement instead of jumping. */
 const MAXIMUM_ELAPSED_MS = 100;
+/** expo-gl resizes its surface on its own thread, up to a frame after the layout changes. */
+const REPAINT_COUNT = 3;
 /** State that does not affect the canvas, or that the loop writes itself. */
 const IGNORED_KEYS = ['status', 'qualityLevel', 'labelMap', 'isLabelMapNeeded'];
 
@@ -31,7 +33,8 @@ export function createFrameLoop({
   const quality = createAdaptiveQuality(session.getState().qualityLevel);
   let painter = null;
   let paintedState = null;
-  let isRepaintNeeded = false;
+  let isSettling = false;
+  let pendingRepaintCount = 0;
   let isLabelMapStale = false;
   let paintTimeMs = -Infinity;
   let labelReadTimeMs = -Infinity;
@@ -58,12 +61,13 @@ export function createFrameLoop({
 
   function paintState(state, timeMs) {
     const elapsedMs = Math.min(timeMs - paintTimeMs, MAXIMUM_ELAPSED_MS);
-    isRepaintNeeded = painter.paintFrame(
+    isSettling = painter.paintFrame(
       state,
       session.getTimeSeconds(),
       elapsedMs / 1000,
     );
     presentFrame();
+    pendingRepaintCount = Math.max(pendingRepaintCount - 1, 0);
     paintedState = state;
     paintTimeMs = timeMs;
     isLabelMapStale = true;
@@ -83,7 +87,8 @@ export function createFrameLoop({
 
   const isPaintNeeded = state =>
     state.frozenTimeSeconds === null ||
-    isRepaintNeeded ||
+    isSettling ||
+    pendingRepaintCount > 0 ||
     hasChanged(state, paintedState);
 
   const isLabelReadNeeded = state => state.isLabelMapNeeded && isLabelMapStale;
@@ -133,7 +138,7 @@ export function createFrameLoop({
     runFrame,
     /** The canvas loses its contents when it is resized or the app is suspended. */
     requestRepaint() {
-      isRepaintNeeded = true;
+      pendingRepaintCount = REPAINT_COUNT;
     },
     dispose: disposePainter,
   };

@@ -26,7 +26,6 @@ export function createLabPainter(renderer, { models, caseId, qualityLevel }) {
   const frame = createFrameInput();
 
   function clearCanvas() {
-    renderer.setScissorTest(false);
     renderer.setClearColor(BACKGROUND, 1);
     renderer.clear(true, true, false);
     // Offscreen passes expect to clear to zero.
@@ -54,6 +53,8 @@ export function createLabPainter(renderer, { models, caseId, qualityLevel }) {
       selectViewport(renderer, mannequin);
       mannequinView.drawView();
     }
+    // On iOS, expo-gl presents with a framebuffer blit, which the scissor would clip.
+    renderer.setScissorTest(false);
     return isSettling;
   }
 

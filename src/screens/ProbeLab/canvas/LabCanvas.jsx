@@ -1,4 +1,4 @@
-import { Component, memo } from 'react';
+import { Component, memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../../context/PlatformContext';
 import { useIsAppActive } from '../../../hooks/useIsAppActive';
@@ -8,14 +8,24 @@ import { useModels } from './useModels';
 
 function ActiveCanvas({ session }) {
   const { Canvas, waitForGpu } = usePlatform();
-  const models = useModels();
+  const [error, setError] = useState(null);
+  const models = useModels(setError);
   // On iOS, a blocking GL call in the background stalls JavaScript until the app returns.
   const frameloop = useIsAppActive() ? 'demand' : 'never';
 
+  // An error boundary sees only the errors that are thrown while rendering.
+  if (error) {
+    throw error;
+  }
   return (
     <Canvas gl={createRenderer} frameloop={frameloop} flat>
       {models && (
-        <LabFrames session={session} models={models} waitForGpu={waitForGpu} />
+        <LabFrames
+          session={session}
+          models={models}
+          waitForGpu={waitForGpu}
+          onError={setError}
+        />
       )}
     </Canvas>
   );

@@ -1,5 +1,5 @@
 import { useFrame, useThree } from '@react-three/fiber';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { createFrameLoop } from '../../../simulator/rendering/createFrameLoop';
 import { createLabPainter } from '../../../simulator/rendering/createLabPainter';
 import { detachPresent } from './labRenderer';
@@ -11,13 +11,12 @@ const FRAME_PRIORITY = 1;
  * Runs the frame loop inside the Canvas. When Android replaces the GL context,
  * fiber mounts a new instance, which starts again from the session's state.
  */
-export function LabFrames({ session, models, waitForGpu }) {
+export function LabFrames({ session, models, waitForGpu, onError }) {
   const renderer = useThree(state => state.gl);
   const invalidate = useThree(state => state.invalidate);
   const size = useThree(state => state.size);
   const frameloop = useThree(state => state.frameloop);
   const loopRef = useRef(null);
-  const [error, setError] = useState(null);
 
   useEffect(() => {
     const loop = createFrameLoop({
@@ -49,15 +48,11 @@ export function LabFrames({ session, models, waitForGpu }) {
       if (frameloop !== 'never' && loopRef.current?.runFrame()) {
         invalidate();
       }
-    } catch (frameError) {
-      // An error boundary sees only the errors that are thrown while rendering.
+    } catch (error) {
       loopRef.current = null;
-      setError(frameError);
+      onError(error);
     }
   }, FRAME_PRIORITY);
 
-  if (error) {
-    throw error;
-  }
   return null;
 }

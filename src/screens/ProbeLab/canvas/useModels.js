@@ -14,20 +14,16 @@ async function loadModels(loadBinaryAsset) {
   return modelsByLoader.get(loadBinaryAsset);
 }
 
-/** Returns the geometries by mesh name, or undefined while they load. A failure is thrown to the error boundary. */
-export function useModels() {
+/** Returns the geometries by mesh name, or undefined while they load. */
+export function useModels(onError) {
   const { loadBinaryAsset } = usePlatform();
   const [models, setModels] = useState(modelsByLoader.get(loadBinaryAsset));
-  const [error, setError] = useState(null);
 
   useEffect(() => {
     if (!models) {
-      loadModels(loadBinaryAsset).then(setModels, setError);
+      loadModels(loadBinaryAsset).then(setModels, onError);
     }
-  }, [models, loadBinaryAsset]);
+  }, [models, loadBinaryAsset, onError]);
 
-  if (error) {
-    throw error;
-  }
   return models;
 }
