@@ -51,6 +51,8 @@ function createScreenProject(displayName, { watchPlugins, ...preset }) {
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup',
     ],
+    // Animations and timeouts advance only when a test says so, whatever the machine's speed.
+    fakeTimers: { enableGlobally: true },
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupScreenTests.js'],
   };
 }

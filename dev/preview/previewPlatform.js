@@ -4,6 +4,7 @@ import { Asset } from 'expo-asset';
 import Video from 'react-native-video';
 import { clinicalMedia } from '../../src/platform/clinicalMedia';
 import { createFakePageLoader } from '../fakes/createFakePageLoader';
+import { FakeCanvas } from '../fakes/FakeCanvas';
 import { PreviewPagerView } from './PreviewPagerView';
 import { waitForGpu } from './waitForGpu';
 
@@ -21,7 +22,8 @@ function getPageOutcome() {
 
 export const previewPlatform = {
   storage: AsyncStorage,
-  Canvas,
+  // `?gl=off` spares checks of the other tabs the cost of software rendering.
+  Canvas: query.get('gl') === 'off' ? FakeCanvas : Canvas,
   PagerView: PreviewPagerView,
   Video,
   PageLoader: createFakePageLoader(getPageOutcome),

@@ -12,13 +12,15 @@ import { PROBE_LAB_SCENES } from './scenes/probeLab';
 import { REFERENCE_SCENES } from './scenes/references';
 import { SHELL_SCENES } from './scenes/shell';
 
+const disableGl = scene => ({ query: '?gl=off', ...scene });
+
 // A scene is { name, storage?, query?, prepare(page) }.
 const SCENES = [
-  ...SHELL_SCENES,
+  ...SHELL_SCENES.map(disableGl),
   ...PROBE_LAB_SCENES,
-  ...LESSON_SCENES,
-  ...REFERENCE_SCENES,
-  ...CALCULATOR_SCENES,
+  ...LESSON_SCENES.map(disableGl),
+  ...REFERENCE_SCENES.map(disableGl),
+  ...CALCULATOR_SCENES.map(disableGl),
 ];
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');

@@ -1,7 +1,46 @@
+const createSettingsScene = (name, steps, options) => ({
+  name,
+  ...options,
+  async prepare(page) {
+    await page.getByTestId('tab-settings').tap();
+    for (const getLocator of steps) {
+      await getLocator(page).first().tap();
+    }
+  },
+});
+
+const byTestId = testId => page => page.getByTestId(testId);
+const byRole = (role, name) => page => page.getByRole(role, { name });
+
+const LICENCES = byTestId('settings-licences');
+const SOURCE_LINK = byRole('link', 'Source page');
+
 export const SHELL_SCENES = [
   {
     name: 'shell-disclaimer',
     storage: { prefs: null },
     prepare: page => page.getByTestId('disclaimer-accept').waitFor(),
   },
+  createSettingsScene('settings', []),
+  createSettingsScene('settings-storage-warning', [], {
+    storage: { progress: { schemaVersion: 2 } },
+  }),
+  createSettingsScene('settings-reset', [byTestId('settings-reset-progress')]),
+  createSettingsScene('settings-about', [byTestId('settings-about')]),
+  createSettingsScene('settings-licences', [LICENCES]),
+  createSettingsScene('settings-literature', [
+    LICENCES,
+    byRole('radio', 'Literature'),
+  ]),
+  createSettingsScene('settings-library', [
+    LICENCES,
+    byRole('radio', 'Libraries'),
+    byRole('button', 'async-storage'),
+  ]),
+  createSettingsScene('settings-source-loading', [LICENCES, SOURCE_LINK], {
+    query: '?page=timeout',
+  }),
+  createSettingsScene('settings-source-offline', [LICENCES, SOURCE_LINK], {
+    query: '?page=error',
+  }),
 ];

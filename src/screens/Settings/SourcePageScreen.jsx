@@ -43,7 +43,7 @@ function LoadingBar({ progress }) {
 export function SourcePageScreen({ navigation, route }) {
   const { PageLoader } = usePlatform();
   const { styles } = useTheme();
-  const url = route.params?.url ?? 'https://example.org';
+  const { url } = route.params;
   const { status, progress, currentUrl, loaderCallbacks, retryLoad } =
     usePageLoad(url);
 
