@@ -10,7 +10,7 @@ export const AORTIC_VALVE_CASES = [
     bloodPressure: { systolicMmHg: 136, diastolicMmHg: 78 },
     timing: {
       heartRateBpm: 66,
-      ejectionMs: 300,
+      ejectionMs: 285,
       ejectionPeakFraction: 0.34,
       isovolumicRelaxationMs: 90,
       decelerationTimeMs: 220,
@@ -19,7 +19,7 @@ export const AORTIC_VALVE_CASES = [
       earlyRelaxationFraction: 0.52,
     },
     haemodynamics: {
-      aorticValveAreaCm2: 1.15,
+      aorticValveAreaCm2: 1.08,
       mitralValveAreaCm2: 4.4,
       leftAtrialPressureMmHg: 10,
       rvSystolicPressureMmHg: 28,
@@ -64,7 +64,7 @@ export const AORTIC_VALVE_CASES = [
     bloodPressure: { systolicMmHg: 128, diastolicMmHg: 76 },
     timing: {
       heartRateBpm: 64,
-      ejectionMs: 335,
+      ejectionMs: 320,
       ejectionPeakFraction: 0.44,
       isovolumicRelaxationMs: 95,
       decelerationTimeMs: 240,
@@ -73,7 +73,7 @@ export const AORTIC_VALVE_CASES = [
       earlyRelaxationFraction: 0.47,
     },
     haemodynamics: {
-      aorticValveAreaCm2: 0.72,
+      aorticValveAreaCm2: 0.68,
       mitralValveAreaCm2: 4.2,
       leftAtrialPressureMmHg: 13,
       rvSystolicPressureMmHg: 33,

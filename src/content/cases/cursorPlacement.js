@@ -19,6 +19,7 @@ const BASELINE_SHIFT = 0.6;
 // The peak should fill no more than this fraction of its side of the baseline.
 const MAX_PEAK_FRACTION = 0.84;
 const SITE_COLOUR_BOX = { widthDeg: 34, heightMm: 90 };
+const DEPTH_STEP_MM = 10;
 const RIGHT_UPPER_VEIN_INDEX = 2;
 
 export const getCursorSite = siteId =>
@@ -116,11 +117,14 @@ export function getSiteState(
   viewId = getCursorSite(siteId).viewIds[0],
 ) {
   const { pose, depthMm } = getViewTarget(viewId, caseId);
+  const settings = getSiteSettings(siteId, caseId, pose);
+  const neededDepthMm =
+    DEPTH_STEP_MM * (Math.ceil(settings.gateDepthMm / DEPTH_STEP_MM) + 1);
   return {
     caseId,
     viewId,
     pose,
-    depthMm,
-    ...getSiteSettings(siteId, caseId, pose),
+    depthMm: Math.max(depthMm, neededDepthMm),
+    ...settings,
   };
 }

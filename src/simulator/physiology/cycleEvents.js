@@ -9,8 +9,8 @@ export const NORMAL_TIMING = {
   decelerationTimeMs: 180,
   eToARatio: 1.4,
   // Duration of the early diastolic wall motion (the e′ wave), and its share of the whole lengthening.
-  earlyRelaxationMs: 150,
-  earlyRelaxationFraction: 0.68,
+  earlyRelaxationMs: 130,
+  earlyRelaxationFraction: 0.66,
 };
 
 const MILLISECONDS_PER_MINUTE = 60000;

@@ -3,10 +3,10 @@ import { computeEase, computePulse } from './periodicCurve';
 // Each function maps `timeMs` after the QRS onset to [0, 1], given the event times of cycleEvents.js.
 
 // Wall motion starts during isovolumic contraction, and early relaxation slightly precedes inflow.
-const CONTRACTION_LEAD_MS = 25;
+const CONTRACTION_LEAD_MS = 20;
+const ISOVOLUMIC_SHORTENING_FRACTION = 0.05;
 const RELAXATION_LEAD_MS = 12;
-// An exponent below 1 moves the peak shortening velocity (s′) into early systole.
-const SHORTENING_SKEW = 0.72;
+
 const DIASTASIS_LENGTHENING_FRACTION = 0.05;
 const ATRIAL_CONDUIT_FRACTION = 0.45;
 const OUTFLOW_OPENING_MS = 30;
@@ -16,17 +16,24 @@ const DIASTASIS_OPENING = 0.38;
 // The leaflets drift back ahead of the flow: they are half shut before the E wave has ended.
 const LEAFLET_DRIFT_TO_DECELERATION_RATIO = 0.85;
 
+/** The integral of a velocity x(1 - x)², which peaks (s′) a third of the way through systole. */
+function computeShortening(start, end, timeMs) {
+  const fraction = Math.min(Math.max((timeMs - start) / (end - start), 0), 1);
+  return 1 - (1 - fraction) ** 3 * (1 + 3 * fraction);
+}
+
 /** Ventricular contraction: 0 at end-diastole and 1 at end-systole. */
 export function computeContraction(timeMs, events, timing) {
   const start = events.outflowOpening - CONTRACTION_LEAD_MS;
-  const systolicFraction =
-    Math.max(timeMs - start, 0) / (events.outflowClosure - start);
+
   const relaxationStart = events.inflowOpening - RELAXATION_LEAD_MS;
   const relaxationEnd = relaxationStart + timing.earlyRelaxationMs;
   const atrialFraction =
     1 - timing.earlyRelaxationFraction - DIASTASIS_LENGTHENING_FRACTION;
   return (
-    computeEase(0, 1, systolicFraction ** SHORTENING_SKEW) -
+    ISOVOLUMIC_SHORTENING_FRACTION * computeEase(0, start, timeMs) +
+    (1 - ISOVOLUMIC_SHORTENING_FRACTION) *
+      computeShortening(start, events.outflowClosure, timeMs) -
     timing.earlyRelaxationFraction *
       computeEase(relaxationStart, relaxationEnd, timeMs) -
     DIASTASIS_LENGTHENING_FRACTION *
@@ -55,7 +62,7 @@ export function computeInflowOpening(timeMs, events, timing) {
   const eOpening = Math.min(1, 0.45 + 0.55 * timing.eToARatio);
   const aOpening = Math.min(1, 0.45 + 0.45 / timing.eToARatio);
   const earlyOpening =
-    computePulse(inflowOpening, ePeak, Infinity, Math.min(timeMs, ePeak - 1)) *
+    computePulse(inflowOpening, ePeak, cycleEnd, Math.min(timeMs, ePeak)) *
     (eOpening -
       (eOpening - DIASTASIS_OPENING) * computeEase(ePeak, driftEnd, timeMs));
   const opening =

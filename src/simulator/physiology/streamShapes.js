@@ -8,7 +8,8 @@ import { getCurvePeak } from './periodicCurve';
 
 // The velocity holds for about two diameters beyond an orifice (the potential core).
 const CORE_LENGTH_RADII = 4;
-const MIN_CORE_LENGTH_MM = 9;
+const MIN_CORE_LENGTH_MM = 12;
+const MAX_CORE_FRACTION = 0.7;
 // Radius gained per mm as the jet entrains the blood around it.
 const JET_SPREAD = 0.17;
 const JET_END_VELOCITY_MPS = 0.25;
@@ -46,7 +47,7 @@ export function createJet(flow, { origin, direction, lengthMm }) {
   const peakMps = getCurvePeak(flow.velocityCurve);
   const coreLengthMm = Math.min(
     Math.max(CORE_LENGTH_RADII * radiusMm, MIN_CORE_LENGTH_MM),
-    lengthMm / 2,
+    MAX_CORE_FRACTION * lengthMm,
   );
   const createJetNode = (distanceMm, speed, turbulence) =>
     createNode(

@@ -13,8 +13,18 @@ import { getColumnSeconds } from './stripSchedule';
 import { getClickStrength, listValveClicks } from './valveClicks';
 
 export const STRIP_ROW_COUNT = 384;
-const FIELD_ROW_COUNT = 96;
-const ATTENUATION_ROW_COUNT = 48;
+
+// A spectrum reads only the fields, for blood and shadow, so its image grid is a single row.
+const ROW_COUNTS = {
+  mMode: { image: STRIP_ROW_COUNT, field: 96, attenuation: 48 },
+  spectral: { image: 1, field: 64, attenuation: 20 },
+};
+
+const getGridSizes = (columnCount, { image, field, attenuation }) => ({
+  image: [columnCount, image],
+  field: [columnCount, field],
+  attenuation: [columnCount, attenuation],
+});
 
 // The layout of the pipeline's motion texture.
 const MOTION_ROWS = [
@@ -30,11 +40,7 @@ export function createSweep(renderer, caseFlow, columnCount) {
   const { anatomy, cycle, contractionRates } = caseFlow;
   const pipeline = createBModePipeline(renderer, {
     anatomy,
-    gridSizes: {
-      image: [columnCount, STRIP_ROW_COUNT],
-      field: [columnCount, FIELD_ROW_COUNT],
-      attenuation: [columnCount, ATTENUATION_ROW_COUNT],
-    },
+    gridSizes: getGridSizes(columnCount, ROW_COUNTS.mMode),
   });
   const motionTexture = createByteTexture(
     columnCount,
@@ -79,20 +85,25 @@ export function createSweep(renderer, caseFlow, columnCount) {
 
   function render(state, probeFrame, firstColumn) {
     const columnSeconds = getColumnSeconds(state);
-    const clicks =
-      isSpectralMode(state.mode) &&
-      listValveClicks(caseFlow, state, probeFrame);
+    const isSpectral = isSpectralMode(state.mode);
+    const clicks = isSpectral && listValveClicks(caseFlow, state, probeFrame);
     for (let column = 0; column < columnCount; column++) {
       const startSeconds = (firstColumn + column) * columnSeconds;
       const timeSeconds = startSeconds + columnSeconds / 2;
       writeMotion(column, timeSeconds, state.sniffTimeSeconds);
       writeEcg(column, SIGNAL_ROWS.ecgStart, startSeconds);
       writeEcg(column, SIGNAL_ROWS.ecgEnd, startSeconds + columnSeconds);
-      if (clicks) {
+      if (isSpectral) {
         writeDopplerSignals(column, timeSeconds, clicks);
       }
     }
     motionTexture.needsUpdate = true;
+    pipeline.setGridSizes(
+      getGridSizes(
+        columnCount,
+        isSpectral ? ROW_COUNTS.spectral : ROW_COUNTS.mMode,
+      ),
+    );
     pipeline.render({
       probeFrame,
       // Seeds the receiver noise.

@@ -26,6 +26,8 @@ uniform int uSampleCount;
 uniform float uBeamRadius, uBloodPower;
 out vec4 outColor;
 
+// A jet that fills little of the beam is faint, but never too faint to trace.
+const float THIN_JET_POWER = .4;
 const float CONTRACTION_STEP = .05, METRES_PER_MM = .001;
 
 // The anatomy's own motion: displacement per unit of contraction, times the rate of contraction.
@@ -47,7 +49,7 @@ void main() {
   vec2 polar = vec2(gl_FragCoord.x / uImageSize.x, range / uDepth);
   loadMotionState(polar.x);
   Flow flow = sampleFlow(polar, column, uBeamRadius, vec3(0.), 1.);
-  float bloodPower = uBloodPower * flow.blood * flow.filling, tissuePower = 1. - flow.blood;
+  float bloodPower = uBloodPower * flow.blood * mix(THIN_JET_POWER, 1., flow.filling), tissuePower = 1. - flow.blood;
   // Blood dominates in the flow modes, whose wall filter removes most of the tissue's echo.
   bool isBlood = uBloodPower > 0. && flow.blood > .2;
   vec3 velocity = flow.velocity;
@@ -80,7 +82,7 @@ float getDensity(float deficit, float speed, float turbulence, float edgeWidth) 
   float band = computeRamp(2.2 * bandWidth, .4 * bandWidth, deficit);
   // Fewer cells move at the highest speeds, so a filled spectrum fades towards its edge.
   float fill = mix(uLaminarFill, TURBULENT_FILL, turbulence) * (.35 + 1.3 * deficit / (speed + 2. * edgeWidth));
-  float edges = computeRamp(-2. * edgeWidth, 3. * edgeWidth, deficit) * computeRamp(speed + 2. * edgeWidth, speed, deficit);
+  float edges = computeRamp(-2. * edgeWidth, (uIsPulsed ? 3. : 2.) * edgeWidth, deficit) * computeRamp(speed + 2. * edgeWidth, speed, deficit);
   return edges * edges * mix(fill, 1., band * float(uIsPulsed) * (1. - turbulence));
 }
 

@@ -1,0 +1,287 @@
+import { findBand, isInBand } from '../../../src/calculation/bands';
+import { CASES, getCase } from '../../../src/content/cases';
+import { getDopplerGroundTruth } from '../../../src/content/cases/caseFlow';
+import { listCursorSites } from '../../../src/content/cases/cursorPlacement';
+import { getMediaAsset } from '../../../src/content/media';
+import { getReference } from '../../../src/content/references';
+import { getView } from '../../../src/content/views';
+import { CASE_PARAMETERS } from '../../../src/simulator/anatomy/caseParameters';
+import { getGroundTruth } from '../../../src/simulator/anatomy/groundTruth';
+
+const CASE_IDS = CASES.map(({ id }) => id);
+
+/** A case's values in the units of the references. */
+function getValues(caseId) {
+  const doppler = getDopplerGroundTruth(caseId);
+  const { lengths, ejectionFractionPercent, lvEdvMl, lvEsvMl } =
+    getGroundTruth(caseId);
+  const getCentimetres = name => lengths[name].valueMm / 10;
+  return {
+    ...doppler,
+    ejectionFractionPercent,
+    eToARatio: doppler.eVelocity / doppler.aVelocity,
+    eVelocityMps: doppler.eVelocity / 100,
+    aVelocityMps: doppler.aVelocity / 100,
+    velocityRatio: doppler.lvotVti / doppler.avVti,
+    cardiacOutput: (doppler.forwardStrokeVolume * doppler.heartRate) / 1000,
+    regurgitantPercent:
+      (100 * (doppler.mrVolume + doppler.arVolume)) / (lvEdvMl - lvEsvMl),
+    lviddCm: getCentimetres('lvidd'),
+    septumCm: getCentimetres('septum'),
+    posteriorWallCm: getCentimetres('posteriorWall'),
+    rvBasalCm: getCentimetres('rvBasal'),
+    abdominalAortaCm: getCentimetres('abdominalAorta'),
+    tapseMm: lengths.tapse.valueMm,
+    effusionMm: lengths.effusion?.valueMm,
+  };
+}
+
+/** 'Normal', or the label of the partition or threshold that `value` falls in, or else 'Abnormal'. */
+function gradeMeasurement(referenceId, value, { sex }, ageGroup = null) {
+  const { ranges, threshold } = getReference(referenceId);
+  if (ranges.length === 0) {
+    return isInBand(threshold.interval, value) ? threshold.label : 'Normal';
+  }
+  const { normal, partitions = [] } = ranges.find(
+    range => ['any', sex].includes(range.sex) && range.ageGroup === ageGroup,
+  );
+  return isInBand(normal, value)
+    ? 'Normal'
+    : findBand(partitions, value)?.label ?? 'Abnormal';
+}
+
+describe('the case list', () => {
+  test('has the 13 hearts of the anatomy, the normal one first', () => {
+    expect(CASE_IDS).toHaveLength(13);
+    expect(CASE_IDS[0]).toBe('normal');
+    expect([...CASE_IDS].sort()).toEqual(Object.keys(CASE_PARAMETERS).sort());
+  });
+
+  test.each(CASES)(
+    '$id has findings in views and modes that can show them',
+    ({ id, findings }) => {
+      for (const { viewId, mode } of findings) {
+        expect(getView(viewId)).toBeDefined();
+        expect(
+          mode === '2d' || listCursorSites(id, viewId, mode).length > 0,
+        ).toBe(true);
+      }
+    },
+  );
+
+  test('names only clinical media of the stated view', () => {
+    const clips = CASES.flatMap(({ clipIds }) => Object.entries(clipIds));
+    expect(clips.map(([, mediaId]) => getMediaAsset(mediaId)?.viewId)).toEqual(
+      clips.map(([viewId]) => viewId),
+    );
+  });
+
+  test('no history gives away the diagnosis', () => {
+    const diagnosisPattern =
+      /stenosis|regurgitation|myopathy|hypertensi|infarct|effusion|aneurysm/i;
+    expect(
+      CASES.filter(({ presentation }) => diagnosisPattern.test(presentation)),
+    ).toEqual([]);
+  });
+});
+
+test.each(
+  [
+    ['normal', 'lvot-velocity-time-integral', 'lvotVti', 'Normal'],
+    ['normal', 'lvot-peak-velocity', 'lvotVelocity', 'Normal'],
+    ['normal', 'aortic-peak-velocity', 'avVelocity', 'Normal'],
+    ['normal', 'stroke-volume', 'strokeVolume', 'Normal'],
+    ['normal', 'cardiac-output', 'cardiacOutput', 'Normal'],
+    ['normal', 'rvot-velocity-time-integral', 'rvotVti', 'Normal'],
+    ['normal', 'rvot-acceleration-time', 'rvotAccelerationTime', 'Normal'],
+    ['normal', 'tr-peak-velocity', 'trVelocity', 'Normal'],
+    ['normal', 'mitral-e-a-ratio', 'eToARatio', 'Normal'],
+    ['normal', 'mitral-e-velocity', 'eVelocityMps', 'Normal', '20–39'],
+    ['normal', 'mitral-a-velocity', 'aVelocityMps', 'Normal', '20–39'],
+    [
+      'normal',
+      'mitral-deceleration-time',
+      'decelerationTime',
+      'Normal',
+      '21–40',
+    ],
+    ['normal', 'septal-e-prime', 'septalEPrime', 'Normal', '20–39'],
+    ['normal', 'lateral-e-prime', 'lateralEPrime', 'Normal', '20–39'],
+    [
+      'dilated-cardiomyopathy',
+      'lv-ejection-fraction',
+      'ejectionFractionPercent',
+      'Severe',
+    ],
+    [
+      'dilated-cardiomyopathy',
+      'lv-end-diastolic-diameter',
+      'lviddCm',
+      'Moderate',
+    ],
+    [
+      'dilated-cardiomyopathy',
+      'lvot-velocity-time-integral',
+      'lvotVti',
+      'Abnormal',
+    ],
+    ['dilated-cardiomyopathy', 'mitral-e-a-ratio', 'eToARatio', 'Abnormal'],
+    [
+      'hypertrophic-cardiomyopathy',
+      'lv-septal-thickness',
+      'septumCm',
+      'Severe',
+    ],
+    [
+      'hypertrophic-cardiomyopathy',
+      'lvot-peak-gradient',
+      'peakGradient',
+      'Obstruction',
+    ],
+    [
+      'hypertrophic-cardiomyopathy',
+      'septal-e-prime',
+      'septalEPrime',
+      'Abnormal',
+    ],
+    [
+      'hypertensive-heart',
+      'lv-posterior-wall-thickness',
+      'posteriorWallCm',
+      'Moderate',
+    ],
+    [
+      'hypertensive-heart',
+      'lv-ejection-fraction',
+      'ejectionFractionPercent',
+      'Normal',
+    ],
+    ['hypertensive-heart', 'mitral-e-a-ratio', 'eToARatio', 'Abnormal'],
+    ['hypertensive-heart', 'septal-e-prime', 'septalEPrime', 'Abnormal'],
+    [
+      'regional-infarct',
+      'lv-ejection-fraction',
+      'ejectionFractionPercent',
+      'Mild',
+    ],
+    ['pulmonary-hypertension', 'rv-systolic-pressure', 'pasp', 'Severe'],
+    [
+      'pulmonary-hypertension',
+      'rvot-acceleration-time',
+      'rvotAccelerationTime',
+      'Moderate',
+    ],
+    [
+      'abdominal-aortic-aneurysm',
+      'abdominal-aorta-diameter',
+      'abdominalAortaCm',
+      'Aneurysm',
+    ],
+  ].map(([caseId, referenceId, valueName, grade, ageGroup]) => ({
+    caseId,
+    referenceId,
+    valueName,
+    grade,
+    ageGroup,
+  })),
+)(
+  '$caseId: $referenceId is $grade',
+  ({ caseId, referenceId, valueName, grade, ageGroup }) => {
+    expect(
+      gradeMeasurement(
+        referenceId,
+        getValues(caseId)[valueName],
+        getCase(caseId),
+        ageGroup,
+      ),
+    ).toBe(grade);
+  },
+);
+
+const STENOSIS_VALUE_NAMES = {
+  'Peak velocity': 'avVelocity',
+  'Mean gradient': 'meanGradient',
+  'Valve area': 'valveArea',
+  'Velocity ratio': 'velocityRatio',
+};
+const getLeakValueNames = prefix => ({
+  'Effective regurgitant orifice': `${prefix}OrificeArea`,
+  'Regurgitant volume': `${prefix}Volume`,
+  'Regurgitant fraction': 'regurgitantPercent',
+});
+
+describe.each([
+  ['normal', 'aortic-stenosis', /normal|none/, STENOSIS_VALUE_NAMES],
+  [
+    'moderate-aortic-stenosis',
+    'aortic-stenosis',
+    /^Moderate/,
+    STENOSIS_VALUE_NAMES,
+  ],
+  [
+    'severe-aortic-stenosis',
+    'aortic-stenosis',
+    /^Severe/,
+    STENOSIS_VALUE_NAMES,
+  ],
+  [
+    'aortic-regurgitation',
+    'aortic-regurgitation',
+    /^Severe/,
+    getLeakValueNames('ar'),
+  ],
+  [
+    'mitral-regurgitation',
+    'mitral-regurgitation',
+    /^Severe/,
+    getLeakValueNames('mr'),
+  ],
+  [
+    'mitral-stenosis',
+    'mitral-stenosis',
+    /^Severe/,
+    {
+      'Valve area': 'mitralValveArea',
+      'Pressure half-time': 'pressureHalfTime',
+      'Mean gradient': 'mitralMeanGradient',
+    },
+  ],
+  [
+    'pulmonary-hypertension',
+    'pulmonary-hypertension-probability',
+    /^High/,
+    { 'TR peak velocity, without other signs': 'trVelocity' },
+  ],
+  [
+    'pericardial-effusion',
+    'pericardial-effusion',
+    /^(Moderate|Large)/,
+    { 'Echo-free space at end-diastole': 'effusionMm' },
+  ],
+])('%s in the table %s', (caseId, tableId, gradePattern, valueNames) => {
+  test.each(Object.entries(valueNames))(
+    `%s matches ${gradePattern}`,
+    (parameterName, valueName) => {
+      const { bands } = getReference(tableId).parameters.find(
+        ({ name }) => name === parameterName,
+      );
+      expect(findBand(bands, getValues(caseId)[valueName]).label).toMatch(
+        gradePattern,
+      );
+    },
+  );
+});
+
+test('in mitral stenosis, 220 ÷ the pressure half-time is the valve area', () => {
+  const { pressureHalfTime, mitralValveArea } = getValues('mitral-stenosis');
+  expect(220 / pressureHalfTime).toBeCloseTo(mitralValveArea, 1);
+});
+
+test('in pulmonary hypertension, the RV is dilated and its TAPSE reduced', () => {
+  const { rvBasalCm, tapseMm } = getValues('pulmonary-hypertension');
+  const patient = getCase('pulmonary-hypertension');
+  expect([
+    gradeMeasurement('rv-basal-diameter', rvBasalCm, patient),
+    gradeMeasurement('tapse', tapseMm, patient),
+  ]).not.toContain('Normal');
+});
