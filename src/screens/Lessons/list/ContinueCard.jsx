@@ -10,8 +10,6 @@ import { selectLessonProgress } from '../../../redux/features/progressSlice';
 import { Thumbnail } from '../pictures/Thumbnail';
 import { describeProgress } from './describeProgress';
 
-const THUMBNAIL_WIDTH = 112;
-
 export function ContinueCard({ lesson, isFirstVisit, onOpenLesson }) {
   const progress = useSelector(state => selectLessonProgress(state, lesson.id));
   const isStarted = progress.state === 'inProgress';
@@ -20,7 +18,7 @@ export function ContinueCard({ lesson, isFirstVisit, onOpenLesson }) {
   return (
     <Card testID="continue-card" style={tw`gap-4 p-4`}>
       <View style={tw`flex-row items-center gap-4`}>
-        <Thumbnail picture={lesson.thumbnail} width={THUMBNAIL_WIDTH} />
+        <Thumbnail picture={lesson.thumbnail} style={tw`w-28`} />
         <View style={tw`flex-1 gap-1`}>
           <AppText variant="overline" tone="accent">
             {getModule(lesson.moduleId).title}

@@ -11,7 +11,6 @@ import { selectLessonProgress } from '../../../redux/features/progressSlice';
 import { Thumbnail } from '../pictures/Thumbnail';
 import { describeProgress } from './describeProgress';
 
-const THUMBNAIL_WIDTH = 68;
 const STATE_APPEARANCES = {
   notStarted: { tone: 'muted' },
   inProgress: { tone: 'accent', Icon: CircleDashed },
@@ -28,7 +27,7 @@ function LessonRowView({ lesson, onOpenLesson, ...rowProps }) {
       testID={`lesson-row-${lesson.id}`}
       accessibilityLabel={`${lesson.title}. ${description}`}
       title={lesson.title}
-      leading={<Thumbnail picture={lesson.thumbnail} width={THUMBNAIL_WIDTH} />}
+      leading={<Thumbnail picture={lesson.thumbnail} style={tw`w-17`} />}
       hasChevron
       onPress={() => onOpenLesson(lesson.id)}
       {...rowProps}

@@ -6,16 +6,21 @@ import { Illustration } from '../illustrations/Illustration';
 const ASPECT_RATIO = 4 / 3;
 
 /** `picture` names an illustration or an app-authored image. It is decorative. */
-export function Thumbnail({ picture, width }) {
-  const size = { width, height: width / ASPECT_RATIO };
+export function Thumbnail({ picture, style }) {
   return (
-    <View aria-hidden style={[tw`overflow-hidden rounded-lg`, size]}>
+    <View
+      aria-hidden
+      style={[
+        tw.style('overflow-hidden rounded-lg', { aspectRatio: ASPECT_RATIO }),
+        style,
+      ]}
+    >
       {picture.illustrationId ? (
         <Illustration illustrationId={picture.illustrationId} isThumbnail />
       ) : (
         <Image
           source={getMediaAsset(picture.mediaId)?.source}
-          style={[tw`bg-black`, size]}
+          style={tw`absolute h-full w-full bg-black`}
         />
       )}
     </View>

@@ -16,7 +16,7 @@ export function TaskCard({ lessonId, step, children }) {
     isStepPassed(step, selectLessonProgress(state, lessonId)),
   );
   return (
-    <Card style={tw`gap-4 p-4`}>
+    <Card style={tw`gap-3 p-4`}>
       {children}
       {isPassed && (
         <Notice

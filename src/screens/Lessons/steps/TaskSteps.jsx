@@ -5,13 +5,10 @@ import { View } from 'react-native';
 import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
 import { IconTile } from '../../../components/IconTile';
-import { DEFAULT_CASE_ID, getCase } from '../../../content/cases';
 import { getView } from '../../../content/views';
-import { Thumbnail } from '../pictures/Thumbnail';
 import { StepLayout } from './StepLayout';
+import { TargetView } from './TargetView';
 import { TaskCard } from './TaskCard';
-
-const VIEW_THUMBNAIL_WIDTH = 120;
 
 function Goal({ icon, text }) {
   return (
@@ -24,31 +21,11 @@ function Goal({ icon, text }) {
   );
 }
 
-function TargetView({ step }) {
-  const view = getView(step.targetViewId);
-  return (
-    <View style={tw`flex-row items-center gap-4`}>
-      <Thumbnail
-        picture={{ mediaId: view.thumbnailId }}
-        width={VIEW_THUMBNAIL_WIDTH}
-      />
-      <View style={tw`flex-1 gap-1`}>
-        <AppText variant="heading">{view.name}</AppText>
-        <AppText variant="caption" tone="muted">
-          {step.caseId === DEFAULT_CASE_ID
-            ? 'Simulated normal heart'
-            : `Simulated case: ${getCase(step.caseId).name}`}
-        </AppText>
-      </View>
-    </View>
-  );
-}
-
 export function ProbeTaskStep({ lessonId, step }) {
   return (
     <StepLayout step={step} overline="Your turn">
       <TaskCard lessonId={lessonId} step={step}>
-        <TargetView step={step} />
+        <TargetView viewId={step.targetViewId} caseId={step.caseId} />
         <Goal
           icon={Target}
           text={`Reach a match of ${step.requiredMatch}% or more, and hold it for one second.`}
@@ -62,7 +39,7 @@ export function MeasurementTaskStep({ lessonId, step }) {
   return (
     <StepLayout step={step} overline="Your turn to measure">
       <TaskCard lessonId={lessonId} step={step}>
-        <TargetView step={step} />
+        <TargetView viewId={step.targetViewId} caseId={step.caseId} />
         <Goal
           icon={Ruler}
           text="The lab checks your view, your frame, where you measured and the value."
