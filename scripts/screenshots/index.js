@@ -6,6 +6,7 @@ import { launchChromium } from '../support/launchChromium';
 import { openApp } from '../support/openApp';
 import { PROJECT_DIRECTORY } from '../support/projectDirectory';
 import { startPreviewServer } from '../support/startPreviewServer';
+import { findControlDefects } from './findControlDefects';
 import { CALCULATOR_SCENES } from './scenes/calculators';
 import { LESSON_SCENES } from './scenes/lessons';
 import { PROBE_LAB_SCENES } from './scenes/probeLab';
@@ -34,7 +35,7 @@ const OPTIONS = {
   scale: { type: 'string', default: '1' },
 };
 
-/** Prepares `scene` once, then captures it in each colour scheme. */
+/** Prepares `scene` once, captures it in each colour scheme, and checks its controls. */
 async function captureScene({ browser, url, scene, deviceName, options }) {
   const page = await browser.newPage({
     ...DEVICES[deviceName],
@@ -55,6 +56,10 @@ async function captureScene({ browser, url, scene, deviceName, options }) {
       );
       await page.screenshot({ path: outputPath });
       console.log(path.relative(PROJECT_DIRECTORY, outputPath));
+    }
+    const defects = await findControlDefects(page);
+    if (defects.length > 0) {
+      throw new Error(defects.join('; '));
     }
   } catch (error) {
     console.error(
