@@ -128,6 +128,15 @@ describe('teaching aids', () => {
       screen.getByLabelText('Left ventricle: not in the image'),
     ).toBeOnTheScreen();
   });
+
+  test('a pinned checklist stays on screen with the probe controls', async () => {
+    await renderApp();
+    await pressTestId('guide-button');
+    await pressTestId('checklist-pin');
+    expect(screen.queryByTestId('view-guide')).toBeNull();
+    expect(screen.getByTestId('landmark-checklist')).toBeOnTheScreen();
+    expect(screen.getByTestId('mannequin')).toBeOnTheScreen();
+  });
 });
 
 describe('life cycle', () => {

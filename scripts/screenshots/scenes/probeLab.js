@@ -113,6 +113,18 @@ export const PROBE_LAB_SCENES = [
       await page.getByTestId('media-placeholder').waitFor();
     },
   },
+  {
+    name: 'lab-checklist',
+    async prepare(page) {
+      await waitForLabReady(page);
+      // A tablet always shows the checklist, and has no Guide button.
+      if (await page.getByTestId('guide-button').isVisible()) {
+        await page.getByTestId('guide-button').tap();
+        await page.getByTestId('checklist-pin').tap();
+      }
+      await page.getByLabel('Left ventricle: in the image').waitFor();
+    },
+  },
   createTaskScene('lab-task', PROBE_TASK),
   createTaskScene('lab-task-passed', PROBE_TASK, async page => {
     await dragProbeToView(page, 'plax');

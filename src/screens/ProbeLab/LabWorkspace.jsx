@@ -10,20 +10,25 @@ import { ProbePanel } from './probe/ProbePanel';
 import { SectorPanel } from './sector/SectorPanel';
 import {
   selectHasGuidance,
+  selectIsChecklistShown,
   selectIsImageEnlarged,
 } from './session/labSelectors';
 import { useLabSelector } from './session/LabSessionContext';
+import { ChecklistPanel } from './sheets/ChecklistPanel';
 import { GuidePanel } from './sheets/GuidePanel';
 
 /** What stands beneath or beside the image: a tool's panel if one is open, otherwise the probe controls. */
-function LabControls({ layout, viewports, meter }) {
+function LabControls({ layout, viewports, meter, panel }) {
   const isAdjusting = useLabSelector(state => state.isAdjusting);
   if (isAdjusting) {
     return <AdjustPanel />;
   }
+  if (panel) {
+    return panel;
+  }
   return (
     <ProbePanel
-      meter={meter ?? <MatchMeter hasGuideButton={!layout.hasGuidePanel} />}
+      meter={meter ?? <MatchMeter hasGuideButton={!layout.guidePosition} />}
       viewportProps={viewports.mannequin}
       isCompact={layout.isProbePanelCompact}
     />
@@ -33,8 +38,9 @@ function LabControls({ layout, viewports, meter }) {
 /** Everything above the canvas. Every layout has the same tree, so that a change of layout remounts nothing. */
 export function LabWorkspace({ viewports, header, meter, panel }) {
   const isComparing = useLabSelector(state => state.isComparing);
+  const isChecklistShown = useLabSelector(selectIsChecklistShown);
   const layout = getLabLayout(useWindowSize(), {
-    isImageEnlarged: useLabSelector(selectIsImageEnlarged),
+    isImageEnlarged: useLabSelector(selectIsImageEnlarged) || isChecklistShown,
     hasGuidance: useLabSelector(selectHasGuidance),
   });
   return (
@@ -46,16 +52,27 @@ export function LabWorkspace({ viewports, header, meter, panel }) {
           <View style={layout.imagesStyle}>
             <SectorPanel viewportProps={viewports.sector} />
             {isComparing && <ReferencePanel style={layout.referenceStyle} />}
+            {isChecklistShown && (
+              <ChecklistPanel style={layout.checklistStyle} />
+            )}
           </View>
           {!isComparing && <LabToolbar />}
-          {layout.hasGuidePanel && <GuidePanel />}
-        </View>
-        <View style={[tw`px-2 pb-1.5 pt-0.5`, layout.controlsStyle]}>
-          {panel ?? (
-            <LabControls layout={layout} viewports={viewports} meter={meter} />
+          {layout.guidePosition === 'belowImage' && (
+            <GuidePanel style={layout.guideStyle} />
           )}
         </View>
+        <View style={[tw`px-2 pb-1.5 pt-0.5`, layout.controlsStyle]}>
+          <LabControls
+            layout={layout}
+            viewports={viewports}
+            meter={meter}
+            panel={panel}
+          />
+        </View>
       </View>
+      {layout.guidePosition === 'belowBoth' && (
+        <GuidePanel style={layout.guideStyle} hasTwoColumns />
+      )}
     </>
   );
 }

@@ -7,8 +7,10 @@ const MAX_CONTROLS_FONT_SCALE = 1.5;
 /** The image's share of the room that it divides with the mannequin. */
 const IMAGE_SHARE = 0.56;
 const WIDE_IMAGE_SHARE = 0.66;
-/** On a tablet the image leaves at least this share of the window's height to the guide. */
-const TABLET_GUIDE_SHARE = 0.45;
+/** The guide's share of a tablet window's height. */
+const PORTRAIT_GUIDE_SHARE = 0.42;
+const LANDSCAPE_GUIDE_SHARE = 0.28;
+const GUTTER = 8;
 /** A real clip's sector fills only part of its frame and has a credit line, so it needs more room for the same scale. */
 const REFERENCE_FLEX = 1.35;
 
@@ -33,39 +35,48 @@ function getStackedLayout({ width, fontScale }, { isImageEnlarged }) {
   };
 }
 
-function getSideBySideLayout(windowSize, { isImageEnlarged, hasGuidePanel }) {
-  const { width, height, isLandscape } = windowSize;
-  const imageShare =
-    isImageEnlarged && isLandscape ? WIDE_IMAGE_SHARE : IMAGE_SHARE;
-  const sectorHeight = Math.min(
-    (imageShare * width) / SECTOR_ASPECT_RATIO,
-    (1 - TABLET_GUIDE_SHARE) * height,
-  );
+function getSideBySideLayout({ height }, { isImageEnlarged, guidePosition }) {
+  const imageShare = isImageEnlarged ? WIDE_IMAGE_SHARE : IMAGE_SHARE;
   return {
     imagingStyle: { width: `${imageShare * 100}%` },
     controlsStyle: { flex: 1 },
-    ...(hasGuidePanel && { imagesStyle: { height: sectorHeight } }),
+    guideStyle:
+      guidePosition === 'belowBoth'
+        ? { height: PORTRAIT_GUIDE_SHARE * height, marginRight: GUTTER }
+        : { height: LANDSCAPE_GUIDE_SHARE * height },
   };
+}
+
+/** Only a tablet has room to keep the view guide open. */
+function getGuidePosition(windowSize, { isImageEnlarged, hasGuidance }) {
+  if (!windowSize.isTablet || !hasGuidance || isImageEnlarged) {
+    return null;
+  }
+  return windowSize.isLandscape ? 'belowImage' : 'belowBoth';
 }
 
 /**
  * How the lab divides the window. `isImageEnlarged` gives the image the larger part of the screen, for Compare
- * and for measuring; on a phone held upright the mannequin then shrinks to a touch pad beside the sliders.
+ * and for measuring; held upright, the mannequin then shrinks to a touch pad beside the sliders.
  */
 export function getLabLayout(windowSize, { isImageEnlarged, hasGuidance }) {
   const { isLandscape, isTablet } = windowSize;
-  const isSideBySide = isLandscape || isTablet;
-  const hasGuidePanel = isTablet && hasGuidance && !isImageEnlarged;
+  const guidePosition = getGuidePosition(windowSize, {
+    isImageEnlarged,
+    hasGuidance,
+  });
+  const isSideBySide = isLandscape || guidePosition !== null;
   const areImagesInRow = isLandscape && !isTablet;
   const getLayout = isSideBySide ? getSideBySideLayout : getStackedLayout;
   return {
     isSideBySide,
-    hasGuidePanel,
+    guidePosition,
     isProbePanelCompact: isImageEnlarged && !isSideBySide,
     imagesStyle: { flex: 1, flexDirection: areImagesInRow ? 'row' : 'column' },
     referenceStyle: areImagesInRow
       ? { flex: 1, borderLeftWidth: 1 }
       : { flex: REFERENCE_FLEX, borderTopWidth: 1 },
-    ...getLayout(windowSize, { isImageEnlarged, hasGuidePanel }),
+    checklistStyle: areImagesInRow ? { width: '50%' } : { maxHeight: '50%' },
+    ...getLayout(windowSize, { isImageEnlarged, guidePosition }),
   };
 }

@@ -10,6 +10,7 @@ import { useLabSelector, useLabSession } from '../session/LabSessionContext';
 import { getAdjustableProps } from './adjustableProps';
 import { StepButton } from './StepButton';
 
+const MAX_FONT_SCALE = 2;
 // Widths in points at a font scale of 1.
 const LABEL_WIDTH = 62;
 const VALUE_WIDTH = 88;
@@ -24,7 +25,7 @@ const MIN_INLINE_WIDTH = 310;
 export function StepSlider({ control }) {
   const { id, label, minimum, maximum, step } = control;
   const { colors } = useTheme();
-  const { fontScale } = useWindowSize();
+  const fontScale = Math.min(useWindowSize().fontScale, MAX_FONT_SCALE);
   const session = useLabSession();
   const value = useLabSelector(control.selectValue);
   const suggestedSign = useLabSelector(({ hint }) =>
@@ -64,6 +65,7 @@ export function StepSlider({ control }) {
       aria-hidden
       variant="label"
       isTabular
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={style}
     >
       {text}
@@ -73,7 +75,12 @@ export function StepSlider({ control }) {
   return (
     <View onLayout={handleLayout} style={tw`flex-row items-center`}>
       <View style={{ minWidth: LABEL_WIDTH * fontScale }}>
-        <AppText aria-hidden variant="label" tone="muted">
+        <AppText
+          aria-hidden
+          variant="label"
+          tone="muted"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {label}
         </AppText>
         {!isInline && renderValue(control.formatValue(value))}

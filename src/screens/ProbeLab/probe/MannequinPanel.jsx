@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
 import tw from 'twrnc';
+import { useWindowSize } from '../../../hooks/useWindowSize';
 import { selectPreferences } from '../../../redux/features/preferencesSlice';
 import { useLabSession } from '../session/LabSessionContext';
 import { GestureTip } from './GestureTip';
@@ -13,8 +14,9 @@ import { useProbeGestures } from './useProbeGestures';
 export function MannequinPanel({ viewportProps, isCompact }) {
   const gestures = useProbeGestures(useLabSession());
   const { hasSeenGestureTip } = useSelector(selectPreferences);
+  const compactStyle = useWindowSize().isTablet ? tw`h-48 w-72` : tw`w-28`;
   return (
-    <View style={isCompact ? tw`w-28` : tw`min-h-25 flex-1`}>
+    <View style={isCompact ? compactStyle : tw`min-h-25 flex-1`}>
       <View {...viewportProps} style={tw`flex-1`}>
         <GestureDetector gesture={gestures}>
           <View

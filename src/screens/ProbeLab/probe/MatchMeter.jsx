@@ -11,7 +11,7 @@ import { GuideButton } from '../sheets/GuideButton';
 
 const MAX_FONT_SCALE = 1.5;
 // In points at a font scale of 1. They fit "100%" and two lines of hint, so the viewports never resize mid-drag.
-const SCORE_WIDTH = 48;
+const SCORE_WIDTH = 54;
 const ROW_HEIGHT = 48;
 
 function Score({ fontScale }) {

@@ -23,7 +23,9 @@ function LoadingIndicator() {
       accessible
       accessibilityRole="progressbar"
       accessibilityLabel="Starting the scanner"
-      style={tw`absolute inset-0 items-center justify-center gap-3 bg-black`}
+      style={tw.style('absolute inset-0 items-center justify-center gap-3', {
+        backgroundColor: colors.background,
+      })}
     >
       <ActivityIndicator color={colors.accent} />
       <AppText variant="label" tone="muted">

@@ -6,6 +6,7 @@ import {
   getStructure,
   getStructureIndex,
 } from '../../../simulator/anatomy/structures';
+import { isInsideSector } from '../../../simulator/imaging/sectorGeometry';
 import { getStructureRegions } from './structureRegions';
 
 /**
@@ -14,7 +15,7 @@ import { getStructureRegions } from './structureRegions';
  */
 const LABEL_RULES = {
   chamber: { priority: 0, minimumAreaMm2: 150, maximumDriftMm: 2 },
-  vessel: { priority: 2, minimumAreaMm2: 50, maximumDriftMm: 3 },
+  vessel: { priority: 2, minimumAreaMm2: 80, maximumDriftMm: 3 },
   valve: { priority: 1, minimumAreaMm2: 12, maximumDriftMm: 12 },
   wall: { priority: 3, minimumAreaMm2: 110, maximumDriftMm: 4 },
   other: { priority: 4, minimumAreaMm2: 300, maximumDriftMm: 3 },
@@ -25,6 +26,8 @@ const UNLABELLED_WALL_IDS = ['atrial-wall', 'aortic-wall', 'rv-free-wall'];
 const LABEL_GAP = 3;
 /** A label moves when its clearance falls below this fraction of the structure's largest. */
 const MINIMUM_CLEARANCE_FRACTION = 0.4;
+/** A label stays until the area falls below this fraction of the minimum, so that it cannot flicker. */
+const KEPT_AREA_FRACTION = 0.6;
 /** Thin leaflets drop out for part of each beat: about one second of label maps. */
 const MAXIMUM_MISSED_MAP_COUNT = 4;
 
@@ -58,12 +61,18 @@ function sortByPreference(cells) {
   const getMean = axis =>
     cells.reduce((sum, cell) => sum + cell[axis], 0) / cells.length;
   const centroid = { x: getMean('x'), y: getMean('y') };
-  const getDistance = ({ x, y }) => Math.hypot(x - centroid.x, y - centroid.y);
-  return [...cells].sort(
-    (first, second) =>
-      second.clearance - first.clearance ||
-      getDistance(first) - getDistance(second),
-  );
+  return cells
+    .map(({ x, y, clearance }) => ({
+      x,
+      y,
+      clearance,
+      distanceMm: Math.hypot(x - centroid.x, y - centroid.y),
+    }))
+    .sort(
+      (first, second) =>
+        second.clearance - first.clearance ||
+        first.distanceMm - second.distanceMm,
+    );
 }
 
 /**
@@ -86,9 +95,16 @@ export function placeLabels(
       x: x * pointsPerMm,
       y: y * pointsPerMm,
     });
-    const isFree = !occupiedBounds.some(otherBounds =>
-      areBoundsOverlapping(bounds, otherBounds, LABEL_GAP),
-    );
+    const outerCorner = {
+      x: Math.abs(x) + bounds.width / 2 / pointsPerMm,
+      y: y + bounds.height / 2 / pointsPerMm,
+    };
+    // Beyond the sector's edge a label would run into the depth scale.
+    const isFree =
+      isInsideSector(outerCorner, labelMap.depthMm) &&
+      !occupiedBounds.some(otherBounds =>
+        areBoundsOverlapping(bounds, otherBounds, LABEL_GAP),
+      );
     if (isFree) {
       occupiedBounds.push(bounds);
       labels.push({ structureId, text, x, y, missedMapCount });
@@ -96,10 +112,19 @@ export function placeLabels(
     return isFree;
   }
 
+  function getCellsIfLargeEnough(structureId, areaFraction = 1) {
+    const cells = regions.get(structureId) ?? [];
+    const areaMm2 = cells.length * labelMap.cellSizeMm ** 2;
+    return areaMm2 >= areaFraction * getRule(structureId).minimumAreaMm2
+      ? cells
+      : [];
+  }
+
   function keepLabel(label) {
     const { structureId, missedMapCount } = label;
     const { maximumDriftMm } = getRule(structureId);
-    const isOnStructure = getInteriorCells(regions.get(structureId) ?? []).some(
+    const cells = getCellsIfLargeEnough(structureId, KEPT_AREA_FRACTION);
+    const isOnStructure = getInteriorCells(cells).some(
       ({ x, y }) => Math.hypot(x - label.x, y - label.y) <= maximumDriftMm,
     );
     if (isOnStructure) {
@@ -113,13 +138,10 @@ export function placeLabels(
   }
 
   function createLabel(structureId) {
-    const cells = regions.get(structureId) ?? [];
-    const areaMm2 = cells.length * labelMap.cellSizeMm ** 2;
-    if (areaMm2 >= getRule(structureId).minimumAreaMm2) {
-      sortByPreference(getInteriorCells(cells)).some(cell =>
-        addLabelIfFree(structureId, cell),
-      );
-    }
+    const cells = getCellsIfLargeEnough(structureId);
+    sortByPreference(getInteriorCells(cells)).some(cell =>
+      addLabelIfFree(structureId, cell),
+    );
   }
 
   const previousLabelsById = new Map(

@@ -22,3 +22,7 @@ export const selectHasGuidance = state => state.activity !== 'finalCheck';
 /** Compare, the strip modes and a frozen image all need the larger part of the screen. */
 export const selectIsImageEnlarged = state =>
   state.isComparing || isStripMode(state.mode) || selectIsFrozen(state);
+
+/** A pinned checklist gives way to anything that enlarges the image. */
+export const selectIsChecklistShown = state =>
+  state.isChecklistPinned && !selectIsImageEnlarged(state);

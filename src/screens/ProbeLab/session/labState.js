@@ -26,6 +26,7 @@ export function createInitialLabState() {
 
     isComparing: false,
     isAdjusting: false,
+    isChecklistPinned: false,
     areLabelsVisible: false,
     /** The image point that the learner tapped to have it named. */
     namedPoint: null,

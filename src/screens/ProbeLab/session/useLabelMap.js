@@ -1,6 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useLabSession } from './LabSessionContext';
 
+/** A map shows the frame before the one in which it arrives, so the first after a move may show the old slice. */
+const SETTLED_MAP_COUNT = 2;
+
 function changeConsumerCount(session, delta) {
   const state = session.getState();
   const labelMapConsumerCount = state.labelMapConsumerCount + delta;
@@ -32,20 +35,27 @@ export function useLabelMap(reduceLabelMap) {
   }, [session]);
 
   useEffect(() => {
-    let previousState = null;
-    function readLabelMap() {
+    const applyLabelMap = (labelMap, isPlaneUnchanged) =>
+      labelMap &&
+      setValue(previousValue =>
+        reduceLabelMap(previousValue, labelMap, isPlaneUnchanged),
+      );
+    let previousLabelMap = session.getState().labelMap;
+    let previousArrivalState = null;
+    let stillMapCount = 0;
+    applyLabelMap(previousLabelMap, false);
+
+    return session.subscribe(() => {
       const state = session.getState();
-      if (state.labelMap && state.labelMap !== previousState?.labelMap) {
-        const isPlaneUnchanged =
-          previousState !== null && hasSameScanPlane(previousState, state);
-        previousState = state;
-        setValue(previousValue =>
-          reduceLabelMap(previousValue, state.labelMap, isPlaneUnchanged),
-        );
+      if (state.labelMap !== previousLabelMap) {
+        const isStill =
+          previousArrivalState && hasSameScanPlane(previousArrivalState, state);
+        stillMapCount = isStill ? stillMapCount + 1 : 0;
+        previousLabelMap = state.labelMap;
+        previousArrivalState = state;
+        applyLabelMap(state.labelMap, stillMapCount >= SETTLED_MAP_COUNT);
       }
-    }
-    readLabelMap();
-    return session.subscribe(readLabelMap);
+    });
   }, [session, reduceLabelMap]);
 
   return value;

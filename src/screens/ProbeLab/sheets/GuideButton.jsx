@@ -1,11 +1,18 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Pin from 'lucide-react-native/icons/pin';
 import { useState } from 'react';
+import { View } from 'react-native';
+import tw from 'twrnc';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { ToolButton } from '../../../components/ToolButton';
 import { glideToTarget } from '../session/labActions';
-import { selectIsFreePractice, selectView } from '../session/labSelectors';
+import {
+  selectIsFreePractice,
+  selectIsImageEnlarged,
+  selectView,
+} from '../session/labSelectors';
 import { useLabSelector, useLabSession } from '../session/LabSessionContext';
 import { ViewGuide } from './ViewGuide';
 
@@ -13,7 +20,13 @@ export function GuideButton() {
   const session = useLabSession();
   const view = useLabSelector(selectView);
   const isFreePractice = useLabSelector(selectIsFreePractice);
+  const canPinChecklist = !useLabSelector(selectIsImageEnlarged);
   const [isOpen, setIsOpen] = useState(false);
+
+  function pinChecklist() {
+    setIsOpen(false);
+    session.setState({ isChecklistPinned: true, isOrbiting: false });
+  }
 
   function showTarget() {
     setIsOpen(false);
@@ -34,9 +47,26 @@ export function GuideButton() {
         title={view.name}
         onClose={() => setIsOpen(false)}
         footer={
-          isFreePractice && (
-            <Button label="Show me" icon={Crosshair} onPress={showTarget} />
-          )
+          <View style={tw`flex-row flex-wrap gap-2`}>
+            {canPinChecklist && (
+              <Button
+                testID="checklist-pin"
+                label="Pin checklist"
+                icon={Pin}
+                variant="secondary"
+                onPress={pinChecklist}
+                style={tw`grow px-3`}
+              />
+            )}
+            {isFreePractice && (
+              <Button
+                label="Show me"
+                icon={Crosshair}
+                onPress={showTarget}
+                style={tw`grow px-3`}
+              />
+            )}
+          </View>
         }
       >
         <ViewGuide view={view} />

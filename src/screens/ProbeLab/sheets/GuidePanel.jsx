@@ -7,15 +7,15 @@ import { useLabSelector } from '../session/LabSessionContext';
 import { ViewGuide } from './ViewGuide';
 
 /** The view guide beneath the image, where a tablet has room to keep it open. */
-export function GuidePanel() {
+export function GuidePanel({ style, hasTwoColumns }) {
   const view = useLabSelector(selectView);
   return (
-    <Card style={tw`mb-1.5 ml-2 mt-1 flex-1 overflow-hidden`}>
+    <Card style={[tw`mb-1.5 ml-2 mt-1 overflow-hidden`, style]}>
       <ScrollView key={view.id} contentContainerStyle={tw`gap-1 p-4`}>
         <AppText variant="heading" accessibilityRole="header">
           {view.name}
         </AppText>
-        <ViewGuide view={view} />
+        <ViewGuide view={view} hasTwoColumns={hasTwoColumns} />
       </ScrollView>
     </Card>
   );

@@ -16,7 +16,7 @@ const Landmark = memo(function LandmarkRow({ label, isVisible }) {
     <View
       accessible
       accessibilityLabel={`${label}: ${isVisible ? 'in' : 'not in'} the image`}
-      style={tw`w-1/2 flex-row gap-2 py-1.5 pr-2`}
+      style={tw`w-1/2 flex-row gap-1.5 py-1 pr-1`}
     >
       <Icon
         size={18}
@@ -25,7 +25,7 @@ const Landmark = memo(function LandmarkRow({ label, isVisible }) {
       <AppText
         variant="label"
         tone={isVisible ? 'default' : 'muted'}
-        style={tw`flex-1`}
+        style={tw`flex-1 text-[13px] leading-[18px]`}
       >
         {label}
       </AppText>

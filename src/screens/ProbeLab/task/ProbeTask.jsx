@@ -35,7 +35,11 @@ export function ProbeTask({ step, onPass }) {
       onHoldingChange: isHolding =>
         setHoldStartTimeMs(isHolding ? performance.now() : null),
       onComplete() {
-        session.setState({ areLabelsVisible: true });
+        session.setState({
+          areLabelsVisible: true,
+          isAdjusting: false,
+          isChecklistPinned: false,
+        });
         setIsPassed(true);
         onPass();
       },
