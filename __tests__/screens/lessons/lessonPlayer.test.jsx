@@ -33,7 +33,7 @@ describe('a quiz', () => {
       QUIZ.explanations[WRONG_INDEX],
     );
     expect(screen.getByTestId('lesson-next')).toBeDisabled();
-    expect(getPageCount()).toBe(3);
+    expect(getPageCount()).toBe(4);
   });
 
   test('accepts the right answer at the second try, and explains it', async () => {
@@ -44,7 +44,7 @@ describe('a quiz', () => {
     );
     await pressTestId('lesson-next');
     expect(screen.getByTestId('lesson-step-number')).toHaveTextContent(
-      'Step 4 of 7',
+      'Step 5 of 8',
     );
   });
 
@@ -68,7 +68,7 @@ test('a stored step beyond the end opens the last step, and Finish leads to the 
     createProgressStorage(createProgressEntry(LESSON_ID, 99)),
   );
   expect(screen.getByTestId('lesson-step-number')).toHaveTextContent(
-    'Step 7 of 7',
+    'Step 8 of 8',
   );
   await pressTestId('lesson-next');
   expect(screen.getByText('Lesson complete')).toBeOnTheScreen();
@@ -81,13 +81,13 @@ test('a stored step beyond the end opens the last step, and Finish leads to the 
 test('a completed lesson can be paged through freely, and stays completed', async () => {
   await renderApp({
     storedValues: createProgressStorage(
-      createCompletedEntry(LESSON_ID, { currentStep: 2 }),
+      createCompletedEntry(LESSON_ID, { currentStep: 3 }),
     ),
   });
   await openTab('lessons');
   await pressTestId(`lesson-row-${LESSON_ID}`);
   await pressTestId('lesson-next');
-  expect(getPageCount()).toBe(7);
+  expect(getPageCount()).toBe(8);
   await pressTestId('header-back');
   expect(screen.getByTestId(`lesson-row-${LESSON_ID}`)).toHaveTextContent(
     /Completed/,

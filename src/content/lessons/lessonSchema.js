@@ -20,6 +20,7 @@ const pictureSchema = z.union([
   }),
   z.strictObject({
     options: z.array(z.strictObject({ label: text, mediaId: id })).min(2),
+    isLabelled: z.boolean().optional(),
   }),
 ]);
 

@@ -1,11 +1,17 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import tw from 'twrnc';
+import { Card } from '../../../components/Card';
 import { MediaView } from '../../../components/media/MediaView';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 
 /** Shows one of `options` at a time in the same frame, so that the difference stands out on switching. */
-export function ComparisonPicture({ options, description, isActive }) {
+export function ComparisonPicture({
+  options,
+  isLabelled = false,
+  description,
+  isActive,
+}) {
   const [optionIndex, setOptionIndex] = useState(0);
   const { label, mediaId } = options[optionIndex];
   return (
@@ -20,14 +26,15 @@ export function ComparisonPicture({ options, description, isActive }) {
         value={optionIndex}
         onChange={setOptionIndex}
       />
-      <MediaView
-        testID="lesson-media"
-        mediaId={mediaId}
-        accessibilityLabel={`${description}: ${label}`}
-        areLabelsVisible
-        isActive={isActive}
-        style={tw`overflow-hidden rounded-2xl`}
-      />
+      <Card style={tw`overflow-hidden`}>
+        <MediaView
+          testID="lesson-media"
+          mediaId={mediaId}
+          accessibilityLabel={`${description}: ${label}`}
+          areLabelsVisible={isLabelled}
+          isActive={isActive}
+        />
+      </Card>
     </View>
   );
 }

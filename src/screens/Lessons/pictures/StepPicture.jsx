@@ -28,7 +28,7 @@ export function StepPicture({
   if (picture.options) {
     return (
       <ComparisonPicture
-        options={picture.options}
+        {...picture}
         description={description}
         isActive={isActive}
       />
@@ -38,7 +38,7 @@ export function StepPicture({
   const mediaId = getPictureMediaId(picture, clinicalMedia);
   return (
     <View style={tw`gap-2`}>
-      <View style={tw`overflow-hidden rounded-2xl`}>
+      <Card style={tw`overflow-hidden`}>
         <MediaView
           testID="lesson-media"
           mediaId={mediaId}
@@ -48,7 +48,7 @@ export function StepPicture({
           isActive={isActive}
         />
         {lengthIds && <CalliperOverlay picture={picture} />}
-      </View>
+      </Card>
       {clinicalNote && mediaId === picture.clinicalMediaId && (
         <AppText variant="caption" tone="muted">
           {clinicalNote}

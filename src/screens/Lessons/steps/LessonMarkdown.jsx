@@ -8,6 +8,9 @@ import { FONT_FAMILIES } from '../../../theme/typography';
 // An image would be fetched from the network.
 const PARSER = MarkdownIt().disable('image');
 
+// A line must not break between these.
+const NUMBER_AND_UNIT = /(\d) (o’clock|[cm]m|m\/s|mL|MHz)/g;
+
 function createMarkdownStyles(colors) {
   const listMarker = tw.style('ml-1 mr-2.5', {
     color: colors.accent,
@@ -47,7 +50,7 @@ function LessonMarkdownView({ body }) {
       style={createMarkdownStyles(colors)}
       onLinkPress={openLink}
     >
-      {body}
+      {body.replace(NUMBER_AND_UNIT, '$1\u00a0$2')}
     </Markdown>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ReferenceRow } from '../../../components/ReferenceRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { getReference } from '../../../content/references';
+import { LabelKey } from '../pictures/LabelKey';
 import { StepPicture } from '../pictures/StepPicture';
 import { StepLayout } from './StepLayout';
 import { WorkedExample } from './WorkedExample';
@@ -37,6 +38,7 @@ export function ReadingStep({ step, isActive }) {
           ))}
         </RowGroup>
       )}
+      {picture && <LabelKey picture={picture} />}
     </StepLayout>
   );
 }

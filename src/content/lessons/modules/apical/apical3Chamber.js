@@ -27,6 +27,7 @@ export const APICAL_3_CHAMBER_LESSON = {
       kind: 'media',
       title: 'PLAX stood on end',
       picture: {
+        isLabelled: true,
         options: [
           { label: 'From the apex', mediaId: 'apical-3-chamber-still' },
           { label: 'From the sternum', mediaId: 'plax-still' },

@@ -43,24 +43,24 @@ export const APICAL_5_CHAMBER_LESSON = {
       start: { viewId: 'apical-4-chamber' },
     },
     createQuiz({
-      id: 'which-view',
-      title: 'Which view is this?',
-      picture: { mediaId: 'apical-5-chamber-still' },
+      id: 'marked-channel',
+      title: 'What is the marked structure?',
+      picture: { mediaId: 'apical-5-chamber-still', markedStructureId: 'lvot' },
       answer: {
-        text: 'Apical 5-chamber',
+        text: 'LV outflow tract',
         explanation:
-          'Both ventricles are side by side, and the aortic root opens in the middle of the heart.',
+          'It is the funnel between the septum and the anterior mitral leaflet, on the ventricular side of the aortic valve.',
       },
       distractors: [
         {
-          text: 'Apical 4-chamber',
+          text: 'RV outflow tract',
           explanation:
-            'A true 4-chamber view has an unbroken crux, with no aorta in it.',
+            'That lies further forward still, and is not seen in this plane.',
         },
         {
-          text: 'Apical 3-chamber',
+          text: 'Ascending aorta',
           explanation:
-            'That also shows the aorta, but leaving on screen right, with no right atrium.',
+            'The aorta begins beyond the valve, deeper in the sector. The ring is on the near side.',
         },
       ],
     }),

@@ -37,6 +37,7 @@ export const APICAL_RV_FOCUSED_LESSON = {
       kind: 'media',
       title: 'What you gain',
       picture: {
+        isLabelled: true,
         options: [
           { label: 'RV-focused', mediaId: 'apical-rv-focused-loop' },
           { label: 'Standard', mediaId: 'apical-4-chamber-loop' },

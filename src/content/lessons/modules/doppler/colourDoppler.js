@@ -61,7 +61,7 @@ export const COLOUR_DOPPLER_LESSON = {
       title: 'Set the scale',
       picture: {
         options: [
-          { label: 'Right', mediaId: 'colour-mitral-inflow' },
+          { label: 'Correct', mediaId: 'colour-mitral-inflow' },
           { label: 'Too low', mediaId: 'colour-low-scale' },
         ],
       },

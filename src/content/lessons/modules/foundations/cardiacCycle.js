@@ -22,6 +22,7 @@ export const CARDIAC_CYCLE_LESSON = {
       kind: 'media',
       title: 'Three frames you will freeze on',
       picture: {
+        isLabelled: true,
         options: [
           { label: 'End-diastole', mediaId: 'plax-still' },
           { label: 'Mid-systole', mediaId: 'plax-mid-systole' },

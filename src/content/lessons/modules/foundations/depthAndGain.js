@@ -14,7 +14,7 @@ export const DEPTH_AND_GAIN_LESSON = {
       picture: {
         options: [
           { label: 'Too deep', mediaId: 'fault-depth-deep' },
-          { label: 'Right', mediaId: 'plax-still' },
+          { label: 'Correct', mediaId: 'plax-still' },
           { label: 'Too shallow', mediaId: 'fault-depth-shallow' },
         ],
       },
@@ -52,7 +52,7 @@ export const DEPTH_AND_GAIN_LESSON = {
       picture: {
         options: [
           { label: 'Too low', mediaId: 'fault-gain-low' },
-          { label: 'Right', mediaId: 'plax-still' },
+          { label: 'Correct', mediaId: 'plax-still' },
           { label: 'Too high', mediaId: 'fault-gain-high' },
         ],
       },

@@ -48,7 +48,7 @@ export const GRIP_AND_POSITION_LESSON = {
       title: 'Roll the patient to the left',
       picture: { illustrationId: 'patient-position' },
       paragraphs: [
-        'For parasternal and apical views, lie the patient on their **left side** with the left arm up behind the head.',
+        'For parasternal and apical views, have the patient lie on their **left side** with the left arm up behind the head.',
         'The heart falls against the chest wall and pushes lung aside, and the raised arm spreads the ribs. Attach the ECG first, keep the chest covered where you can, and offer a chaperone.',
       ],
     },

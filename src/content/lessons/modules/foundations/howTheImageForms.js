@@ -18,6 +18,16 @@ export const HOW_THE_IMAGE_FORMS_LESSON = {
       ],
     },
     {
+      id: 'chambers',
+      kind: 'media',
+      title: 'What you are looking for',
+      picture: { illustrationId: 'heart-chambers' },
+      paragraphs: [
+        'The heart is two pumps. The **right atrium (RA)** fills the **right ventricle (RV)**, which pumps through the pulmonary valve to the lungs. The **left atrium (LA)** fills the **left ventricle (LV)**, which pumps through the aortic valve to the body.',
+        'The tip is the **apex** and the valve end is the **base**. In the chest the heart lies on a slant, with the RV in front and the LA at the back.',
+      ],
+    },
+    {
       id: 'grey-scale',
       kind: 'media',
       title: 'Read the greys',
@@ -60,7 +70,7 @@ export const HOW_THE_IMAGE_FORMS_LESSON = {
       title: 'You see one thin slice',
       picture: { mediaId: 'scan-plane-plax' },
       paragraphs: [
-        'The sector is a sheet of sound a few millimetres thick. Everything in front of it or behind it is invisible.',
+        'The sector is a sheet of sound a few millimetres thick. Everything in front of it or behind it is invisible. In these cutaways the left heart is red and the right heart blue.',
         'A **view** is an agreed slice through agreed landmarks. Learning echo is learning to put this sheet where you want it, in a heart that you cannot see.',
       ],
     },
@@ -71,7 +81,7 @@ export const HOW_THE_IMAGE_FORMS_LESSON = {
       picture: { illustrationId: 'windows' },
       paragraphs: [
         'Bone absorbs ultrasound and air reflects it, so ribs and lung hide most of the heart. We look through four gaps, the **acoustic windows**.',
-        'Gel does the same job at the skin: it drives out the film of air that would otherwise turn the beam straight back.',
+        'Even the film of air between probe and skin would turn the beam back. That is what the **gel** is for.',
       ],
     },
     createQuiz({

@@ -3,7 +3,7 @@ import { FAULTS } from '../../faults';
 
 export const ORIENTATION_CONVENTIONS_LESSON = {
   id: 'orientation-conventions',
-  title: 'Cardiology and radiology screens',
+  title: 'Cardiology or radiology?',
   summary: 'Why the same heart can appear mirrored.',
   thumbnail: { illustrationId: 'orientation-conventions' },
   sourceIds: ['ase-2019-comprehensive-tte'],
@@ -23,6 +23,7 @@ export const ORIENTATION_CONVENTIONS_LESSON = {
       kind: 'media',
       title: 'The same vein, both ways',
       picture: {
+        isLabelled: true,
         options: [
           { label: 'Cardiology', mediaId: 'subcostal-ivc-still' },
           { label: 'Radiology', mediaId: 'subcostal-ivc-mirrored' },

@@ -63,7 +63,7 @@ export const ARTEFACTS_LESSON = {
       id: 'dropout',
       kind: 'media',
       title: 'Dropout and clutter',
-      picture: { mediaId: 'apical-4-chamber-still' },
+      picture: { illustrationId: 'dropout' },
       paragraphs: [
         'A thin structure that lies **along** the beam returns little, and may vanish. From the apex that is the middle of the atrial septum, and often part of the lateral wall.',
         'The opposite happens near the probe, where chest-wall echoes leave a still **haze** over the apex. It can hide a thrombus or imitate one.',

@@ -36,23 +36,23 @@ export const FORESHORTENING_LESSON = {
     },
     createQuiz({
       id: 'spot-it',
-      title: 'What is wrong with this 4-chamber view?',
+      title: 'Where should the probe go next?',
       picture: { mediaId: 'fault-foreshortened' },
       answer: {
-        text: 'The probe is above the true apex',
+        text: 'Down and outwards',
         explanation:
-          'The ventricle is short, with a blunt, thick cap. The plane has entered through its wall.',
+          'The ventricle is short, with a blunt, thick cap. The true apex is a space lower and more lateral.',
       },
       distractors: [
         {
-          text: 'The marker is the wrong way round',
+          text: 'Up and inwards',
           explanation:
-            'The left ventricle is on screen right, where it belongs.',
+            'That heads for the parasternal window, and the ventricle would become rounder still.',
         },
         {
-          text: 'The beam is aimed too far forward',
+          text: 'Nowhere: just rotate it',
           explanation:
-            'That would open the aortic root in the middle of the heart.',
+            'Every plane from this spot enters through the wall. No angle makes up for the wrong window.',
         },
       ],
     }),

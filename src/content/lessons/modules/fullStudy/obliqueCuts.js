@@ -3,7 +3,7 @@ import { FAULTS } from '../../faults';
 
 export const OBLIQUE_CUTS_LESSON = {
   id: 'oblique-cuts',
-  title: 'Oblique cuts and a reversed marker',
+  title: 'Oblique and reversed views',
   summary: 'When the plane invents disease.',
   thumbnail: { mediaId: 'fault-oblique-psax' },
   sourceIds: ['ase-2019-comprehensive-tte', 'ase-eacvi-2015-chamber'],
@@ -72,8 +72,9 @@ export const OBLIQUE_CUTS_LESSON = {
     {
       id: 'reversed',
       kind: 'media',
-      title: 'The mirror image',
+      title: 'A reversed marker',
       picture: {
+        isLabelled: true,
         options: [
           { label: 'Reversed', mediaId: 'fault-reversed-marker' },
           { label: 'Correct', mediaId: 'apical-4-chamber-still' },

@@ -14,7 +14,7 @@ export const STUDY_ORDER_LESSON = {
       picture: { illustrationId: 'windows' },
       paragraphs: [
         '**Parasternal, apical, subcostal, suprasternal.** A fixed order means that an exciting finding cannot make you forget the rest, and the patient turns only once.',
-        'First check identity and the question being asked. Enter height, weight and blood pressure, and get a clean ECG. In each view go **2D, then colour, then spectral Doppler**.',
+        'First check identity and the question being asked. Enter height, weight and blood pressure, and get a clean ECG. In each view go **2D, then colour, then spectral Doppler** (PW and CW). The next two modules teach the measurements and the Doppler.',
       ],
     },
     {
@@ -56,7 +56,7 @@ export const STUDY_ORDER_LESSON = {
     {
       id: 'last-windows',
       kind: 'media',
-      title: '3. Subcostal and 4. suprasternal',
+      title: '3 and 4. Below and above',
       picture: { mediaId: 'probe-position-subcostal-4-chamber' },
       paragraphs: [
         'Turn the patient on to their back.',

@@ -13,7 +13,7 @@ export const PLAX_LESSON = {
       title: 'Start beside the sternum',
       picture: { mediaId: 'probe-position-plax' },
       paragraphs: [
-        'With the patient on their left side, put the probe in the **third or fourth rib space**, close against the left edge of the sternum. Point the marker at the **right shoulder**.',
+        'With the patient on their left side, put the probe in the **third or fourth rib space**, close against the left edge of the sternum. Point the marker, shown by the arrowhead, at the **right shoulder**.',
         'Try a space above and a space below before you settle. Choose the brightest window first; tidy the anatomy afterwards.',
       ],
     },

@@ -37,7 +37,7 @@ export const RV_INFLOW_LESSON = {
       kind: 'probeTask',
       title: 'Tilt from PLAX to RV inflow',
       paragraphs: [
-        'Keep the probe where it is and tilt steadily. The aorta goes first, then the left ventricle. Stop when only the right heart is left.',
+        'Tilt steadily. The aorta goes first, then the left ventricle. When only the right heart is left, add a touch of clockwise rotation to open the valve.',
       ],
       targetViewId: 'rv-inflow',
       start: { viewId: 'plax' },
@@ -72,7 +72,7 @@ export const RV_INFLOW_LESSON = {
       kind: 'text',
       title: 'Normal things that look abnormal',
       paragraphs: [
-        'The right atrium has leftovers from fetal life that are easily taken for a clot or a vegetation:',
+        'The right atrium has normal folds and remnants that are easily taken for a clot or a vegetation:',
         '- The **Eustachian valve** is a flap at the mouth of the IVC.',
         '- A **Chiari network** is a fine, whipping web from the same spot.',
         '- The **crista terminalis** is a ridge of muscle on the wall.',

@@ -42,6 +42,7 @@ export const ABDOMINAL_AORTA_LESSON = {
       kind: 'media',
       title: 'Tell them apart by anatomy',
       picture: {
+        isLabelled: true,
         options: [
           { label: 'Aorta', mediaId: 'abdominal-aorta-still' },
           { label: 'IVC', mediaId: 'subcostal-ivc-still' },
@@ -56,22 +57,22 @@ export const ABDOMINAL_AORTA_LESSON = {
     createQuiz({
       id: 'which-vessel',
       title: 'Which vessel runs across this image?',
-      picture: { mediaId: 'abdominal-aorta-still' },
+      picture: { mediaId: 'subcostal-ivc-still' },
       answer: {
-        text: 'Abdominal aorta',
+        text: 'Inferior vena cava',
         explanation:
-          'It lies deep, on the spine, and sends branches forwards. It does not open into the heart.',
+          'Liver hugs it, a hepatic vein joins it, and it opens into the right atrium on screen right.',
       },
       distractors: [
         {
-          text: 'Inferior vena cava',
+          text: 'Abdominal aorta',
           explanation:
-            'The IVC would be hugged by liver and would widen into the right atrium on screen right.',
+            'The aorta lies deeper, on the spine. It passes behind the heart and never opens into it.',
         },
         {
-          text: 'Portal vein',
+          text: 'Superior mesenteric artery',
           explanation:
-            'The portal vein is short and oblique, and ends by branching inside the liver.',
+            'That is a narrow branch in front of the aorta, below the edge of the liver.',
         },
       ],
     }),

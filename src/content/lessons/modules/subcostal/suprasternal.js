@@ -26,7 +26,7 @@ export const SUPRASTERNAL_LESSON = {
       id: 'anatomy',
       kind: 'media',
       title: 'A walking stick with three branches',
-      picture: { viewId: 'suprasternal' },
+      picture: { mediaId: 'suprasternal-still' },
       paragraphs: [
         'The **ascending** aorta rises on screen left, arches over, and **descends** on the right.',
         'Three arteries leave the top, in order: **brachiocephalic**, **left common carotid**, **left subclavian**. The circle tucked under the arch is the **right pulmonary artery**, cut across.',
@@ -72,8 +72,9 @@ export const SUPRASTERNAL_LESSON = {
     }),
     {
       id: 'why',
-      kind: 'text',
+      kind: 'media',
       title: 'Why it is worth the trouble',
+      picture: { viewId: 'suprasternal' },
       paragraphs: [
         '- **Coarctation** narrows the aorta just beyond the left subclavian artery. Look for it in anyone with a bicuspid valve, or with high blood pressure when young.',
         '- In severe **aortic regurgitation**, flow in the descending aorta runs backwards throughout diastole.',

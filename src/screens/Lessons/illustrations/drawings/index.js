@@ -12,10 +12,12 @@ import { COLOUR_MAP } from './ColourMap';
 import { CONTINUITY } from './Continuity';
 import { CORONARY_TERRITORIES } from './CoronaryTerritories';
 import { DOPPLER_ANGLE } from './DopplerAngle';
+import { DROPOUT } from './Dropout';
 import { EFFUSION_LANDMARK } from './EffusionLandmark';
 import { FILLING_PATTERNS } from './FillingPatterns';
 import { FORESHORTENING } from './Foreshortening';
 import { GRIP } from './Grip';
+import { HEART_CHAMBERS } from './HeartChambers';
 import { MARKER_ORIENTATION } from './MarkerOrientation';
 import { METHOD_OF_DISKS } from './MethodOfDisks';
 import { MIRROR_IMAGE } from './MirrorImage';
@@ -53,10 +55,12 @@ export const ILLUSTRATIONS = [
   CONTINUITY,
   CORONARY_TERRITORIES,
   DOPPLER_ANGLE,
+  DROPOUT,
   EFFUSION_LANDMARK,
   FILLING_PATTERNS,
   FORESHORTENING,
   GRIP,
+  HEART_CHAMBERS,
   MARKER_ORIENTATION,
   METHOD_OF_DISKS,
   MIRROR_IMAGE,
