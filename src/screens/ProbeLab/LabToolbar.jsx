@@ -7,9 +7,11 @@ import { LabelsButton } from './parts/LabelsButton';
 import { openCompare } from './session/labActions';
 import {
   selectHasGuidance,
+  selectHasScannerTools,
   selectIsFreePractice,
 } from './session/labSelectors';
 import { useLabSelector, useLabSession } from './session/LabSessionContext';
+import { ModePicker } from './tools/modes/ModePicker';
 
 const BUTTON_STYLE = tw`grow`;
 
@@ -18,6 +20,7 @@ export function LabToolbar() {
   const session = useLabSession();
   const isAdjusting = useLabSelector(state => state.isAdjusting);
   const hasGuidance = useLabSelector(selectHasGuidance);
+  const hasScannerTools = useLabSelector(selectHasScannerTools);
   const isFreePractice = useLabSelector(selectIsFreePractice);
   return (
     <ScrollView
@@ -35,6 +38,7 @@ export function LabToolbar() {
         onPress={() => session.setState({ isAdjusting: !isAdjusting })}
         style={BUTTON_STYLE}
       />
+      {hasScannerTools && <ModePicker style={BUTTON_STYLE} />}
       {hasGuidance && <LabelsButton style={BUTTON_STYLE} />}
       {isFreePractice && (
         <ToolButton

@@ -16,6 +16,7 @@ import {
 import { useLabSelector } from './session/LabSessionContext';
 import { ChecklistPanel } from './sheets/ChecklistPanel';
 import { GuidePanel } from './sheets/GuidePanel';
+import { ModeBar } from './tools/modes/ModeBar';
 
 /** What stands beneath or beside the image: a tool's panel if one is open, otherwise the probe controls. */
 function LabControls({ layout, viewports, meter, panel }) {
@@ -27,11 +28,14 @@ function LabControls({ layout, viewports, meter, panel }) {
     return panel;
   }
   return (
-    <ProbePanel
-      meter={meter ?? <MatchMeter hasGuideButton={!layout.guidePosition} />}
-      viewportProps={viewports.mannequin}
-      isCompact={layout.isProbePanelCompact}
-    />
+    <>
+      <ModeBar />
+      <ProbePanel
+        meter={meter ?? <MatchMeter hasGuideButton={!layout.guidePosition} />}
+        viewportProps={viewports.mannequin}
+        isCompact={layout.isProbePanelCompact}
+      />
+    </>
   );
 }
 

@@ -4,8 +4,14 @@ import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
 import { useTheme } from '../../../context/ThemeContext';
 import { isStripMode } from '../../../simulator/imaging/modes/modeSettings';
-import { selectHasGuidance, selectIsReady } from '../session/labSelectors';
+import {
+  selectHasGuidance,
+  selectIsFrozen,
+  selectIsReady,
+} from '../session/labSelectors';
 import { useLabSelector } from '../session/LabSessionContext';
+import { ModeOverlay } from '../tools/modes/ModeOverlay';
+import { SteeringLayer } from '../tools/modes/SteeringLayer';
 import { DepthScale } from './DepthScale';
 import { EcgTrace } from './EcgTrace';
 import { LiveLabels } from './LiveLabels';
@@ -35,12 +41,23 @@ function LoadingIndicator() {
   );
 }
 
+/** The one layer that takes touches on the image. */
+function TouchLayer({ layout }) {
+  const isSteerable = useLabSelector(
+    state => state.mode !== '2d' && !selectIsFrozen(state),
+  );
+  const hasGuidance = useLabSelector(selectHasGuidance);
+  if (isSteerable) {
+    return <SteeringLayer layout={layout} />;
+  }
+  return hasGuidance && <TapToName layout={layout} />;
+}
+
 /** The layers over the image, lowest first. */
 function SectorLayers() {
   const layout = useSectorLayout();
   const hasStrip = useLabSelector(state => isStripMode(state.mode));
   const areLabelsVisible = useLabSelector(state => state.areLabelsVisible);
-  const hasGuidance = useLabSelector(selectHasGuidance);
   if (!layout) {
     return null;
   }
@@ -53,7 +70,8 @@ function SectorLayers() {
         </Svg>
         {!hasStrip && <EcgTrace width={layout.width * ECG_WIDTH_FRACTION} />}
       </View>
-      {hasGuidance && <TapToName layout={layout} />}
+      <ModeOverlay layout={layout} />
+      <TouchLayer layout={layout} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { getViewTarget } from '../../../content/views';
 import { interpolatePose, updatePose } from '../../../simulator/probe/pose';
+import { getViewChangeState } from '../tools/modes/modeActions';
 import { selectTarget } from './labSelectors';
 
 export const GLIDE_DURATION_MS = 1800;
@@ -15,8 +16,13 @@ export function resetPose(session) {
 
 /** Changes the target and its depth. The probe stays where it is, as it would between views on a patient. */
 export function changeView(session, viewId) {
-  const { depthMm } = getViewTarget(viewId, session.getState().caseId);
-  session.setState({ viewId, depthMm, cameraOrbit: null });
+  const state = session.getState();
+  session.setState({
+    ...getViewChangeState(state, viewId),
+    viewId,
+    depthMm: getViewTarget(viewId, state.caseId).depthMm,
+    cameraOrbit: null,
+  });
 }
 
 /** Compare shows the live image, and its small mannequin has no button to leave Orbit. */

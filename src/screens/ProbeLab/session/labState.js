@@ -10,6 +10,8 @@ export function createInitialLabState() {
     activity: 'practice',
     viewId: DEFAULT_VIEW_ID,
     caseId: DEFAULT_CASE_ID,
+    /** True while an unknown case awaits its answer. */
+    isCaseHidden: false,
     /** The score at which the meter turns green. */
     requiredMatch: MATCHED_SCORE,
     pose: START_POSE,
@@ -17,6 +19,10 @@ export function createInitialLabState() {
     startPose: START_POSE,
 
     ...DEFAULT_MODE_SETTINGS,
+    /** The named site that the cursor or colour box is on, until it is moved. */
+    siteId: null,
+    /** False until the first drag of a cursor or colour box, which ends the tip. */
+    hasSteered: false,
     depthMm: getViewTarget(DEFAULT_VIEW_ID).depthMm,
     gainDb: 0,
     zoom: 1,

@@ -1,0 +1,95 @@
+import Check from 'lucide-react-native/icons/check';
+import Wind from 'lucide-react-native/icons/wind';
+import { useCallback, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import tw from 'twrnc';
+import { Card } from '../../../../components/Card';
+import { IconButton } from '../../../../components/IconButton';
+import { ToolButton } from '../../../../components/ToolButton';
+import { StepSlider } from '../../parts/StepSlider';
+import { useBackAction } from '../../parts/useBackAction';
+import { startSniff } from '../../session/labActions';
+import { selectIsFreePractice } from '../../session/labSelectors';
+import { useLabSelector, useLabSession } from '../../session/LabSessionContext';
+import { listModeControls } from './modeControls';
+import { SettingButton } from './SettingButton';
+import { SiteButton } from './SiteButton';
+
+const selectHasSniff = ({ mode, viewId }) =>
+  mode === 'm-mode' && viewId === 'subcostal-ivc';
+
+function ControlButton({ control, onPress }) {
+  const value = useLabSelector(control.selectValue);
+  return (
+    <SettingButton
+      testID={`mode-control-${control.id}`}
+      label={control.label}
+      valueText={control.formatValue(value)}
+      onPress={onPress}
+    />
+  );
+}
+
+function OpenControl({ control, onClose }) {
+  useBackAction(onClose);
+  return (
+    <>
+      <View style={tw`flex-1 pl-2`}>
+        <StepSlider control={control} />
+      </View>
+      <IconButton
+        testID="mode-control-close"
+        icon={Check}
+        accessibilityLabel="Done"
+        onPress={onClose}
+      />
+    </>
+  );
+}
+
+function ModeControls({ mode }) {
+  const session = useLabSession();
+  const isFreePractice = useLabSelector(selectIsFreePractice);
+  const hasSniff = useLabSelector(selectHasSniff);
+  const controls = useMemo(() => listModeControls(mode), [mode]);
+  const [openControl, setOpenControl] = useState(null);
+  const closeControl = useCallback(() => setOpenControl(null), []);
+
+  if (openControl) {
+    return <OpenControl control={openControl} onClose={closeControl} />;
+  }
+  return (
+    <>
+      {isFreePractice && <SiteButton />}
+      {controls.map(control => (
+        <ControlButton
+          key={control.id}
+          control={control}
+          onPress={() => setOpenControl(control)}
+        />
+      ))}
+      {hasSniff && (
+        <ToolButton
+          testID="mode-sniff"
+          icon={Wind}
+          label="Sniff"
+          onPress={() => startSniff(session)}
+          style={tw`grow`}
+        />
+      )}
+    </>
+  );
+}
+
+/** One row of the current mode's settings. A pressed setting opens its slider in the same row, so the image stays put. */
+export function ModeBar() {
+  const mode = useLabSelector(state => state.mode);
+  if (mode === '2d') {
+    return null;
+  }
+  return (
+    <Card testID="mode-bar" style={tw`mb-1.5 flex-row items-center px-1`}>
+      <ModeControls key={mode} mode={mode} />
+    </Card>
+  );
+}

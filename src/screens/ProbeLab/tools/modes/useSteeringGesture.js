@@ -1,0 +1,83 @@
+import { useMemo } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { isStripMode } from '../../../../simulator/imaging/modes/modeSettings';
+import {
+  convertViewportToImage,
+  isInsideSector,
+} from '../../../../simulator/imaging/sectorGeometry';
+import { getDragGain } from '../../probe/dragGain';
+import { useLabSession } from '../../session/LabSessionContext';
+import {
+  getBeamPosition,
+  getGripPoint,
+  moveColourBox,
+  moveCursor,
+  placeCursor,
+  resizeColourBox,
+} from './steering';
+
+/** In points. Small, because the last correction of a drag is short, but enough to tell a drag from a tap. */
+const ACTIVATION_DISTANCE = 4;
+const GRIP_TOUCH_RADIUS = 28;
+
+function chooseDragAction(state, layout, touch) {
+  if (isStripMode(state.mode)) {
+    return moveCursor;
+  }
+  const grip = getGripPoint(layout, state);
+  const distance = Math.hypot(touch.x - grip.x, touch.y - grip.y);
+  return distance <= GRIP_TOUCH_RADIUS ? resizeColourBox : moveColourBox;
+}
+
+/** The box follows the finger exactly. The cursor needs millimetres on a small sector, so a slow drag is geared down. */
+function getMmPerPoint(state, layout, { velocityX, velocityY }) {
+  const mmPerPoint = 1 / layout.pointsPerMm;
+  return isStripMode(state.mode)
+    ? mmPerPoint * getDragGain(Math.hypot(velocityX, velocityY), mmPerPoint)
+    : mmPerPoint;
+}
+
+function createGesture(session, layout, hasStrip) {
+  let applyDrag = null;
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(ACTIVATION_DISTANCE)
+    .onBegin(event => {
+      applyDrag = chooseDragAction(session.getState(), layout, event);
+    })
+    .onChange(event => {
+      const state = session.getState();
+      const mmPerPoint = getMmPerPoint(state, layout, event);
+      session.setState({
+        ...applyDrag(state, {
+          x: event.changeX * mmPerPoint,
+          y: event.changeY * mmPerPoint,
+        }),
+        hasSteered: true,
+      });
+    });
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .enabled(hasStrip)
+    .onStart(event => {
+      const imagePoint = convertViewportToImage(layout, event);
+      if (isInsideSector(imagePoint, layout.depthMm)) {
+        session.setState(
+          placeCursor(session.getState(), getBeamPosition(imagePoint)),
+        );
+      }
+    });
+  return Gesture.Race(pan, tap);
+}
+
+/**
+ * A drag anywhere moves the cursor or box by the finger's movement, so the finger need not cover it.
+ * Beside a strip, a tap on the sector puts the cursor there.
+ */
+export function useSteeringGesture(layout, hasStrip) {
+  const session = useLabSession();
+  return useMemo(
+    () => createGesture(session, layout, hasStrip),
+    [session, layout, hasStrip],
+  );
+}
