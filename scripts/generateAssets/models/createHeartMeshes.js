@@ -2,15 +2,17 @@ import { Vector3 } from 'three';
 import { CASE_PARAMETERS } from '../../../src/simulator/anatomy/caseParameters';
 import {
   getDiastolicAttributeName,
+  getMeshedCaseId,
   getSystolicAttributeName,
   HEART_OFFSET_RANGE_MM,
 } from '../../../src/simulator/scene/heartAttributes';
 import { sampleDistance, sampleVisibility } from './distanceGrid';
 import { extractSurface, mergeMeshes } from './extractSurface';
 import { fitSurface } from './fitSurface';
-import { CAVITY_COLORS, HEART_SHAPE, SURFACE_PARTS } from './heartShape';
+import { HEART_SHAPE } from './heartShape';
+import { paintHeartSurface, SURFACE_PARTS } from './paintHeartSurface';
 
-const BOUNDS = { minimum: [-68, -212, -192], maximum: [128, 174, -6] };
+const BOUNDS = { minimum: [-68, -230, -192], maximum: [128, 174, -6] };
 const SPACINGS_MM = { meshing: 1.5, fitting: 2.5, displacement: 8 };
 const TRIANGLE_COUNTS = {
   heartSurface: 6400,
@@ -19,7 +21,10 @@ const TRIANGLE_COUNTS = {
 };
 const NORMAL_WEIGHT = 0.02;
 const OCCLUSION_OFFSETS_MM = [3, 6, 11];
-const COLOR_BLEND_MM = 0.8;
+const CAVITY_COLORS = {
+  leftCavities: [0.78, 0.13, 0.15],
+  rightCavities: [0.17, 0.33, 0.8],
+};
 const END_SYSTOLE = { contraction: 1, atrialFilling: 1 };
 
 const DISPLACEMENT_EXPRESSIONS = ['x', 'y', 'z'].map(
@@ -44,18 +49,6 @@ async function sampleGrids(harness, expressions, options) {
   return grids;
 }
 
-function getSurfaceColor(partGrids, point) {
-  const parts = Object.values(SURFACE_PARTS);
-  const weights = partGrids.map(grid =>
-    Math.exp(-sampleDistance(grid, point) / COLOR_BLEND_MM),
-  );
-  const color = new Vector3();
-  parts.forEach((part, index) =>
-    color.addScaledVector(new Vector3(...part.color), weights[index]),
-  );
-  return color.divideScalar(weights.reduce((sum, weight) => sum + weight));
-}
-
 /** A cavity is seen from within, so its triangles and normals are reversed. */
 function createMesh(name, surface, grid, partGrids) {
   const isCavity = name in CAVITY_COLORS;
@@ -71,14 +64,26 @@ function createMesh(name, surface, grid, partGrids) {
       sampleVisibility(openSpace, point, normal, OCCLUSION_OFFSETS_MM),
     ];
   });
-  const color = surface.points.map(point => [
-    ...(CAVITY_COLORS[name] ?? getSurfaceColor(partGrids, point)),
-    1,
-  ]);
+  const getPartDistances = point =>
+    Object.fromEntries(
+      Object.keys(SURFACE_PARTS).map((partName, index) => [
+        partName,
+        sampleDistance(partGrids[index], point),
+      ]),
+    );
+  const paints = surface.points.map(point =>
+    isCavity
+      ? { color: [...CAVITY_COLORS[name], 1], grooves: [0, 0, 0, 0] }
+      : paintHeartSurface(getPartDistances(point)),
+  );
   return {
     points: surface.points,
     indices: isCavity ? [...surface.indices].reverse() : surface.indices,
-    attributes: { shading, color },
+    attributes: {
+      shading,
+      color: paints.map(({ color }) => color),
+      grooves: paints.map(({ grooves }) => grooves),
+    },
   };
 }
 
@@ -143,18 +148,16 @@ async function createCaseAttributes(harness, caseId, surfaces) {
   });
 }
 
-/** Meshes the normal heart, and fits the result to every case at both ends of the cycle. */
-export async function createHeartMeshes(
-  harness,
-  caseIds = Object.keys(CASE_PARAMETERS),
-) {
+/** Meshes the heart of `meshedCaseId`, and fits the result to each of `caseIds` at both ends of the cycle. */
+async function createFittedMeshes(harness, meshedCaseId, caseIds) {
   const grids = await sampleGrids(harness, SURFACE_NAMES, {
+    caseId: meshedCaseId,
     spacingMm: SPACINGS_MM.meshing,
   });
   const partGrids = await sampleGrids(
     harness,
     Object.values(SURFACE_PARTS).map(({ expression }) => expression),
-    { spacingMm: SPACINGS_MM.fitting },
+    { caseId: meshedCaseId, spacingMm: SPACINGS_MM.fitting },
   );
   const surfaces = await Promise.all(
     SURFACE_NAMES.map((name, index) =>
@@ -177,9 +180,24 @@ export async function createHeartMeshes(
       Object.assign(mesh.attributes, caseAttributes[index]),
     );
   }
-  const [heartSurface, leftCavities, rightCavities] = meshes;
+  const [surface, leftCavities, rightCavities] = meshes;
   return {
-    heartSurface,
-    heartCavities: mergeMeshes(leftCavities, rightCavities),
+    [`heartSurface-${meshedCaseId}`]: surface,
+    [`heartCavities-${meshedCaseId}`]: mergeMeshes(leftCavities, rightCavities),
   };
+}
+
+export async function createHeartMeshes(harness) {
+  const caseIds = Object.keys(CASE_PARAMETERS);
+  const meshes = {};
+  for (const meshedCaseId of new Set(caseIds.map(getMeshedCaseId))) {
+    const fittedCaseIds = caseIds.filter(
+      caseId => getMeshedCaseId(caseId) === meshedCaseId,
+    );
+    Object.assign(
+      meshes,
+      await createFittedMeshes(harness, meshedCaseId, fittedCaseIds),
+    );
+  }
+  return meshes;
 }

@@ -15,6 +15,9 @@ const CELL_EDGES = AXES.flatMap(axis =>
 /** A cell whose first corner is further from the surface than this contains none of it. */
 const SURFACE_BAND_CELLS = 6;
 
+/** Normals are averaged over this distance, which hides the creases between primitives. */
+const NORMAL_STEP_MM = 3;
+
 /** Returns the mean of the cell's zero crossings in cell units, or null if it has none. */
 function findCellVertex(values, strides, cellIndex) {
   const sum = new Vector3();
@@ -77,7 +80,9 @@ function createSurfaceNet({ size, minimum, spacingMm, values }) {
  */
 export async function extractSurface(grid, { triangleCount, normalWeight }) {
   const { points, indices } = createSurfaceNet(grid);
-  const normals = points.map(point => sampleNormal(grid, point));
+  const normals = points.map(point =>
+    sampleNormal(grid, point, NORMAL_STEP_MM),
+  );
   const flatten = vectors => Float32Array.from(vectors.flatMap(v => [...v]));
 
   await MeshoptSimplifier.ready;

@@ -13,11 +13,11 @@ const VESSEL_WALL_MM = 2;
 const CAVITY_INSET_MM = 0.4;
 
 /** Negative between the levels at which the neck and abdominal vessels are cut off. */
-const keptLevels = max(subtract(Y, 166), subtract(-205, Y));
+const keptLevels = max(subtract(Y, 166), subtract(-224, Y));
 
-const createCavity = (blood, muscles) => ({
+const createCavity = (blood, intrusions) => ({
   parts: [add(blood, CAVITY_INSET_MM)],
-  clip: [add(keptLevels, VESSEL_WALL_MM), negate(muscles)],
+  clip: [add(keptLevels, VESSEL_WALL_MM), negate(intrusions)],
   clipBlend: 1.5,
 });
 
@@ -42,29 +42,9 @@ export const HEART_SHAPE = {
     clipBlend: 1.5,
   },
   leftCavities: createCavity('leftBlood', 'papillaryMuscles'),
-  rightCavities: createCavity('rightBlood', 'rvMuscleBands'),
-};
-
-/**
- * The parts of the surface, each with a GLSL distance that is about 0 on it
- * and an sRGB colour: reds for oxygenated blood and blues for deoxygenated.
- */
-export const SURFACE_PARTS = {
-  leftVentricle: { expression: 'lvWall', color: [0.8, 0.23, 0.22] },
-  rightVentricle: { expression: 'rvEnvelope - 3.2', color: [0.44, 0.44, 0.76] },
-  leftAtrium: { expression: 'leftAtrium - 1.8', color: [0.88, 0.45, 0.47] },
-  rightAtrium: {
-    expression: 'min(rightAtrium, inferiorVenaCava) - 1.8',
-    color: [0.36, 0.52, 0.84],
-  },
-  aorta: { expression: 'aortaLumen - 1.8', color: [0.95, 0.36, 0.3] },
-  pulmonaryArtery: {
-    expression: 'pulmonaryArtery - 1.8',
-    color: [0.4, 0.6, 0.92],
-  },
-};
-
-export const CAVITY_COLORS = {
-  leftCavities: [0.72, 0.13, 0.16],
-  rightCavities: [0.17, 0.32, 0.74],
+  // An aneurysm indents the inferior vena cava.
+  rightCavities: createCavity(
+    'rightBlood',
+    min('rvMuscleBands', subtract('arteries', VESSEL_WALL_MM)),
+  ),
 };

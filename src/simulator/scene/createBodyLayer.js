@@ -8,7 +8,7 @@ import {
   WebGLRenderTarget,
 } from 'three';
 import { createTarget } from '../imaging/passes';
-import { createShaderMesh, disposeMeshes } from './createShaderMesh';
+import { createShaderMesh, disposeMeshes, OVERLAY } from './createShaderMesh';
 import {
   BACKDROP_SHADERS,
   RIB_SHADERS,
@@ -17,7 +17,6 @@ import {
   TRANSLUCENT_SKIN_SHADERS,
 } from './shaders/bodyShaders';
 
-const OVERLAY = { transparent: true, depthTest: false };
 const RUNNING_MEAN = {
   blending: CustomBlending,
   blendSrc: ConstantAlphaFactor,

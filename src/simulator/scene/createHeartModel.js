@@ -1,8 +1,9 @@
 import { BufferGeometry, CircleGeometry, DoubleSide, Vector4 } from 'three';
 import { SECTOR_ANGLE_RAD } from '../imaging/sectorGeometry';
-import { createShaderMesh } from './createShaderMesh';
+import { createShaderMesh, OVERLAY } from './createShaderMesh';
 import {
   getDiastolicAttributeName,
+  getMeshedCaseId,
   getSystolicAttributeName,
 } from './heartAttributes';
 import {
@@ -15,12 +16,16 @@ const FAN_SEGMENT_COUNT = 8;
 /** The fan's outline is drawn by its shader, inside a slightly larger polygon. */
 const FAN_POLYGON_SCALE = 1.03;
 
-function createCaseGeometry({ index, attributes }, caseId) {
+/** `partName` is heartSurface or heartCavities. */
+export function createCaseGeometry(models, partName, caseId) {
+  const { index, attributes } =
+    models[`${partName}-${getMeshedCaseId(caseId)}`];
   const geometry = new BufferGeometry().setIndex(index);
   geometry.attributes = {
     position: attributes.position,
     _shading: attributes._shading,
     _color: attributes._color,
+    _grooves: attributes._grooves,
     diastolicOffset: attributes[`_${getDiastolicAttributeName(caseId)}`],
     systolicOffset: attributes[`_${getSystolicAttributeName(caseId)}`],
   };
@@ -45,10 +50,10 @@ export function createHeartModel(models, { caseId, imageTexture }) {
     uDepthMm: { value: 0 },
     uImage: { value: imageTexture },
   };
-  const surface = createCaseGeometry(models.heartSurface, caseId);
-  const cavities = createCaseGeometry(models.heartCavities, caseId);
+  const surface = createCaseGeometry(models, 'heartSurface', caseId);
+  const cavities = createCaseGeometry(models, 'heartCavities', caseId);
   const solid = { uniforms, side: DoubleSide };
-  const overlay = { uniforms, transparent: true, depthTest: false };
+  const overlay = { ...OVERLAY, uniforms };
   const fan = createShaderMesh(createFanGeometry(), FAN_SHADERS, {
     ...overlay,
     side: DoubleSide,

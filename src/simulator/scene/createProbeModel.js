@@ -1,6 +1,6 @@
-import { DoubleSide, PlaneGeometry, Vector3 } from 'three';
+import { DoubleSide, MathUtils, PlaneGeometry, Vector3 } from 'three';
 import { getHintArrowDirection } from '../probe/hintArrow';
-import { createShaderMesh } from './createShaderMesh';
+import { createShaderMesh, OVERLAY } from './createShaderMesh';
 import {
   CONTACT_RING_SHADERS,
   HINT_ARROW_SHADERS,
@@ -9,7 +9,6 @@ import {
   RING_RADIUS_MM,
 } from './shaders/probeShaders';
 
-const DECAL = { transparent: true, depthTest: false, side: DoubleSide };
 const RING_PLANE_SIZE_MM = 60;
 const POINTER_PLANE_SIZE_MM = 32;
 const ARROW_PLANE_SIZE_MM = 120;
@@ -17,6 +16,8 @@ const ARROW_PLANE_SIZE_MM = 120;
 const SLIDE_ARROW_OFFSET_MM = 33;
 const TAIL_ARROW_OFFSET_MM = 12;
 const TAIL_HEIGHT_MM = 76;
+const END_ON_OPACITY = 0.42;
+const END_ON_COSINE_RANGE = [0.7, 0.92];
 const ARROW_TRAVEL_MM = 7;
 const ARROW_PERIOD_SECONDS = 1.2;
 
@@ -34,9 +35,23 @@ function orientMesh(mesh, position, xDirection, zDirection) {
   mesh.matrixWorld.setPosition(position.x, position.y, position.z);
 }
 
+/** Seen along its axis, the probe would hide the heart. */
+function getInsideOpacity(probeFrame, camera) {
+  const axialCosine = zAxis
+    .subVectors(probeFrame.origin, camera.position)
+    .normalize()
+    .dot(probeFrame.beam);
+  return MathUtils.lerp(
+    1,
+    END_ON_OPACITY,
+    MathUtils.smoothstep(axialCosine, ...END_ON_COSINE_RANGE),
+  );
+}
+
 const createDecal = (sizeMm, shaders, uniforms = {}) =>
   createShaderMesh(new PlaneGeometry(sizeMm, sizeMm), shaders, {
-    ...DECAL,
+    ...OVERLAY,
+    side: DoubleSide,
     uniforms,
   });
 
@@ -46,6 +61,7 @@ export function createProbeModel(models) {
     uIsCurved: { value: false },
     uAdvanceMm: { value: 0 },
   };
+  const probeUniforms = { uOpacity: { value: 1 } };
   const ring = createDecal(RING_PLANE_SIZE_MM, CONTACT_RING_SHADERS);
   const pointer = createDecal(POINTER_PLANE_SIZE_MM, MARKER_POINTER_SHADERS);
   const arrow = createDecal(
@@ -53,8 +69,10 @@ export function createProbeModel(models) {
     HINT_ARROW_SHADERS,
     arrowUniforms,
   );
+  // Its triangles run from the lens to the cable, which is nearer to the camera, so it needs no depth test.
   const probe = createShaderMesh(models.probe, PROBE_SHADERS, {
-    transparent: true,
+    ...OVERLAY,
+    uniforms: probeUniforms,
   });
   const direction = new Vector3();
   const normal = new Vector3();
@@ -97,6 +115,9 @@ export function createProbeModel(models) {
     orientMesh(ring, position, direction, probeFrame.skinNormal);
     origin.copy(direction).setLength(RING_RADIUS_MM).add(position);
     orientMesh(pointer, origin, direction, probeFrame.skinNormal);
+    probeUniforms.uOpacity.value = state.isSeeInside
+      ? getInsideOpacity(probeFrame, camera)
+      : 1;
     // In See inside the fan's coloured edge shows the marker's side.
     ring.visible = !state.isSeeInside;
     pointer.visible = !state.isSeeInside;

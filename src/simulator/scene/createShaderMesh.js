@@ -1,5 +1,8 @@
 import { GLSL3, Mesh, RawShaderMaterial } from 'three';
 
+/** Material options of a mesh that is blended over whatever precedes it. */
+export const OVERLAY = { transparent: true, depthTest: false };
+
 /**
  * Creates a mesh whose `matrixWorld` is written directly. Fragment shaders
  * output premultiplied sRGB; meshes are drawn in the order of their parent.

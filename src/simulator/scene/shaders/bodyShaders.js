@@ -70,7 +70,7 @@ export const RIB_SHADERS = {
   vertexShader: SURFACE_VERTEX_SHADER,
   fragmentShader: /* glsl */ `${SURFACE_FRAGMENT_GLSL}
 uniform mat4 viewMatrix;
-const vec3 BONE = vec3(.93, .89, .80), HEART_CENTER = vec3(28., 34., -84.);
+const vec3 BONE = vec3(1., .95, .86), HEART_CENTER = vec3(28., 34., -84.);
 
 void main() {
   vec3 normal = normalize(vNormal), toCamera = normalize(vToCamera);
@@ -78,7 +78,7 @@ void main() {
   // This layer is drawn over the heart, so ribs thin out in front of it and vanish behind it.
   vec3 fromHeart = mat3(viewMatrix) * (vPoint - HEART_CENTER);
   float clearance = smoothstep(48., 112., length(fromHeart.xy));
-  float opacity = mix(.13 * smoothstep(0., 30., fromHeart.z), .5, clearance)
+  float opacity = mix(.11 * smoothstep(0., 30., fromHeart.z), .56, clearance)
     * smoothstep(-150., 40., fromHeart.z) * smoothstep(-185., -125., vPoint.z);
   float light = .42 + .4 * max(dot(normal, KEY_LIGHT), 0.) + .2 * facing;
   outColor = vec4(BONE * light, 1.) * opacity;

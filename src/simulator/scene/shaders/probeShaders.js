@@ -10,6 +10,7 @@ import {
 export const PROBE_SHADERS = {
   vertexShader: SURFACE_VERTEX_SHADER,
   fragmentShader: /* glsl */ `${SURFACE_FRAGMENT_GLSL}${COVERAGE_GLSL}
+uniform float uOpacity;
 const vec3 HOUSING = vec3(.95, .96, .98), RUBBER = vec3(.27, .31, .38);
 const vec3 MARKER = ${formatColor(MARKER_COLOR)};
 
@@ -28,7 +29,7 @@ void main() {
   float light = .66 + .2 * dot(normal, toLight) + .16 * sqrt(max(facing, 0.));
   vec3 color = albedo * light + .16 * getHighlight(normal, toCamera, toLight, 40.);
   float cableOpacity = 1. - smoothstep(122., 152., height);
-  outColor = vec4(min(color, 1.), 1.) * cableOpacity;
+  outColor = vec4(min(color, 1.), 1.) * cableOpacity * uOpacity;
 }`,
 };
 

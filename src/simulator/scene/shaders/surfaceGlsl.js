@@ -22,15 +22,17 @@ void main() {
   gl_Position = projectionMatrix * viewMatrix * bodyPoint;
 }`;
 
+/** Body frame: from above the patient's right shoulder. */
+export const KEY_LIGHT_GLSL = /* glsl */ `
+const vec3 KEY_LIGHT = normalize(vec3(-.42, .66, .72));`;
+
 /** The inputs and lighting terms of the fragment shaders that follow SURFACE_VERTEX_SHADER. */
 export const SURFACE_FRAGMENT_GLSL = /* glsl */ `
 precision highp float;
 in vec3 vPoint, vNormal, vToCamera;
 in float vVisibility;
 out vec4 outColor;
-
-// Body frame: from above the patient's right shoulder.
-const vec3 KEY_LIGHT = normalize(vec3(-.42, .66, .72));
+${KEY_LIGHT_GLSL}
 
 float getHighlight(vec3 normal, vec3 toCamera, vec3 toLight, float exponent) {
   return pow(max(dot(normal, normalize(toLight + toCamera)), 1e-4), exponent);
