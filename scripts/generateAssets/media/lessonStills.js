@@ -49,6 +49,7 @@ const FAULT_STILLS = [
 ];
 
 const PHASE_NAMES = {
+  endDiastole: 'end-diastole',
   midSystole: 'mid-systole',
   endSystole: 'end-systole',
   earlyDiastole: 'early-diastole',
@@ -66,6 +67,15 @@ const PHASE_STILLS = [
   title: `${getView(viewId).name}: ${PHASE_NAMES[phase]}`,
   viewId,
   phase,
+}));
+
+// Shallow enough to show the edges on which the callipers sit.
+const ROOT_STILLS = ['endDiastole', 'midSystole'].map(phase => ({
+  id: `plax-root-${PHASE_NAMES[phase]}`,
+  title: `Aortic root: ${PHASE_NAMES[phase]}`,
+  viewId: 'plax',
+  phase,
+  depthMm: 105,
 }));
 
 const IVC_STILLS = [
@@ -126,6 +136,7 @@ const CASE_LOOPS = [
 export const LESSON_STILLS = [
   ...FAULT_STILLS,
   ...PHASE_STILLS,
+  ...ROOT_STILLS,
   ...IVC_STILLS,
   ...CASE_STILLS,
   ...CASE_LOOPS,

@@ -71,6 +71,8 @@ const stepSchema = z
       targetViewId: id,
       requiredMatch,
       start: startSchema,
+      // Offers Mode, Freeze and Measure, for a task whose text asks for Doppler.
+      hasScannerTools: z.boolean().default(false),
     }),
     z.strictObject({
       kind: z.literal('finalCheck'),

@@ -33,7 +33,7 @@ export const AORTIC_STENOSIS_LESSON = {
         ],
       },
       paragraphs: [
-        'In mid-systole normal cusps lie flat against the walls of the root. These are thick and bright, and stay in the stream. The LV walls have thickened against the load.',
+        'In mid-systole normal cusps lie flat against the walls of the root. Stenotic cusps are thick and bright, and stay in the stream. The LV walls have thickened against the load.',
         'The picture tells you that there is stenosis. It takes Doppler to say **how much**.',
       ],
     },
@@ -52,7 +52,7 @@ export const AORTIC_STENOSIS_LESSON = {
       kind: 'measurementTask',
       title: 'First: the LVOT diameter',
       paragraphs: [
-        'Zoom, freeze in mid-systole and measure from inner edge to inner edge. Take your time: this is the term that gets squared.',
+        'Freeze in mid-systole, zoom in, and measure from inner edge to inner edge. Take your time: this is the term that gets squared.',
       ],
       measurementId: 'lvotDiameter',
       targetViewId: 'plax',
@@ -81,8 +81,6 @@ export const AORTIC_STENOSIS_LESSON = {
         'CW through the valve gives a dense, filled-in envelope below the baseline. Tracing it yields **peak velocity, mean gradient and VTI**.',
         'A real study does not stop at the apex. The fastest signal is often found from the **right sternal edge** or the **suprasternal notch**, with a pencil probe.',
       ],
-      clinicalNote:
-        'This patient has extreme stenosis, with a slow heart rate. The diastolic signal above the baseline is aortic regurgitation.',
     },
     {
       id: 'valve-vti',

@@ -34,6 +34,7 @@ export const REGURGITATION_LESSON = {
     {
       id: 'mitral-jet',
       kind: 'probeTask',
+      hasScannerTools: true,
       title: 'Follow the mitral jet to the apex',
       paragraphs: [
         'Look at the valve with colour in PLAX, then move to the apex. Try to pick out all three parts of the jet in systole.',
@@ -98,6 +99,7 @@ export const REGURGITATION_LESSON = {
     {
       id: 'arch-flow',
       kind: 'probeTask',
+      hasScannerTools: true,
       title: 'Go to the descending aorta',
       paragraphs: [
         'One of the best signs of a severe aortic leak lies far from the valve. Find the arch, where PW in the descending aorta can show blood running backwards.',

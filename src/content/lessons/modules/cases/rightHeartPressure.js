@@ -13,14 +13,11 @@ export const RIGHT_HEART_PRESSURE_LESSON = {
       title: 'The right ventricle takes over',
       picture: {
         mediaId: 'pulmonary-hypertension-loop',
-        clinicalMediaId: 'a4c_rv_dilation',
       },
       paragraphs: [
         'The thin right ventricle copes badly with pressure. It **dilates**, until it matches or exceeds the left and shares the apex. The right atrium enlarges with it.',
         'Before you believe it, check that the marker is the right way round and that you are not too medial.',
       ],
-      clinicalNote:
-        'This patient has an acute cause: pulmonary embolism, with thrombus passing through the right heart.',
     },
     {
       id: 'short-axis',

@@ -61,13 +61,13 @@ export const COLOUR_DOPPLER_LESSON = {
       title: 'Set the scale',
       picture: {
         options: [
-          { label: 'Correct', mediaId: 'colour-mitral-inflow' },
-          { label: 'Too low', mediaId: 'colour-low-scale' },
+          { label: 'High scale', mediaId: 'colour-mitral-inflow' },
+          { label: 'Low scale', mediaId: 'colour-low-scale' },
         ],
       },
       paragraphs: [
         'Colour aliases too: past the limit on the colour bar, red wraps to blue. A fast, turbulent jet wraps many times and becomes a **mosaic**.',
-        'For valves, keep the limit at **50 to 70 cm/s**. Set lower, normal flow aliases and every leak looks larger.',
+        'For valves, start with the limit at about **50 to 70 cm/s**. Set lower, normal flow aliases and every leak looks larger.',
       ],
     },
     {
@@ -107,6 +107,7 @@ export const COLOUR_DOPPLER_LESSON = {
     {
       id: 'find-the-leak',
       kind: 'probeTask',
+      hasScannerTools: true,
       title: 'Find the view for a mitral leak',
       paragraphs: [
         'This patient has a systolic murmur. Switch on colour, put the box over the mitral valve and left atrium, and watch the jet as you rotate to the 4-chamber view.',

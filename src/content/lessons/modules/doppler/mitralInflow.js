@@ -14,7 +14,7 @@ export const MITRAL_INFLOW_LESSON = {
       picture: { mediaId: 'pw-mitral-inflow' },
       paragraphs: [
         'In the 4-chamber view, put the PW gate between the **tips** of the open mitral leaflets.',
-        'The first wave, **E**, is early filling as the ventricle relaxes. The second, **A**, follows the P wave. Measure both peaks, and the **deceleration time** from the peak of E down its slope to the baseline.',
+        'The **E** wave follows the T wave, as the ventricle relaxes; here it is the taller one. The **A** wave follows the P wave. Measure both peaks, and the **deceleration time** from the peak of E down its slope to the baseline.',
       ],
       referenceIds: ['mitral-e-a-ratio'],
     },

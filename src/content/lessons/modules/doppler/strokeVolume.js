@@ -24,7 +24,7 @@ export const STROKE_VOLUME_LESSON = {
       picture: { mediaId: 'pw-lvot' },
       paragraphs: [
         'In the 5-chamber view, put the PW gate in the middle of the LVOT, about **5 mm** on the ventricular side of the valve.',
-        'A good trace has a thin, bright outline and a **dark centre**, because all the blood in the gate is moving at one speed. Trace the middle of the bright line, not its fuzz.',
+        'A good trace has a thin, bright outline and a **dark centre**, because all the blood in the gate is moving at one speed. Trace the outer edge of the bright line, and ignore the fuzz beyond it.',
       ],
       referenceIds: ['lvot-velocity-time-integral'],
     },
@@ -73,7 +73,7 @@ export const STROKE_VOLUME_LESSON = {
         calculatorId: 'stroke-volume',
         values: { lvotDiameter: 2.1, lvotVti: 20 },
       },
-      referenceIds: ['stroke-volume-index'],
+      referenceIds: ['stroke-volume', 'stroke-volume-index'],
     },
     {
       id: 'output',

@@ -4,7 +4,7 @@ export const HOW_THE_IMAGE_FORMS_LESSON = {
   id: 'how-the-image-forms',
   title: 'How the image forms',
   summary: 'Pulses, echoes and why blood is black.',
-  thumbnail: { mediaId: 'plax-thumbnail' },
+  thumbnail: { mediaId: 'scan-plane-plax' },
   sourceIds: ['ase-2019-comprehensive-tte'],
   steps: [
     {

@@ -5,7 +5,7 @@ export const LVOT_AND_ROOT_LESSON = {
   id: 'lvot-and-root',
   title: 'LVOT and aortic root',
   summary: 'Two neighbours with different rules.',
-  thumbnail: { mediaId: 'plax-mid-systole' },
+  thumbnail: { illustrationId: 'aortic-root-callipers' },
   sourceIds: [
     'ase-eacvi-2015-chamber',
     'eacvi-ase-2017-aortic-stenosis',
@@ -26,7 +26,7 @@ export const LVOT_AND_ROOT_LESSON = {
       id: 'lvot',
       kind: 'media',
       title: 'The outflow tract',
-      picture: { mediaId: 'plax-mid-systole', lengthIds: ['lvot'] },
+      picture: { mediaId: 'plax-root-mid-systole', lengthIds: ['lvot'] },
       paragraphs: [
         'Zoom on the valve in PLAX, and tilt until the tract is at its widest. Measure from the septum to the base of the anterior mitral leaflet, parallel to the valve.',
         'Laboratories measure either at the cusp hinges or a few millimetres below. Follow yours, and keep to one level.',
@@ -74,7 +74,10 @@ export const LVOT_AND_ROOT_LESSON = {
       id: 'sinuses',
       kind: 'media',
       title: 'The sinuses of Valsalva',
-      picture: { mediaId: 'plax-still', lengthIds: ['aorticSinus'] },
+      picture: {
+        mediaId: 'plax-root-end-diastole',
+        lengthIds: ['aorticSinus'],
+      },
       paragraphs: [
         'Go back to end-diastole and take the widest part of the root, at right angles to the **aorta’s** own axis.',
         'The closed cusps should meet in the middle of the root. If they do not, your plane may be off centre. For the ascending aorta, move up a rib space.',

@@ -4,7 +4,7 @@ export const RV_SIZE_AND_TAPSE_LESSON = {
   id: 'rv-size-and-tapse',
   title: 'RV size and TAPSE',
   summary: 'One width and one distance for the right heart.',
-  thumbnail: { mediaId: 'apical-rv-focused-thumbnail' },
+  thumbnail: { illustrationId: 'tapse' },
   sourceIds: ['ase-2025-right-heart', 'ase-eacvi-2015-chamber'],
   steps: [
     {
