@@ -291,12 +291,19 @@ test.describe('colour Doppler', () => {
   });
 
   test('only a leaking mitral valve puts a turbulent mosaic in the left atrium', async () => {
-    const measureAtrialHues = caseId =>
-      measureHues(
+    function measureAtrialHues(caseId) {
+      const { mitralCenter, lvApex } = getCaseAnatomy(caseId).landmarks;
+      const atrialPoint = new Vector3().lerpVectors(
+        mitralCenter,
+        lvApex,
+        -0.08,
+      );
+      return measureHues(
         getSiteState('mitral-colour', caseId),
         'midSystole',
-        getCaseAnatomy(caseId).landmarks.mitralCenter,
+        atrialPoint,
       );
+    }
     expect((await measureAtrialHues('normal')).green).toBe(0);
     expect(
       (await measureAtrialHues('mitral-regurgitation')).green,

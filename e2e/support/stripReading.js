@@ -22,6 +22,7 @@ const SWEEP_MM_PER_SECOND = 100;
 const ENVELOPE_LEVEL = 50;
 const ENVELOPE_RUN_LENGTH = 4;
 const MEDIAN_RADIUS = 2;
+const CLICK_MARGIN_MS = 8;
 
 export async function openModesHarness(browser) {
   return openHarness({
@@ -96,12 +97,14 @@ function findEnvelopeMps(
   return 0;
 }
 
-/** Traces the envelope between two events of the first beat. A median removes valve clicks. */
+/** Traces the envelope between two events of the first beat, inside their valve clicks. */
 export function traceEnvelope(strip, direction, [startEvent, endEvent]) {
   const { eventTimesMs, secondsPerPixel } = strip;
-  const startSeconds = (eventTimesMs[startEvent] ?? 0) / 1000;
+  const startSeconds =
+    ((eventTimesMs[startEvent] ?? 0) + CLICK_MARGIN_MS) / 1000;
   const columnCount = Math.round(
-    (eventTimesMs[endEvent] / 1000 - startSeconds) / secondsPerPixel,
+    ((eventTimesMs[endEvent] - CLICK_MARGIN_MS) / 1000 - startSeconds) /
+      secondsPerPixel,
   );
   const edges = Array.from(
     { length: columnCount + 2 * MEDIAN_RADIUS },

@@ -18,7 +18,7 @@ import { CURSOR_SITES } from './cursorSites';
 const BASELINE_SHIFT = 0.6;
 // The peak should fill no more than this fraction of its side of the baseline.
 const MAX_PEAK_FRACTION = 0.84;
-const SITE_COLOUR_BOX = { widthDeg: 34, heightMm: 90 };
+const SITE_COLOUR_BOX = { widthDeg: 40, heightMm: 90 };
 const DEPTH_STEP_MM = 10;
 const RIGHT_UPPER_VEIN_INDEX = 2;
 
@@ -40,11 +40,14 @@ function getSitePoint(site, { anatomy, streams }) {
 }
 
 /** The smallest scale that holds the site's flow, with the baseline shifted away from it. */
-function getSiteScale({ mode, flowId, direction, scaleMps }, { flows }) {
+function getSiteScale(
+  { mode, flowId, direction, scaleMps, baselineShift = 0 },
+  { flows },
+) {
   if (!flowId) {
     return {
       scaleMps: scaleMps ?? DEFAULT_MODE_SETTINGS.scalesMps[mode],
-      baselineShift: 0,
+      baselineShift,
     };
   }
   // A cursor through the aortic valve also crosses any obstruction below it.

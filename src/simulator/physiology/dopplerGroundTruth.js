@@ -3,6 +3,8 @@ import { CENTIMETRES_PER_METRE, getVtiCm } from './flow';
 import { getCurvePeak } from './periodicCurve';
 
 const MILLIMETRES_PER_CENTIMETRE = 10;
+// The septal hinge also swings anteriorly, so only this fraction of its excursion is towards the apex.
+const SEPTAL_APICAL_FRACTION = 0.95;
 
 /** The part of a curve table between two times in ms after the QRS onset. */
 function sliceCurve(curve, { eventTimesMs }, startMs, endMs) {
@@ -94,9 +96,10 @@ function getAnnulusValues(cycle, contractionRates, { annularExcursionMm }) {
   );
   const ePrime = -excursionCm * Math.min(...earlyRates);
   return {
-    septalEPrime: ePrime,
+    septalEPrime: SEPTAL_APICAL_FRACTION * ePrime,
     lateralEPrime: ePrime,
-    septalSPrime: excursionCm * getCurvePeak(contractionRates),
+    septalSPrime:
+      SEPTAL_APICAL_FRACTION * excursionCm * getCurvePeak(contractionRates),
   };
 }
 

@@ -13,7 +13,9 @@ import {
 const STENOTIC_AORTIC_VELOCITY_MPS = 2;
 const STENOTIC_MITRAL_VELOCITY_MPS = 1.7;
 // Outflow runs between the axis of the aortic root (0) and the line from the apex (1).
-const OUTFLOW_APICAL_WEIGHT = 0.65;
+const OUTFLOW_APICAL_WEIGHT = 0.75;
+// A prolapsing posterior leaflet moves the leak forwards.
+const PROLAPSE_SHIFT_MM_PER_DEG = 0.06;
 // A regurgitant jet reaches further with the square root of its volume.
 const LEAK_BASE_LENGTH_MM = 9;
 const LEAK_LENGTH_MM_PER_ROOT_ML = 6;
@@ -36,12 +38,13 @@ export function getFlowGeometry({ landmarks, flowAxes, layout, parameters }) {
   return {
     outflowDirection,
     getOutflowPoint,
-    aorticOrifice: getValvePoint('aortic', [0, 0, 8]),
+    aorticOrifice: getOutflowPoint(7),
     obstructionOrifice: getOutflowPoint(-16),
     mitralDirection: getDirection(landmarks.mitralCenter, landmarks.lvApex),
     mitralCoaptation: getValvePoint('mitral', [
       2,
-      -3.5 * layout.annulusScale,
+      -3.5 * layout.annulusScale +
+        PROLAPSE_SHIFT_MM_PER_DEG * parameters.mitralProlapseDeg,
       parameters.mitralTentingMm - 1,
     ]),
     tricuspidDirection: getDirection(

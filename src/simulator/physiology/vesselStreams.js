@@ -20,7 +20,7 @@ const SHARES = {
 };
 // Small vessels taper as they branch, so their speed is constant instead. Both are per cm² of the flow.
 const BRANCH_ARTERY_SPEED = 0.2;
-const HEPATIC_VEIN_SPEED = 0.15;
+const HEPATIC_VEIN_SPEED = 0.24;
 const ARCH_BRANCH_NAMES = [
   'brachiocephalicArtery',
   'leftCommonCarotidArtery',

@@ -7,8 +7,6 @@ import {
 } from './shaders/spectralShaders';
 
 const MAX_SAMPLE_COUNT = 44;
-// Keeps the speckle's coordinate small enough for a float.
-const SPECKLE_PERIOD_COLUMNS = 4096;
 
 // Lengths are in mm. The wall filter is a fraction of the scale; the fill is the power, and the band
 // the relative width, of a laminar flow's spectrum below its peak.
@@ -17,7 +15,7 @@ const UNIFORMS_BY_MODE = {
     uIsPulsed: true,
     uSampleCount: 4,
     uBeamRadius: 1.8,
-    uBloodPower: 1,
+    uIsTissueMode: false,
     uClickPower: 0.5,
     uLaminarFill: 0.02,
     uBandFraction: 0.14,
@@ -25,8 +23,8 @@ const UNIFORMS_BY_MODE = {
   cw: {
     uIsPulsed: false,
     uSampleCount: MAX_SAMPLE_COUNT,
-    uBeamRadius: 3.6,
-    uBloodPower: 1,
+    uBeamRadius: 4.6,
+    uIsTissueMode: false,
     uClickPower: 0.8,
     uLaminarFill: 0.55,
     uBandFraction: 0.14,
@@ -35,7 +33,7 @@ const UNIFORMS_BY_MODE = {
     uIsPulsed: true,
     uSampleCount: 4,
     uBeamRadius: 1.8,
-    uBloodPower: 0,
+    uIsTissueMode: true,
     uClickPower: 0,
     uLaminarFill: 0.03,
     uBandFraction: 0.16,
@@ -57,7 +55,6 @@ export function createSpectrumPass(
       uListeningRange: new Vector2(),
       uVelocityRange: new Vector2(),
       uWallFilter: 0,
-      uSpeckleOrigin: 0,
     }),
   };
   const samplePass = createFullScreenPass(renderer, {
@@ -71,7 +68,7 @@ export function createSpectrumPass(
     target,
   });
 
-  function render(state, firstColumn) {
+  function render(state) {
     const { mode } = state;
     const { startMm, endMm } = getListeningRange(state);
     const { minMps, maxMps } = getVelocityRange(state);
@@ -82,7 +79,7 @@ export function createSpectrumPass(
     uniforms.uVelocityRange.value.set(minMps, maxMps);
     uniforms.uWallFilter.value =
       WALL_FILTER_FRACTIONS[mode] * state.scalesMps[mode];
-    uniforms.uSpeckleOrigin.value = firstColumn % SPECKLE_PERIOD_COLUMNS;
+
     samples.viewport.height = uniforms.uSampleCount.value;
     samplePass.render();
     spectrumPass.render();

@@ -22,11 +22,16 @@ import {
 } from './stripSchedule';
 
 const HIDDEN = -1;
+// Keeps the speckle's coordinate small enough for a float.
+const SPECKLE_PERIOD_COLUMNS = 4096;
 
 /** Renders `columnCount` columns at a time into the ring `target`. */
 function createColumnWriter(renderer, { caseFlow, columnCount, target }) {
   const sweep = createSweep(renderer, caseFlow, columnCount);
-  const uniforms = { ...sweep.uniforms, ...createUniforms({ uRingStart: 0 }) };
+  const uniforms = {
+    ...sweep.uniforms,
+    ...createUniforms({ uRingStart: 0, uSpeckleOrigin: 0 }),
+  };
   const mModePass = createFullScreenPass(renderer, {
     fragmentShader: M_MODE_SHADER,
     uniforms,
@@ -45,6 +50,7 @@ function createColumnWriter(renderer, { caseFlow, columnCount, target }) {
         STRIP_COLUMN_COUNT,
       );
       uniforms.uRingStart.value = ringStart;
+      uniforms.uSpeckleOrigin.value = firstColumn % SPECKLE_PERIOD_COLUMNS;
       // Blocks are aligned, so only the whole strip wraps round the ring.
       target.viewport.set(
         columnCount === STRIP_COLUMN_COUNT ? 0 : ringStart,
@@ -53,10 +59,7 @@ function createColumnWriter(renderer, { caseFlow, columnCount, target }) {
         STRIP_ROW_COUNT,
       );
       sweep.render(state, probeFrame, firstColumn);
-      (isSpectralMode(state.mode) ? spectrumPass : mModePass).render(
-        state,
-        firstColumn,
-      );
+      (isSpectralMode(state.mode) ? spectrumPass : mModePass).render(state);
     },
     dispose() {
       for (const resource of [sweep, mModePass, spectrumPass]) {

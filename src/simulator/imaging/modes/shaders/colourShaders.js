@@ -63,7 +63,7 @@ void main() {
   vec3 colour = getMapColour(aliased / abs(aliased > 0. ? uVelocityRange.y : uVelocityRange.x));
   float variance = computeRamp(.25, 1., spread / nyquist) * computeRamp(-.3, .45, speckle.w + .6 * eddies.z);
   colour = mix(colour, ${formatColour(VARIANCE_RGB)}, .85 * variance);
-  float echo = flow.blood * flow.transmission * (1. + .5 * speckle.z);
+  float echo = computeRamp(1., -1., flow.bloodDistance) * flow.transmission * (1. + .5 * speckle.z);
   outColor = vec4(colour, min(.5 * strength, echo));
 }`;
 

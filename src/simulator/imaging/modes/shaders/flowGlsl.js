@@ -131,8 +131,10 @@ uniform sampler2D uGainMap;
 struct Flow {
   vec3 velocity;
   float turbulence;
-  // Fractions: of the beam that this flow fills, of the sample that is blood, and of the sound that returns.
-  float filling, blood, transmission;
+  // Signed distance to the edge of the blood, negative inside it.
+  float bloodDistance;
+  // Fractions: of the beam that this flow fills, and of the sound that returns.
+  float filling, transmission;
 };
 
 // The beam has the given radius. offset displaces the streams, and speedRatio scales all but their convergence.
@@ -157,6 +159,6 @@ Flow sampleFlow(vec2 polar, int column, float radius, vec3 offset, float speedRa
     .join('')}
   }
   vec2 traits = weightedTraits / totalWeight;
-  return Flow(weightedVelocity / totalWeight, traits.x, traits.y, computeRamp(1., -1., bloodDistance), 1. - textureLod(uGainMap, fieldUv, 0.).a);
+  return Flow(weightedVelocity / totalWeight, traits.x, bloodDistance, traits.y, 1. - textureLod(uGainMap, fieldUv, 0.).a);
 }
 `;

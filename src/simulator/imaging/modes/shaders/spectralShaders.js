@@ -23,11 +23,13 @@ ${COMMON_GLSL}${SCAN_GLSL}${FIELD_SAMPLERS_GLSL}${SIGNAL_GLSL}${compileMotion(
 )}${compileFlow(caseFlow)}
 uniform vec2 uListeningRange;
 uniform int uSampleCount;
-uniform float uBeamRadius, uBloodPower;
+uniform float uBeamRadius;
+uniform bool uIsTissueMode;
 out vec4 outColor;
 
 // A jet that fills little of the beam is faint, but never too faint to trace.
 const float THIN_JET_POWER = .4;
+const float TISSUE_REACH_MM = 5.5;
 const float CONTRACTION_STEP = .05, METRES_PER_MM = .001;
 
 // The anatomy's own motion: displacement per unit of contraction, times the rate of contraction.
@@ -49,9 +51,10 @@ void main() {
   vec2 polar = vec2(gl_FragCoord.x / uImageSize.x, range / uDepth);
   loadMotionState(polar.x);
   Flow flow = sampleFlow(polar, column, uBeamRadius, vec3(0.), 1.);
-  float bloodPower = uBloodPower * flow.blood * mix(THIN_JET_POWER, 1., flow.filling), tissuePower = 1. - flow.blood;
-  // Blood dominates in the flow modes, whose wall filter removes most of the tissue's echo.
-  bool isBlood = uBloodPower > 0. && flow.blood > .2;
+  bool isBlood = !uIsTissueMode && flow.bloodDistance < .5;
+  float bloodPower = mix(THIN_JET_POWER, 1., flow.filling);
+  // Tissue echoes are so strong that the edge of the beam picks up a wall nearby.
+  float tissuePower = computeRamp(-TISSUE_REACH_MM, 0., flow.bloodDistance);
   vec3 velocity = flow.velocity;
   if (!isBlood) velocity = getTissueVelocity(polar, column);
   float power = (isBlood ? bloodPower : tissuePower) * flow.transmission * flow.transmission;
@@ -65,7 +68,7 @@ uniform sampler2D uLineSamples;
 uniform int uSampleCount;
 uniform vec2 uVelocityRange;
 uniform bool uIsPulsed;
-uniform float uWallFilter, uLaminarFill, uBandFraction, uClickPower, uGain, uSpeckleOrigin;
+uniform float uWallFilter, uLaminarFill, uBandFraction, uClickPower, uGain;
 
 const float ROW_COUNT = ${formatScalar(STRIP_ROW_COUNT)};
 const float DYNAMIC_RANGE_DB = 28., PEAK_LEVEL_DB = 1.5, NOISE_POWER = .0032;
@@ -89,7 +92,7 @@ float getDensity(float deficit, float speed, float turbulence, float edgeWidth) 
 void main() {
   int column = getSweepColumn();
   float span = uVelocityRange.y - uVelocityRange.x, edgeWidth = EDGE_SPAN_FRACTION * span;
-  float velocity = uVelocityRange.y - span * gl_FragCoord.y / ROW_COUNT, time = float(column) + uSpeckleOrigin;
+  float velocity = uVelocityRange.y - span * gl_FragCoord.y / ROW_COUNT, time = getSpeckleColumn(column);
   vec4 speckle = sampleNoise(vec3(vec2(time, gl_FragCoord.y) / SPECKLE_CELL, .5));
   vec4 flutter = sampleNoise(vec3(.3 * time, velocity > 0. ? 7. : 19., 3.));
 

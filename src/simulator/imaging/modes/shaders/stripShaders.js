@@ -1,6 +1,12 @@
 // A strip texel is (brightness, lowest ECG level in the column, highest ECG level, 1).
 import { formatScalar } from '../../compiler/formatGlsl';
 import { COMMON_GLSL } from '../../shaders/commonGlsl';
+import {
+  FIELD_SAMPLERS_GLSL,
+  compileFieldReads,
+} from '../../shaders/fieldAccess';
+import { PRIMITIVES_GLSL } from '../../shaders/primitivesGlsl';
+import { SCAN_GLSL } from '../../shaders/scanGlsl';
 import { SIGNAL_ROWS } from '../signalTable';
 import { BLOCK_COLUMN_COUNT, STRIP_COLUMN_COUNT } from '../stripSchedule';
 import { SIGNAL_GLSL } from './signalGlsl';
@@ -10,11 +16,15 @@ export const STRIP_WRITE_GLSL = /* glsl */ `${SIGNAL_GLSL}
 const int STRIP_COLUMN_COUNT = ${STRIP_COLUMN_COUNT};
 // Where the sweep's first column is stored.
 uniform int uRingStart;
+uniform float uSpeckleOrigin;
 out vec4 outColor;
 
 const float ECG_MINIMUM = -.3, ECG_MAXIMUM = 1.05;
 
 int getSweepColumn() { return (int(gl_FragCoord.x) - uRingStart + STRIP_COLUMN_COUNT) % STRIP_COLUMN_COUNT; }
+
+// Speckle depends on the time alone, so that it is continuous from one block to the next.
+float getSpeckleColumn(int column) { return float(column) + uSpeckleOrigin; }
 
 void writeStripTexel(int column, float brightness) {
   vec2 ecg = vec2(readSignal(column, ${SIGNAL_ROWS.ecgStart}), readSignal(column, ${SIGNAL_ROWS.ecgEnd}));
@@ -23,13 +33,24 @@ void writeStripTexel(int column, float brightness) {
 }
 `;
 
+/** One beam is not averaged with its neighbours, so its speckle is coarser and harsher than the sector's. */
 export const M_MODE_SHADER = /* glsl */ `
-${COMMON_GLSL}${STRIP_WRITE_GLSL}
+${COMMON_GLSL}${SCAN_GLSL}${PRIMITIVES_GLSL}${FIELD_SAMPLERS_GLSL}${STRIP_WRITE_GLSL}
 uniform sampler2D uImage;
+
+const float STREAK_CELL_MM = .8, STREAK_CELL_COLUMNS = 26., STREAK_CONTRAST = .75;
+const float GRAIN_CONTRAST = .3, NOISE_FLOOR = .035, BRIGHTNESS = 1.15;
 
 void main() {
   int column = getSweepColumn();
-  writeStripTexel(column, texelFetch(uImage, ivec2(column, gl_FragCoord.y), 0).r);
+  vec2 polar = vec2(float(column) + .5, gl_FragCoord.y) / uImageSize;
+  ${compileFieldReads(['displacementX', 'displacementY', 'displacementZ'])}
+  // Streaks follow the tissue, and fade as scatterers leave the beam.
+  float restRange = polar.y * uDepth - dot(vec3(displacementX, displacementY, displacementZ), getBeamDirection(polar));
+  float streak = sampleNoise(vec3(getSpeckleColumn(column) / STREAK_CELL_COLUMNS, restRange / STREAK_CELL_MM, .5)).x;
+  float grain = sampleNoise(vec3(getSpeckleColumn(column), .7 * gl_FragCoord.y, 9.)).y;
+  float grey = texelFetch(uImage, ivec2(column, gl_FragCoord.y), 0).r;
+  writeStripTexel(column, BRIGHTNESS * grey * (1. + STREAK_CONTRAST * streak + GRAIN_CONTRAST * grain) + NOISE_FLOOR * max(grain + .3, 0.));
 }`;
 
 export const STRIP_VERTEX_SHADER = /* glsl */ `

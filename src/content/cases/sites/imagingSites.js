@@ -1,0 +1,81 @@
+import {
+  APICAL_MITRAL_VIEW_IDS,
+  TRICUSPID_VIEW_IDS,
+  PULMONARY_VIEW_IDS,
+  getLandmark,
+  getApicalPoint,
+  getTricuspidHinge,
+} from './sitePoints';
+
+export const M_MODE_SITES = {
+  'lv-m-mode': {
+    name: 'LV size',
+    viewIds: ['plax', 'psax-papillary'],
+    getPoint: getApicalPoint('mitralCenter', 34),
+  },
+  'mitral-m-mode': {
+    name: 'Mitral valve',
+    viewIds: ['plax', 'psax-mitral'],
+    getPoint: getApicalPoint('mitralCenter', 16),
+  },
+  'aortic-m-mode': {
+    name: 'Aortic valve',
+    viewIds: ['plax', 'psax-aortic'],
+    getPoint: ({ getOutflowPoint }) => getOutflowPoint(3),
+  },
+  tapse: {
+    name: 'Tricuspid annulus',
+    viewIds: ['apical-rv-focused', 'apical-4-chamber'],
+    getPoint: getTricuspidHinge,
+  },
+  'ivc-m-mode': {
+    name: 'IVC',
+    viewIds: ['subcostal-ivc'],
+    getPoint: getLandmark('ivcHepatic'),
+  },
+};
+
+export const COLOUR_SITES = {
+  'aortic-colour': {
+    name: 'LVOT and aortic valve',
+    viewIds: ['apical-5-chamber', 'plax', 'apical-3-chamber', 'psax-aortic'],
+    getPoint: ({ getOutflowPoint }) => getOutflowPoint(-4),
+  },
+  'mitral-colour': {
+    name: 'Mitral valve',
+    viewIds: [
+      ...APICAL_MITRAL_VIEW_IDS,
+      'plax',
+      'subcostal-4-chamber',
+      'psax-mitral',
+    ],
+    getPoint: getApicalPoint('mitralCenter', 8),
+  },
+  'tricuspid-colour': {
+    name: 'Tricuspid valve',
+    viewIds: TRICUSPID_VIEW_IDS,
+    getPoint: getLandmark('tricuspidCenter'),
+  },
+  'pulmonary-colour': {
+    name: 'Pulmonary valve',
+    viewIds: PULMONARY_VIEW_IDS,
+    getPoint: getLandmark('pulmonaryCenter'),
+  },
+  'arch-colour': {
+    name: 'Aortic arch',
+    viewIds: ['suprasternal'],
+    getPoint: getLandmark('proximalDescendingAorta'),
+  },
+  'abdominal-aorta-colour': {
+    name: 'Abdominal aorta',
+    viewIds: ['abdominal-aorta'],
+    getPoint: getLandmark('infrarenalAorta'),
+    scaleMps: 0.45,
+  },
+  'hepatic-vein-colour': {
+    name: 'Hepatic vein',
+    viewIds: ['subcostal-ivc'],
+    getPoint: getLandmark('hepaticVein'),
+    scaleMps: 0.35,
+  },
+};
