@@ -2,7 +2,6 @@ import { getView, VIEWS } from '../../src/content/views';
 import { DEVICES } from '../../scripts/support/devices';
 import {
   dragProbeToView,
-  holdLabLoading,
   readMatchScore,
   readProbePosition,
   readSliderValue,
@@ -87,10 +86,7 @@ test('acceptance 2: dragging the probe to PLAX scores 90% and shows PLAX', async
 test.describe('on a 360 x 640 phone', () => {
   test.use(DEVICES.small);
   // The score follows the gesture and not the image, so these tests do without frames.
-  test.beforeEach(async ({ page, openApp }) => {
-    await holdLabLoading(page);
-    await openApp();
-  });
+  test.beforeEach(({ openApp }) => openApp({ query: '?gl=off' }));
 
   test('every view reaches 90% by touch alone', async ({ page }) => {
     for (const { id } of VIEWS) {

@@ -4,8 +4,6 @@ import { FINE_MM_PER_POINT } from '../../src/screens/ProbeLab/probe/dragGain';
 import { MAX_TILT_DEG } from '../../src/simulator/probe/pose';
 import { getCenter, performTouch } from './touch';
 
-export const MODEL_URL_PATTERN = /\.(glb|bin)\b/;
-
 const MAX_STROKE_COUNT = 20;
 const MAX_STROKE_POINTS = 160;
 const POSITION_TOLERANCE_MM = 1;
@@ -122,9 +120,4 @@ export async function showView(page, viewId) {
   await selectView(page, viewId);
   await page.getByTestId('show-target').tap();
   await page.getByTestId('match-score').getByText('100%').waitFor();
-}
-
-/** Leaves the mannequin's download pending, so the lab stays loading and software GL draws no frames. */
-export function holdLabLoading(page) {
-  return page.route(MODEL_URL_PATTERN, () => {});
 }

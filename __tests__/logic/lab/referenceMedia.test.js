@@ -38,10 +38,10 @@ test.each([
   },
 );
 
-test('of two clip labels that collide, the first is kept', () => {
+test('of two clip labels that collide, the shorter is kept', () => {
   const labels = [
+    { text: 'PMPM', x: 110, y: 105 },
     { text: 'LV', x: 100, y: 100 },
-    { text: 'MV', x: 110, y: 105 },
     { text: 'LA', x: 160, y: 100 },
   ];
   expect(removeOverlappingLabels(labels).map(({ text }) => text)).toEqual([

@@ -61,9 +61,7 @@ export function changeAppState(appState) {
 
 export function setUpLabTests() {
   beforeEach(() => {
-    jest.useFakeTimers();
     jest.clearAllMocks();
     AppState.currentState = 'active';
   });
-  afterEach(() => jest.useRealTimers());
 }

@@ -4,8 +4,6 @@ import {
 } from '../../../e2e/support/lessonTask';
 import {
   dragProbeToView,
-  holdLabLoading,
-  MODEL_URL_PATTERN,
   showView,
   waitForLabReady,
 } from '../../../e2e/support/probeLab';
@@ -38,18 +36,6 @@ function createTaskScene(name, [lessonId, stepId], performTask) {
   };
 }
 
-/** A scene that reloads the app after `interfere` has changed what it can load. */
-function createInterferenceScene(name, interfere, readyTestId) {
-  return {
-    name,
-    async prepare(page) {
-      await interfere(page);
-      await page.reload();
-      await page.getByTestId(readyTestId).waitFor();
-    },
-  };
-}
-
 const PROBE_TASK = ['plax', 'fix-plax'];
 const FINAL_CHECK = ['final-check', 'apical-round'];
 
@@ -59,12 +45,19 @@ export const PROBE_LAB_SCENES = [
     storage: { prefs: { ...RETURNING_USER_PREFS, hasSeenGestureTip: false } },
     prepare: waitForLabReady,
   },
-  createInterferenceScene('lab-loading', holdLabLoading, 'lab-loading'),
-  createInterferenceScene(
-    'lab-error',
-    page => page.route(MODEL_URL_PATTERN, route => route.abort()),
-    'lab-error',
-  ),
+  {
+    name: 'lab-loading',
+    query: '?gl=off',
+    prepare: page => page.getByTestId('lab-loading').waitFor(),
+  },
+  {
+    name: 'lab-error',
+    async prepare(page) {
+      await page.route(/\.(glb|bin)\b/, route => route.abort());
+      await page.reload();
+      await page.getByTestId('lab-error').waitFor();
+    },
+  },
   createViewScene('lab-labels', {
     viewId: 'apical-4-chamber',
     testIds: ['labels-toggle'],

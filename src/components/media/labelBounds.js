@@ -27,10 +27,13 @@ export const areBoundsOverlapping = (first, second, gap = 0) =>
   first.y < second.y + second.height + gap &&
   second.y < first.y + first.height + gap;
 
-/** Drops each label that would overlap an earlier one. */
+/** Of two labels that overlap, keeps the shorter (chambers and valves have two letters), or else the first. */
 export function removeOverlappingLabels(labels) {
   const keptLabels = [];
-  labels.forEach(label => {
+  const shortestFirst = [...labels].sort(
+    (first, second) => first.text.length - second.text.length,
+  );
+  shortestFirst.forEach(label => {
     const bounds = getLabelBounds(label);
     const isOverlapping = keptLabels.some(keptLabel =>
       areBoundsOverlapping(bounds, getLabelBounds(keptLabel)),

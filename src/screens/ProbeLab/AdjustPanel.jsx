@@ -36,7 +36,7 @@ export function AdjustPanel() {
   );
   return (
     <ToolPanel testID="adjust-panel" title="Adjust" onClose={closePanel}>
-      <View style={tw`px-4`}>
+      <View style={tw`pl-4 pr-1`}>
         <StepSlider control={DEPTH_CONTROL} />
         <StepSlider control={GAIN_CONTROL} />
         {isFreePractice && <StepSlider control={ROCK_CONTROL} />}
@@ -48,7 +48,7 @@ export function AdjustPanel() {
           variant="secondary"
           isCompact
           onPress={() => startSniff(session)}
-          style={tw`my-1`}
+          style={tw`my-1 mr-3`}
         />
       </View>
       {hasGuidance && (

@@ -15,7 +15,7 @@ const MAX_FONT_SCALE = 2;
 const LABEL_WIDTH = 62;
 const VALUE_WIDTH = 88;
 /** In a narrower row the value moves under the label, to leave the slider room. */
-const MIN_INLINE_WIDTH = 310;
+const MIN_INLINE_WIDTH = 322;
 
 /**
  * One session value with a slider and two step buttons. `control` describes it:
@@ -112,7 +112,7 @@ export function StepSlider({ control }) {
       {isInline &&
         renderValue(
           valueText,
-          tw.style('text-right', { minWidth: VALUE_WIDTH * fontScale }),
+          tw.style('mr-3 text-right', { minWidth: VALUE_WIDTH * fontScale }),
         )}
     </View>
   );

@@ -26,10 +26,7 @@ export function ProbePanel({ meter, viewportProps, isCompact }) {
         <ScrollView
           alwaysBounceVertical={false}
           style={[surfaceStyle, isCompact ? tw`flex-1` : tw`grow-0`]}
-          contentContainerStyle={tw.style(
-            'grow justify-center',
-            isCompact ? 'pl-3' : 'px-3',
-          )}
+          contentContainerStyle={tw`grow justify-center pl-3`}
         >
           <StepSlider control={ROTATION_CONTROL} />
           <StepSlider control={TILT_CONTROL} />
