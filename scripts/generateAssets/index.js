@@ -9,6 +9,7 @@ const STEP_LOADERS = {
     require('./groundTruth/generateGroundTruth').generateGroundTruth,
   skin: () => require('./poses/generateSkinHeights').generateSkinHeights,
   poses: () => require('./poses/generateTargetPoses').generateTargetPoses,
+  borders: () => require('./borders/generateBorders').generateBorders,
   mannequin: () => require('./models/generateModels').generateMannequinModel,
   heart: () => require('./models/generateModels').generateHeartModel,
   illustrations: () =>

@@ -13,8 +13,9 @@ const MOVED_POINT_EXPRESSIONS = ['x', 'y', 'z'].map(
   axis => `getMovedPoint(bodyPoint).${axis}`,
 );
 // Atrial volumes leave out the appendage and the veins, as a tracing does.
-const LA_EXPRESSION = 'max(laChamber, min(leftAtrialBody - 1., leftVentricle))';
-const RA_EXPRESSION = 'max(raChamber, rightAtrialBody - 1.)';
+export const LA_EXPRESSION =
+  'max(laChamber, min(leftAtrialBody - 1., leftVentricle))';
+export const RA_EXPRESSION = 'max(raChamber, rightAtrialBody - 1.)';
 const VOLUMES = {
   lvEdvMl: ['lvChamber', 'endDiastole'],
   lvEsvMl: ['lvChamber', 'endSystole'],
@@ -133,7 +134,7 @@ async function measureLength(sampler, line) {
 async function measureExcursion(sampler, landmark) {
   const restPoint = convertToArray(landmark);
   return describeLength(
-    { viewId: 'apical-4-chamber', phaseName: 'endSystole' },
+    { viewId: 'apical-rv-focused', phaseName: 'endSystole' },
     [restPoint, await sampler.movePoint(restPoint, 'endSystole')],
   );
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import tw from 'twrnc';
 import { ThemeProvider } from '../../context/ThemeContext';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
@@ -20,9 +20,11 @@ import {
 import { useHintUpdates } from './session/useHintUpdates';
 import { useMatchAnnouncements } from './session/useMatchAnnouncements';
 import { useViewports } from './session/useViewports';
+import { shareMeasurements } from './tools/measure/results/shareMeasurements';
 
 function FocusedLab(slots) {
   const session = useLabSession();
+  const store = useStore();
   const viewports = useViewports(session);
   const hasFailed = useLabSelector(state => state.status === 'error');
   const hasGuidance = useLabSelector(selectHasGuidance);
@@ -32,6 +34,7 @@ function FocusedLab(slots) {
 
   useHintUpdates(session, hasGuidance && areHintsEnabled);
   useMatchAnnouncements(session, hasGuidance);
+  useEffect(() => shareMeasurements(session, store), [session, store]);
   useEffect(
     () => session.setState({ isReducedMotion }),
     [session, isReducedMotion],
@@ -61,7 +64,8 @@ function FocusedLab(slots) {
 /**
  * The always-dark lab, shared by the Probe Lab tab and lesson tasks. It renders nothing while its screen is
  * unfocused; `session` keeps its state. `header` is the top row, `meter` replaces the match meter, and `panel`
- * replaces all the probe controls. `hasTabBar` says that a tab bar already clears the bottom inset.
+ * replaces all the probe controls; `readout` replaces the calliper's readout.
+ * `hasTabBar` says that a tab bar already clears the bottom inset.
  */
 export function Lab({ session, hasTabBar = false, ...slots }) {
   const isFocused = useIsFocused();

@@ -11,6 +11,7 @@ import {
   selectIsFreePractice,
 } from './session/labSelectors';
 import { useLabSelector, useLabSession } from './session/LabSessionContext';
+import { MeasureButtons } from './tools/measure/MeasureButtons';
 import { ModePicker } from './tools/modes/ModePicker';
 
 const BUTTON_STYLE = tw`grow`;
@@ -39,6 +40,7 @@ export function LabToolbar() {
         style={BUTTON_STYLE}
       />
       {hasScannerTools && <ModePicker style={BUTTON_STYLE} />}
+      {hasScannerTools && <MeasureButtons style={BUTTON_STYLE} />}
       {hasGuidance && <LabelsButton style={BUTTON_STYLE} />}
       {isFreePractice && (
         <ToolButton

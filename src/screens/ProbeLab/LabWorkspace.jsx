@@ -11,21 +11,27 @@ import { SectorPanel } from './sector/SectorPanel';
 import {
   selectHasGuidance,
   selectIsChecklistShown,
+  selectIsFrozen,
   selectIsImageEnlarged,
 } from './session/labSelectors';
 import { useLabSelector } from './session/LabSessionContext';
 import { ChecklistPanel } from './sheets/ChecklistPanel';
 import { GuidePanel } from './sheets/GuidePanel';
+import { FrozenPanel } from './tools/measure/FrozenPanel';
 import { ModeBar } from './tools/modes/ModeBar';
 
 /** What stands beneath or beside the image: a tool's panel if one is open, otherwise the probe controls. */
-function LabControls({ layout, viewports, meter, panel }) {
+function LabControls({ layout, viewports, meter, panel, readout }) {
+  const isFrozen = useLabSelector(selectIsFrozen);
   const isAdjusting = useLabSelector(state => state.isAdjusting);
   if (isAdjusting) {
     return <AdjustPanel />;
   }
   if (panel) {
     return panel;
+  }
+  if (isFrozen) {
+    return <FrozenPanel isSideBySide={layout.isSideBySide} readout={readout} />;
   }
   return (
     <>
@@ -40,7 +46,7 @@ function LabControls({ layout, viewports, meter, panel }) {
 }
 
 /** Everything above the canvas. Every layout has the same tree, so that a change of layout remounts nothing. */
-export function LabWorkspace({ viewports, header, meter, panel }) {
+export function LabWorkspace({ viewports, header, ...slots }) {
   const isComparing = useLabSelector(state => state.isComparing);
   const isChecklistShown = useLabSelector(selectIsChecklistShown);
   const layout = getLabLayout(useWindowSize(), {
@@ -66,12 +72,7 @@ export function LabWorkspace({ viewports, header, meter, panel }) {
           )}
         </View>
         <View style={[tw`px-2 pb-1.5 pt-0.5`, layout.controlsStyle]}>
-          <LabControls
-            layout={layout}
-            viewports={viewports}
-            meter={meter}
-            panel={panel}
-          />
+          <LabControls layout={layout} viewports={viewports} {...slots} />
         </View>
       </View>
       {layout.guidePosition === 'belowBoth' && (

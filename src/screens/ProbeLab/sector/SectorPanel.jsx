@@ -10,6 +10,7 @@ import {
   selectIsReady,
 } from '../session/labSelectors';
 import { useLabSelector } from '../session/LabSessionContext';
+import { FrozenLayer } from '../tools/measure/FrozenLayer';
 import { ModeOverlay } from '../tools/modes/ModeOverlay';
 import { SteeringLayer } from '../tools/modes/SteeringLayer';
 import { DepthScale } from './DepthScale';
@@ -43,10 +44,16 @@ function LoadingIndicator() {
 
 /** The one layer that takes touches on the image. */
 function TouchLayer({ layout }) {
-  const isSteerable = useLabSelector(
-    state => state.mode !== '2d' && !selectIsFrozen(state),
-  );
+  const isFrozen = useLabSelector(selectIsFrozen);
+  const isSteerable = useLabSelector(state => state.mode !== '2d');
   const hasGuidance = useLabSelector(selectHasGuidance);
+  if (isFrozen) {
+    return (
+      <FrozenLayer layout={layout}>
+        <TapToName layout={layout} />
+      </FrozenLayer>
+    );
+  }
   if (isSteerable) {
     return <SteeringLayer layout={layout} />;
   }

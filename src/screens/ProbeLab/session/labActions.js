@@ -1,5 +1,6 @@
 import { getViewTarget } from '../../../content/views';
 import { interpolatePose, updatePose } from '../../../simulator/probe/pose';
+import { LIVE_IMAGE_STATE } from '../tools/measure/measureState';
 import { getViewChangeState } from '../tools/modes/modeActions';
 import { selectTarget } from './labSelectors';
 
@@ -31,7 +32,7 @@ export function openCompare(session) {
     isComparing: true,
     isAdjusting: false,
     isOrbiting: false,
-    frozenTimeSeconds: null,
+    ...LIVE_IMAGE_STATE,
   });
 }
 
@@ -43,8 +44,12 @@ export function toggleSeeInside(session) {
   });
 }
 
+/** A frozen image would not show the sniff, so it goes live. */
 export function startSniff(session) {
-  session.setState({ sniffTimeSeconds: session.getTimeSeconds() });
+  session.setState({
+    ...LIVE_IMAGE_STATE,
+    sniffTimeSeconds: session.getTimeSeconds(),
+  });
 }
 
 const computeSmoothStep = fraction => fraction * fraction * (3 - 2 * fraction);

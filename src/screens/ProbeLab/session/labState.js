@@ -3,6 +3,10 @@ import { DEFAULT_VIEW_ID, getViewTarget } from '../../../content/views';
 import { DEFAULT_MODE_SETTINGS } from '../../../simulator/imaging/modes/modeSettings';
 import { MATCHED_SCORE } from '../../../simulator/probe/matchScore';
 import { START_POSE } from '../../../simulator/probe/pose';
+import {
+  LIVE_IMAGE_STATE,
+  NO_MEASUREMENTS_STATE,
+} from '../tools/measure/measureState';
 
 export function createInitialLabState() {
   return {
@@ -25,10 +29,11 @@ export function createInitialLabState() {
     hasSteered: false,
     depthMm: getViewTarget(DEFAULT_VIEW_ID).depthMm,
     gainDb: 0,
-    zoom: 1,
-    zoomCenter: null,
-    frozenTimeSeconds: null,
     sniffTimeSeconds: null,
+    ...LIVE_IMAGE_STATE,
+    ...NO_MEASUREMENTS_STATE,
+    /** The measurement that a measurementTask asks for. */
+    taskMeasurementId: null,
 
     isComparing: false,
     isAdjusting: false,

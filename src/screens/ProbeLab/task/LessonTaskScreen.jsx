@@ -2,12 +2,14 @@ import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import { getLessonStep } from '../../../content/lessons';
 import { passLessonStep } from '../../../redux/features/progressSlice';
+import { MeasurementTask } from '../tools/measure/task/MeasurementTask';
 import { FinalCheck } from './FinalCheck';
 import { ProbeTask } from './ProbeTask';
 
 const TASKS_BY_STEP_KIND = {
   probeTask: ProbeTask,
   finalCheck: FinalCheck,
+  measurementTask: MeasurementTask,
 };
 
 /** The lab for one lesson step, with a session of its own. Leaving before `onPass` records nothing. */

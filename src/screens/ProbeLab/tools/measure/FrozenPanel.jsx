@@ -1,0 +1,75 @@
+import { useCallback } from 'react';
+import { ScrollView, View } from 'react-native';
+import tw from 'twrnc';
+import { Card } from '../../../../components/Card';
+import { useTheme } from '../../../../context/ThemeContext';
+import { useWindowSize } from '../../../../hooks/useWindowSize';
+import { isStripMode } from '../../../../simulator/imaging/modes/modeSettings';
+import { useBackAction } from '../../parts/useBackAction';
+import { selectIsFreePractice } from '../../session/labSelectors';
+import { useLabSelector, useLabSession } from '../../session/LabSessionContext';
+import { CalliperToolbar } from './callipers/CalliperToolbar';
+import { unfreezeImage } from './cine/cineActions';
+import { CineScrubber } from './cine/CineScrubber';
+import { MomentSteps } from './cine/MomentSteps';
+import { CalliperReadout } from './results/CalliperReadout';
+import { Report } from './results/Report';
+import { ReportButton } from './results/ReportButton';
+
+/** In a lower window the scrubber gives its row to the image while measuring. */
+const MIN_SCRUBBER_WINDOW_HEIGHT = 720;
+/** Beneath the image the readout scrolls in a constant height, so that the image never moves under a finger. */
+const READOUT_HEIGHT = 104;
+const MAX_READOUT_FONT_SCALE = 1.5;
+
+/** Stands in for the probe controls while the image is frozen. `readout` replaces the calliper's readout. */
+export function FrozenPanel({ isSideBySide, readout = <CalliperReadout /> }) {
+  const session = useLabSession();
+  const { styles } = useTheme();
+  const { height, fontScale, isTablet } = useWindowSize();
+  const isMeasuring = useLabSelector(state => state.isMeasuring);
+  const hasStrip = useLabSelector(state => isStripMode(state.mode));
+  const hasReport = useLabSelector(selectIsFreePractice);
+  useBackAction(useCallback(() => unfreezeImage(session), [session]));
+  const readoutHeight =
+    READOUT_HEIGHT * Math.min(fontScale, MAX_READOUT_FONT_SCALE);
+
+  return (
+    <Card testID="frozen-panel" style={tw`shrink grow overflow-hidden`}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={!isMeasuring && tw`pb-1.5`}
+      >
+        {(!isMeasuring || height >= MIN_SCRUBBER_WINDOW_HEIGHT) && (
+          <CineScrubber />
+        )}
+        {!hasStrip && <MomentSteps />}
+        {isMeasuring && (
+          <>
+            <CalliperToolbar>
+              {hasReport && !isTablet && <ReportButton />}
+            </CalliperToolbar>
+            <View style={[styles.divider, tw`mt-1`]} />
+            <ScrollView
+              nestedScrollEnabled
+              alwaysBounceVertical={false}
+              style={
+                isSideBySide
+                  ? { minHeight: readoutHeight }
+                  : { height: readoutHeight }
+              }
+              contentContainerStyle={tw`grow justify-center`}
+            >
+              {readout}
+            </ScrollView>
+          </>
+        )}
+        {hasReport && isTablet && (
+          <View style={tw`px-3 pb-3`}>
+            <Report />
+          </View>
+        )}
+      </ScrollView>
+    </Card>
+  );
+}
