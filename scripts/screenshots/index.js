@@ -9,8 +9,10 @@ import { startPreviewServer } from '../support/startPreviewServer';
 import { findControlDefects } from './findControlDefects';
 import { CALCULATOR_SCENES } from './scenes/calculators';
 import { LESSON_SCENES } from './scenes/lessons';
+import { MEASURING_SCENES } from './scenes/measuring';
 import { PROBE_LAB_SCENES } from './scenes/probeLab';
 import { REFERENCE_SCENES } from './scenes/references';
+import { SCANNER_SCENES } from './scenes/scanner';
 import { SHELL_SCENES } from './scenes/shell';
 
 const disableGl = scene => ({ query: '?gl=off', ...scene });
@@ -19,6 +21,8 @@ const disableGl = scene => ({ query: '?gl=off', ...scene });
 const SCENES = [
   ...SHELL_SCENES.map(disableGl),
   ...PROBE_LAB_SCENES,
+  ...MEASURING_SCENES,
+  ...SCANNER_SCENES,
   ...LESSON_SCENES.map(disableGl),
   ...REFERENCE_SCENES.map(disableGl),
   ...CALCULATOR_SCENES.map(disableGl),

@@ -80,8 +80,11 @@ function SheetPanel({ title, onClose, backdrop, footer, children, testID }) {
   );
 }
 
-/** Without `onClose` the sheet cannot be dismissed: not by the backdrop, a swipe or Android's back button. */
-export function BottomSheet({ isVisible, ...panelProps }) {
+/**
+ * Without `onClose` the sheet cannot be dismissed: not by the backdrop, a swipe or Android's back button.
+ * A new `pageKey` shows the new content from its top.
+ */
+export function BottomSheet({ isVisible, pageKey, ...panelProps }) {
   if (!isVisible) {
     return null;
   }
@@ -93,7 +96,7 @@ export function BottomSheet({ isVisible, ...panelProps }) {
       supportedOrientations={ORIENTATIONS}
       onRequestClose={() => panelProps.onClose?.()}
     >
-      <SheetPanel {...panelProps} />
+      <SheetPanel key={pageKey} {...panelProps} />
     </Modal>
   );
 }

@@ -2,6 +2,7 @@ export const AORTIC_VALVE_CASES = [
   {
     id: 'moderate-aortic-stenosis',
     name: 'Moderate aortic stenosis',
+    shortName: 'Moderate AS',
     summary: 'A thickened valve with a raised gradient',
     sex: 'male',
     ageYears: 71,
@@ -56,6 +57,7 @@ export const AORTIC_VALVE_CASES = [
   {
     id: 'severe-aortic-stenosis',
     name: 'Severe aortic stenosis',
+    shortName: 'Severe AS',
     summary: 'A calcified valve that barely opens',
     sex: 'male',
     ageYears: 79,
@@ -107,6 +109,7 @@ export const AORTIC_VALVE_CASES = [
   {
     id: 'aortic-regurgitation',
     name: 'Aortic regurgitation',
+    shortName: 'AR',
     summary: 'A severe leak with a dilated ventricle',
     sex: 'male',
     ageYears: 52,
@@ -148,6 +151,7 @@ export const AORTIC_VALVE_CASES = [
         text: 'A diastolic signal above the baseline, with a steep slope.',
         viewId: 'apical-5-chamber',
         mode: 'cw',
+        siteId: 'aortic-regurgitation',
       },
       {
         text: 'Flow reverses throughout diastole in the descending aorta.',

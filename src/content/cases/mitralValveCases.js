@@ -2,6 +2,7 @@ export const MITRAL_VALVE_CASES = [
   {
     id: 'mitral-stenosis',
     name: 'Mitral stenosis',
+    shortName: 'MS',
     summary: 'A narrow rheumatic valve and a large atrium',
     sex: 'female',
     ageYears: 46,
@@ -34,7 +35,12 @@ export const MITRAL_VALVE_CASES = [
         viewId: 'plax',
         mode: '2d',
       },
-      { text: 'The mitral E–F slope is flat.', viewId: 'plax', mode: 'm-mode' },
+      {
+        text: 'The mitral E–F slope is flat.',
+        viewId: 'plax',
+        mode: 'm-mode',
+        siteId: 'mitral-m-mode',
+      },
       {
         text: 'Flow converges on the valve and enters the LV as a narrow jet.',
         viewId: 'apical-4-chamber',
@@ -56,6 +62,7 @@ export const MITRAL_VALVE_CASES = [
   {
     id: 'mitral-regurgitation',
     name: 'Mitral regurgitation',
+    shortName: 'MR',
     summary: 'A severe leak into a large atrium',
     sex: 'male',
     ageYears: 59,
@@ -97,6 +104,7 @@ export const MITRAL_VALVE_CASES = [
         text: 'A dense signal below the baseline lasts the whole of systole.',
         viewId: 'apical-4-chamber',
         mode: 'cw',
+        siteId: 'mitral-regurgitation',
       },
       {
         text: 'The E wave is taller than 1.2 m/s.',

@@ -2,6 +2,7 @@ export const MYOCARDIAL_CASES = [
   {
     id: 'dilated-cardiomyopathy',
     name: 'Dilated cardiomyopathy',
+    shortName: 'DCM',
     summary: 'A large, weak left ventricle',
     sex: 'male',
     ageYears: 56,
@@ -41,6 +42,7 @@ export const MYOCARDIAL_CASES = [
         text: 'The mitral E point stays far from the septum.',
         viewId: 'plax',
         mode: 'm-mode',
+        siteId: 'mitral-m-mode',
       },
       {
         text: 'A central jet of secondary mitral regurgitation.',
@@ -68,6 +70,7 @@ export const MYOCARDIAL_CASES = [
   {
     id: 'hypertrophic-cardiomyopathy',
     name: 'Hypertrophic cardiomyopathy',
+    shortName: 'HCM',
     summary: 'A thick septum with outflow obstruction',
     sex: 'male',
     ageYears: 41,
@@ -114,6 +117,7 @@ export const MYOCARDIAL_CASES = [
         text: 'A late-peaking, dagger-shaped outflow signal.',
         viewId: 'apical-5-chamber',
         mode: 'cw',
+        siteId: 'lvot-obstruction',
       },
       {
         text: 'The septal e′ is low.',
@@ -128,6 +132,7 @@ export const MYOCARDIAL_CASES = [
   {
     id: 'hypertensive-heart',
     name: 'Hypertensive heart',
+    shortName: 'Hypertensive',
     summary: 'Thick walls and slow relaxation',
     sex: 'female',
     ageYears: 68,
@@ -181,6 +186,7 @@ export const MYOCARDIAL_CASES = [
   {
     id: 'regional-infarct',
     name: 'Regional infarct',
+    shortName: 'Infarct',
     summary: 'An akinetic apex and anterior septum',
     sex: 'male',
     ageYears: 63,

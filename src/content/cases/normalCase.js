@@ -1,6 +1,7 @@
 export const NORMAL_CASE = {
   id: 'normal',
   name: 'Normal heart',
+  shortName: 'Normal',
   summary: 'Normal chambers, valves and flows',
   sex: 'male',
   ageYears: 34,
@@ -20,6 +21,7 @@ export const NORMAL_CASE = {
       text: 'The mitral valve opens twice in diastole: the E and A peaks.',
       viewId: 'plax',
       mode: 'm-mode',
+      siteId: 'mitral-m-mode',
     },
     {
       text: 'The E wave of mitral inflow is taller than the A wave.',
@@ -30,6 +32,7 @@ export const NORMAL_CASE = {
       text: 'A trace of tricuspid regurgitation, as in most healthy people.',
       viewId: 'apical-4-chamber',
       mode: 'colour',
+      siteId: 'tricuspid-colour',
     },
     {
       text: 'The IVC collapses by more than half on a sniff.',

@@ -2,6 +2,7 @@ export const OTHER_CASES = [
   {
     id: 'pulmonary-hypertension',
     name: 'Pulmonary hypertension',
+    shortName: 'PH',
     summary: 'A dilated right heart with fast tricuspid regurgitation',
     sex: 'female',
     ageYears: 43,
@@ -36,11 +37,13 @@ export const OTHER_CASES = [
         text: 'A jet of tricuspid regurgitation enters the right atrium.',
         viewId: 'apical-4-chamber',
         mode: 'colour',
+        siteId: 'tricuspid-colour',
       },
       {
         text: 'The jet is faster than 3.4 m/s.',
         viewId: 'apical-4-chamber',
         mode: 'cw',
+        siteId: 'tricuspid-regurgitation',
       },
       {
         text: 'TAPSE is reduced.',
@@ -65,6 +68,7 @@ export const OTHER_CASES = [
   {
     id: 'pericardial-effusion',
     name: 'Pericardial effusion',
+    shortName: 'Effusion',
     summary: 'Fluid around the heart, without tamponade',
     sex: 'female',
     ageYears: 51,
@@ -115,6 +119,7 @@ export const OTHER_CASES = [
   {
     id: 'abdominal-aortic-aneurysm',
     name: 'Abdominal aortic aneurysm',
+    shortName: 'AAA',
     summary: 'A dilated aorta below the renal arteries',
     sex: 'male',
     ageYears: 72,

@@ -39,6 +39,8 @@ const haemodynamicsSchema = z.strictObject({
 export const caseSchema = z.strictObject({
   id: z.string().regex(/^[a-z-]+$/),
   name: text,
+  // For the lab's header.
+  shortName: text,
   summary: text,
   sex: z.enum(['female', 'male']),
   ageYears: z.number().int().min(18),
@@ -53,7 +55,15 @@ export const caseSchema = z.strictObject({
   // The history, which must not give away the name.
   presentation: text,
   findings: z
-    .array(z.strictObject({ text, viewId: text, mode: z.enum(MODE_IDS) }))
+    .array(
+      z.strictObject({
+        text,
+        viewId: text,
+        mode: z.enum(MODE_IDS),
+        // Given only if the finding is not at the view's usual cursor site.
+        siteId: text.optional(),
+      }),
+    )
     .min(3),
   explanation: text,
   // Clinical media id by view id.

@@ -6,6 +6,7 @@ import { LabelsButton } from './parts/LabelsButton';
 import { useLabSelector, useLabSession } from './session/LabSessionContext';
 import { CreditsButton } from './sheets/CreditsButton';
 import { ViewPicker } from './sheets/ViewPicker';
+import { CasePicker } from './tools/cases/CasePicker';
 
 export function LabHeader() {
   const session = useLabSession();
@@ -23,7 +24,7 @@ export function LabHeader() {
       )}
       <ViewPicker />
       <View style={tw`flex-1`} />
-      {isComparing && <LabelsButton style={tw`min-w-13`} />}
+      {isComparing ? <LabelsButton style={tw`min-w-13`} /> : <CasePicker />}
       <CreditsButton />
     </View>
   );

@@ -52,6 +52,7 @@ export function LabWorkspace({ viewports, header, ...slots }) {
   const layout = getLabLayout(useWindowSize(), {
     isImageEnlarged: useLabSelector(selectIsImageEnlarged) || isChecklistShown,
     hasGuidance: useLabSelector(selectHasGuidance),
+    hasModeBar: useLabSelector(state => state.mode !== '2d'),
   });
   return (
     <>

@@ -11,6 +11,8 @@ const WIDE_IMAGE_SHARE = 0.66;
 const PORTRAIT_GUIDE_SHARE = 0.42;
 const LANDSCAPE_GUIDE_SHARE = 0.28;
 const GUTTER = 8;
+/** In a shorter window the mode bar, a full mannequin and a readable image do not all fit. */
+const MIN_HEIGHT_FOR_MODE_BAR = 760;
 /** A real clip's sector fills only part of its frame and has a credit line, so it needs more room for the same scale. */
 const REFERENCE_FLEX = 1.35;
 
@@ -59,8 +61,14 @@ function getGuidePosition(windowSize, { isImageEnlarged, hasGuidance }) {
  * How the lab divides the window. `isImageEnlarged` gives the image the larger part of the screen, for Compare
  * and for measuring; held upright, the mannequin then shrinks to a touch pad beside the sliders.
  */
-export function getLabLayout(windowSize, { isImageEnlarged, hasGuidance }) {
-  const { isLandscape, isTablet } = windowSize;
+export function getLabLayout(
+  windowSize,
+  { hasGuidance, hasModeBar, ...options },
+) {
+  const { isLandscape, isTablet, height } = windowSize;
+  const isImageEnlarged =
+    options.isImageEnlarged ||
+    Boolean(hasModeBar && !isLandscape && height < MIN_HEIGHT_FOR_MODE_BAR);
   const guidePosition = getGuidePosition(windowSize, {
     isImageEnlarged,
     hasGuidance,

@@ -1,22 +1,62 @@
 import { DEFAULT_CASE_ID, getCase } from '../../../content/cases';
 import { getMediaAsset, getMediaSource } from '../../../content/media';
 import { getView } from '../../../content/views';
+import { isStripMode } from '../../../simulator/imaging/modes/modeSettings';
+import { MODE_REFERENCES } from './modeReferences';
+
+function isBundled(mediaId, clinicalMedia) {
+  const asset = getMediaAsset(mediaId);
+  return Boolean(asset && getMediaSource(asset, clinicalMedia));
+}
+
+/** A colour image must show the same view. A strip must show the same site, from whichever view. */
+const listModeMediaIds = ({ mode, viewId, siteId }, caseId) =>
+  MODE_REFERENCES.filter(
+    reference =>
+      reference.caseId === caseId &&
+      reference.mode === mode &&
+      (isStripMode(mode)
+        ? reference.siteId === siteId
+        : reference.viewId === viewId),
+  ).map(({ mediaId }) => mediaId);
 
 /**
- * The best bundled reference for a view: the case's real clip, else the real normal clip, else the simulated
- * normal loop. `showsOtherHeart` says that a diseased case is being compared with a normal heart.
+ * The best bundled reference. In the current mode: the case's real scan, else a normal heart. Failing that, in
+ * 2D: the case's real clip, else the real normal clip, else the simulated normal loop. `showsOtherHeart` says
+ * that a diseased case is being compared with a normal heart. A hidden case is always compared with one.
  */
-export function chooseReferenceMedia({ viewId, caseId, clinicalMedia }) {
-  const isBundled = mediaId => {
-    const asset = getMediaAsset(mediaId);
-    return Boolean(asset && getMediaSource(asset, clinicalMedia));
-  };
-  const { referenceClipId, simulationAssetId } = getView(viewId);
-  const caseClipId = getCase(caseId).clipIds[viewId];
+export function chooseReferenceMedia({ clinicalMedia, isCaseHidden, ...scan }) {
+  const caseId = isCaseHidden ? DEFAULT_CASE_ID : scan.caseId;
+  const { referenceClipId, simulationAssetId } = getView(scan.viewId);
+  const caseModeMediaIds = listModeMediaIds(scan, caseId);
+  const caseClipId = getCase(caseId).clipIds[scan.viewId];
   const mediaId =
-    [caseClipId, referenceClipId].find(isBundled) ?? simulationAssetId;
+    [
+      ...caseModeMediaIds,
+      ...listModeMediaIds(scan, DEFAULT_CASE_ID),
+      caseClipId,
+      referenceClipId,
+    ].find(candidateId => isBundled(candidateId, clinicalMedia)) ??
+    simulationAssetId;
+  const showsDisease = [...caseModeMediaIds, caseClipId].includes(mediaId);
   return {
     mediaId,
-    showsOtherHeart: caseId !== DEFAULT_CASE_ID && mediaId !== caseClipId,
+    showsOtherHeart:
+      Boolean(isCaseHidden) || (caseId !== DEFAULT_CASE_ID && !showsDisease),
   };
+}
+
+/** The bundled real scans of a diseased case, each as `{ mediaId, viewId, mode, siteId? }`. */
+export function listRealScans(caseId, clinicalMedia) {
+  if (caseId === DEFAULT_CASE_ID) {
+    return [];
+  }
+  return [
+    ...Object.entries(getCase(caseId).clipIds).map(([viewId, mediaId]) => ({
+      mediaId,
+      viewId,
+      mode: '2d',
+    })),
+    ...MODE_REFERENCES.filter(reference => reference.caseId === caseId),
+  ].filter(({ mediaId }) => isBundled(mediaId, clinicalMedia));
 }

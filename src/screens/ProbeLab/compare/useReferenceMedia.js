@@ -4,7 +4,12 @@ import { chooseReferenceMedia } from './chooseReferenceMedia';
 
 export function useReferenceMedia() {
   const { clinicalMedia } = usePlatform();
-  const viewId = useLabSelector(state => state.viewId);
-  const caseId = useLabSelector(state => state.caseId);
-  return chooseReferenceMedia({ viewId, caseId, clinicalMedia });
+  return chooseReferenceMedia({
+    viewId: useLabSelector(state => state.viewId),
+    caseId: useLabSelector(state => state.caseId),
+    isCaseHidden: useLabSelector(state => state.isCaseHidden),
+    mode: useLabSelector(state => state.mode),
+    siteId: useLabSelector(state => state.siteId),
+    clinicalMedia,
+  });
 }

@@ -5,6 +5,7 @@ import { Badge } from '../../../components/Badge';
 import { getCase } from '../../../content/cases';
 import { DEPTH_CONTROL, GAIN_CONTROL } from '../parts/sliderControls';
 import { useLabSelector } from '../session/LabSessionContext';
+import { useSectorLayout } from './useSectorLayout';
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -15,13 +16,16 @@ export function ScannerReadouts() {
   const heartRateBpm = useLabSelector(
     state => getCase(state.caseId).timing.heartRateBpm,
   );
+  const width = useSectorLayout()?.width;
   const readouts = [
     `${heartRateBpm} bpm`,
     DEPTH_CONTROL.formatValue(depthMm),
     gainDb !== 0 && GAIN_CONTROL.formatValue(gainDb),
   ];
   return (
-    <View style={tw`flex-row justify-between py-2 pl-2 pr-3`}>
+    <View
+      style={tw.style('flex-row justify-between py-2 pl-2 pr-3', { width })}
+    >
       <Badge label="Simulated" />
       <AppText
         tone="muted"

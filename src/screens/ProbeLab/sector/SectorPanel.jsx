@@ -2,6 +2,7 @@ import { ActivityIndicator, View } from 'react-native';
 import Svg from 'react-native-svg';
 import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
+import { DEFAULT_CASE_ID } from '../../../content/cases';
 import { useTheme } from '../../../context/ThemeContext';
 import { isStripMode } from '../../../simulator/imaging/modes/modeSettings';
 import {
@@ -22,21 +23,27 @@ import { useSectorLayout } from './useSectorLayout';
 
 const ECG_WIDTH_FRACTION = 0.24;
 
+const selectLoadingText = ({ caseId, isCaseHidden }) =>
+  caseId === DEFAULT_CASE_ID && !isCaseHidden
+    ? 'Starting the scanner'
+    : 'Loading the case';
+
 function LoadingIndicator() {
+  const text = useLabSelector(selectLoadingText);
   const { colors } = useTheme();
   return (
     <View
       testID="lab-loading"
       accessible
       accessibilityRole="progressbar"
-      accessibilityLabel="Starting the scanner"
+      accessibilityLabel={text}
       style={tw.style('absolute inset-0 items-center justify-center gap-3', {
         backgroundColor: colors.background,
       })}
     >
       <ActivityIndicator color={colors.accent} />
       <AppText variant="label" tone="muted">
-        Starting the scanner…
+        {`${text}…`}
       </AppText>
     </View>
   );

@@ -12,10 +12,14 @@ export function createInitialLabState() {
   return {
     /** 'practice' in the Probe Lab tab, otherwise the kind of the lesson step. */
     activity: 'practice',
+    /** Set by a probe task that also asks for a mode, such as colour. */
+    hasTaskScannerTools: false,
     viewId: DEFAULT_VIEW_ID,
     caseId: DEFAULT_CASE_ID,
     /** True while an unknown case awaits its answer. */
     isCaseHidden: false,
+    /** The learner's answer to the unknown case that is now revealed. */
+    answeredCaseId: null,
     /** The score at which the meter turns green. */
     requiredMatch: MATCHED_SCORE,
     pose: START_POSE,
@@ -23,8 +27,9 @@ export function createInitialLabState() {
     startPose: START_POSE,
 
     ...DEFAULT_MODE_SETTINGS,
-    /** The named site that the cursor or colour box is on, until it is moved. */
+    /** The named site at which the cursor or colour box was last put, and whether it is still there. */
     siteId: null,
+    isOnSite: false,
     /** False until the first drag of a cursor or colour box, which ends the tip. */
     hasSteered: false,
     depthMm: getViewTarget(DEFAULT_VIEW_ID).depthMm,

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { maskDiagnosis } from '../tools/cases/maskDiagnosis';
 import { useLabSession } from './LabSessionContext';
 
 /** A map shows the frame before the one in which it arrives, so the first after a move may show the old slice. */
@@ -38,7 +39,11 @@ export function useLabelMap(reduceLabelMap) {
     const applyLabelMap = (labelMap, isPlaneUnchanged) =>
       labelMap &&
       setValue(previousValue =>
-        reduceLabelMap(previousValue, labelMap, isPlaneUnchanged),
+        reduceLabelMap(
+          previousValue,
+          session.getState().isCaseHidden ? maskDiagnosis(labelMap) : labelMap,
+          isPlaneUnchanged,
+        ),
       );
     let previousLabelMap = session.getState().labelMap;
     let previousArrivalState = null;

@@ -1,7 +1,12 @@
+import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
+import tw from 'twrnc';
 import { ListRow } from '../../../components/ListRow';
+import { useTheme } from '../../../context/ThemeContext';
 
 /** One of a sheet's mutually exclusive choices. */
 export function OptionRow({ title, subtitle, isSelected, ...rowProps }) {
+  const { colors } = useTheme();
   return (
     <ListRow
       title={title}
@@ -12,6 +17,13 @@ export function OptionRow({ title, subtitle, isSelected, ...rowProps }) {
       accessibilityHint={subtitle}
       aria-checked={isSelected}
       aria-selected={undefined}
+      trailing={
+        isSelected && (
+          <View style={tw`pr-1`}>
+            <Check size={20} color={colors.accent} />
+          </View>
+        )
+      }
       {...rowProps}
     />
   );

@@ -84,7 +84,8 @@ function ModeControls({ mode }) {
 /** One row of the current mode's settings. A pressed setting opens its slider in the same row, so the image stays put. */
 export function ModeBar() {
   const mode = useLabSelector(state => state.mode);
-  if (mode === '2d') {
+  const isComparing = useLabSelector(state => state.isComparing);
+  if (mode === '2d' || isComparing) {
     return null;
   }
   return (

@@ -3,6 +3,7 @@ import tw from 'twrnc';
 import { AppText } from '../../../../components/AppText';
 import { BottomSheet } from '../../../../components/BottomSheet';
 import { RowGroup } from '../../../../components/RowGroup';
+import { useWindowSize } from '../../../../hooks/useWindowSize';
 import { useLabSelector, useLabSession } from '../../session/LabSessionContext';
 import { OptionRow } from '../OptionRow';
 import { listSites, moveToSite } from './modeActions';
@@ -11,13 +12,14 @@ import { SettingButton } from './SettingButton';
 /** The named place that the cursor or box is on, and a sheet of the others in this view. */
 export function SiteButton() {
   const session = useLabSession();
-  const siteId = useLabSelector(state => state.siteId);
+  const siteId = useLabSelector(state => state.isOnSite && state.siteId);
   const sites = listSites({
     caseId: useLabSelector(state => state.caseId),
     isCaseHidden: useLabSelector(state => state.isCaseHidden),
     viewId: useLabSelector(state => state.viewId),
     mode: useLabSelector(state => state.mode),
   });
+  const { isLandscape, isTablet } = useWindowSize();
   const [isOpen, setIsOpen] = useState(false);
   if (sites.length === 0) {
     return null;
@@ -34,6 +36,7 @@ export function SiteButton() {
         testID="mode-control-site"
         label="Site"
         valueText={sites.find(({ id }) => id === siteId)?.name ?? 'Choose'}
+        isLabelHidden={isLandscape && !isTablet && Boolean(siteId)}
         onPress={() => setIsOpen(true)}
         style={tw`shrink`}
       />

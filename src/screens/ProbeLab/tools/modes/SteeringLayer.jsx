@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import tw from 'twrnc';
@@ -11,6 +12,7 @@ import { listAdjustments } from './steeringAdjustments';
 import { useSteeringGesture } from './useSteeringGesture';
 
 const MAX_TIP_FONT_SCALE = 1.3;
+const TIP_DURATION_MS = 4000;
 
 /** An invisible part of the image through which a screen reader makes one `adjustment`. */
 function SteeringAdjuster({ adjustment }) {
@@ -31,7 +33,16 @@ function SteeringAdjuster({ adjustment }) {
   );
 }
 
+/** It covers part of the image, so it leaves by itself. */
 function SteeringTip({ text }) {
+  const [isExpired, setIsExpired] = useState(false);
+  useEffect(() => {
+    const timerId = setTimeout(() => setIsExpired(true), TIP_DURATION_MS);
+    return () => clearTimeout(timerId);
+  }, []);
+  if (isExpired) {
+    return null;
+  }
   return (
     <View
       aria-hidden
@@ -53,7 +64,9 @@ function SteeringTip({ text }) {
 /** The touch layer of a live image in any mode but 2D. In colour, a tap still names a structure. */
 export function SteeringLayer({ layout }) {
   const mode = useLabSelector(state => state.mode);
-  const hasSteered = useLabSelector(state => state.hasSteered);
+  const hasTip = useLabSelector(
+    state => !state.hasSteered && !state.isComparing,
+  );
   const hasStrip = isStripMode(mode);
   const gesture = useSteeringGesture(layout, hasStrip);
   return (
@@ -67,7 +80,9 @@ export function SteeringLayer({ layout }) {
           <SteeringAdjuster key={adjustment.id} adjustment={adjustment} />
         ))}
         {!hasStrip && <TapToName layout={layout} />}
-        {!hasSteered && <SteeringTip text={MODE_OPTIONS[mode].instruction} />}
+        {hasTip && (
+          <SteeringTip key={mode} text={MODE_OPTIONS[mode].instruction} />
+        )}
       </View>
     </GestureDetector>
   );

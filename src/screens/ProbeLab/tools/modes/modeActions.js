@@ -29,16 +29,18 @@ export const listSites = ({ caseId, isCaseHidden, viewId, mode }) =>
 const isViewOnScreen = state => selectMatchScore(state) >= MIN_SITE_SCORE;
 
 /** The settings for `siteId` in the current image, or for the target pose while the probe is elsewhere. */
-function getPlacement(state, siteId) {
+export function getSitePlacement(state, siteId) {
   const { pose } = isViewOnScreen(state) ? state : selectTarget(state);
   return {
     ...getSiteSettings(siteId, state.caseId, pose),
     sweepMmPerSecond: state.sweepMmPerSecond,
     siteId,
+    isOnSite: true,
   };
 }
 
-function getFocusAngleDeg({ mode, colourBox, cursorAngleDeg }) {
+/** The angle of the cursor or colour box, or null in 2D. */
+export function getFocusAngleDeg({ mode, colourBox, cursorAngleDeg }) {
   if (mode === '2d') {
     return null;
   }
@@ -47,7 +49,9 @@ function getFocusAngleDeg({ mode, colourBox, cursorAngleDeg }) {
 
 /** The settings with which `state.mode` opens: on the site at `focusAngleDeg`, else on the view's usual site. */
 export function getInitialPlacement(state, focusAngleDeg = null) {
-  const placements = listSites(state).map(({ id }) => getPlacement(state, id));
+  const placements = listSites(state).map(({ id }) =>
+    getSitePlacement(state, id),
+  );
   const isNearby = ({ cursorAngleDeg }) =>
     focusAngleDeg !== null &&
     Math.abs(cursorAngleDeg - focusAngleDeg) <= NEARBY_SITE_DEG;
@@ -57,6 +61,7 @@ export function getInitialPlacement(state, focusAngleDeg = null) {
       ...DEFAULT_MODE_SETTINGS,
       mode: state.mode,
       siteId: null,
+      isOnSite: false,
     }
   );
 }
@@ -81,7 +86,7 @@ export function moveToSite(session, siteId) {
   session.setState({
     ...(!isViewOnScreen(state) &&
       getSiteState(siteId, state.caseId, state.viewId)),
-    ...getPlacement(state, siteId),
+    ...getSitePlacement(state, siteId),
   });
 }
 

@@ -57,7 +57,7 @@ export function placeCursor(
       MAX_CURSOR_ANGLE_DEG,
     ),
     gateDepthMm: MathUtils.clamp(rangeMm, MIN_GATE_DEPTH_MM, state.depthMm),
-    siteId: null,
+    isOnSite: false,
   };
 }
 
@@ -92,7 +92,7 @@ export function updateColourBox(state, changes) {
     widthDeg: Math.max(box.widthDeg, MIN_BOX_WIDTH_DEG),
     heightMm: Math.max(box.heightMm, MIN_BOX_HEIGHT_MM),
   };
-  return { colourBox: getDrawnBox({ ...state, colourBox }), siteId: null };
+  return { colourBox: getDrawnBox({ ...state, colourBox }), isOnSite: false };
 }
 
 export function moveColourBox(state, offsetMm) {
