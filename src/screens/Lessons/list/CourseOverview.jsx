@@ -42,7 +42,7 @@ export function CourseOverview({ onOpenLesson }) {
           value={`${countCompletedLessons(LESSONS, entries)} of ${
             LESSONS.length
           }`}
-          label="Lessons done"
+          label="Completed"
         />
         <StatTile
           icon={Radar}

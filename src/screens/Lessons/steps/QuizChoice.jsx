@@ -16,7 +16,7 @@ export function QuizChoice({
   isCorrect,
   verdict,
   explanation,
-  onPress,
+  ...touchableProps
 }) {
   const { colors, styles } = useTheme();
   const tone = isCorrect ? 'success' : 'error';
@@ -34,7 +34,7 @@ export function QuizChoice({
         isTried && { borderColor: foreground },
         explanation && { backgroundColor: background },
       ]}
-      onPress={onPress}
+      {...touchableProps}
     >
       {isTried ? (
         <TriedIcon size={22} color={foreground} />

@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import tw from 'twrnc';
 import { isStepPassed } from '../../../content/lessons/progress';
 import { useReducedMotion } from '../../../hooks/useReducedMotion';
 import {
@@ -11,6 +10,9 @@ import {
 import { StepPicture } from '../pictures/StepPicture';
 import { QuizChoice } from './QuizChoice';
 import { StepLayout } from './StepLayout';
+
+// Keeps part of the previous choice in view.
+const REVEAL_MARGIN = 40;
 
 function getVerdict(isCorrect, isSolved) {
   if (isCorrect) {
@@ -24,7 +26,8 @@ export function QuizStep({ lessonId, step, isActive }) {
   const dispatch = useDispatch();
   const isReducedMotion = useReducedMotion();
   const scrollRef = useRef(null);
-  const isExplanationPending = useRef(false);
+  // The choice to scroll into view once it has grown to hold its explanation.
+  const pendingIndex = useRef(null);
   const progress = useSelector(state => selectLessonProgress(state, lessonId));
   // In the order tried. A review of a completed lesson asks the question afresh.
   const [triedIndices, setTriedIndices] = useState(
@@ -37,7 +40,7 @@ export function QuizStep({ lessonId, step, isActive }) {
   function selectChoice(choiceIndex) {
     const isCorrect = choiceIndex === correctIndex;
     setTriedIndices([...triedIndices, choiceIndex]);
-    isExplanationPending.current = true;
+    pendingIndex.current = choiceIndex;
     AccessibilityInfo.announceForAccessibility(
       `${getVerdict(isCorrect, isSolved)}. ${explanations[choiceIndex]}`,
     );
@@ -46,16 +49,19 @@ export function QuizStep({ lessonId, step, isActive }) {
     }
   }
 
-  function revealExplanation() {
-    if (isExplanationPending.current) {
-      scrollRef.current.scrollToEnd({ animated: !isReducedMotion });
+  function revealExplanation(choiceIndex, { layout }) {
+    if (choiceIndex === pendingIndex.current) {
+      pendingIndex.current = null;
+      scrollRef.current.scrollTo({
+        y: layout.y - REVEAL_MARGIN,
+        animated: !isReducedMotion,
+      });
     }
-    isExplanationPending.current = false;
   }
 
   return (
     <StepLayout
-      ref={scrollRef}
+      scrollRef={scrollRef}
       step={step}
       overline="Quick check"
       picture={
@@ -68,26 +74,24 @@ export function QuizStep({ lessonId, step, isActive }) {
           />
         )
       }
-      onContentSizeChange={revealExplanation}
     >
-      <View style={tw`gap-2`}>
-        {choices.map((choice, choiceIndex) => (
-          <QuizChoice
-            key={choice}
-            choiceIndex={choiceIndex}
-            text={choice}
-            isTried={triedIndices.includes(choiceIndex)}
-            isCorrect={choiceIndex === correctIndex}
-            verdict={getVerdict(choiceIndex === correctIndex, isSolved)}
-            explanation={
-              choiceIndex === triedIndices.at(-1)
-                ? explanations[choiceIndex]
-                : undefined
-            }
-            onPress={() => selectChoice(choiceIndex)}
-          />
-        ))}
-      </View>
+      {choices.map((choice, choiceIndex) => (
+        <QuizChoice
+          key={choice}
+          choiceIndex={choiceIndex}
+          text={choice}
+          isTried={triedIndices.includes(choiceIndex)}
+          isCorrect={choiceIndex === correctIndex}
+          verdict={getVerdict(choiceIndex === correctIndex, isSolved)}
+          explanation={
+            choiceIndex === triedIndices.at(-1)
+              ? explanations[choiceIndex]
+              : undefined
+          }
+          onPress={() => selectChoice(choiceIndex)}
+          onLayout={event => revealExplanation(choiceIndex, event.nativeEvent)}
+        />
+      ))}
     </StepLayout>
   );
 }

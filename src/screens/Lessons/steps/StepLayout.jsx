@@ -9,15 +9,10 @@ import { LessonMarkdown } from './LessonMarkdown';
 const PICTURE_WIDTH_RATIO = 0.68;
 // Below this, an illustration's labels would be under 12 points.
 const MIN_PICTURE_WIDTH = 324;
+const COLUMN_GAP = 20;
 
 /** Title, `picture`, body, then `children`. In a low window the picture stands beside the rest. */
-export function StepLayout({
-  step,
-  overline,
-  picture,
-  children,
-  ...scrollProps
-}) {
+export function StepLayout({ step, overline, picture, children, scrollRef }) {
   const { isLandscape, isTablet, height } = useWindowSize();
   const { paddingLeft, paddingRight } = useContentInsets();
   const isSideBySide = Boolean(picture) && isLandscape && !isTablet;
@@ -25,43 +20,50 @@ export function StepLayout({
     height * PICTURE_WIDTH_RATIO,
     MIN_PICTURE_WIDTH,
   );
-  const heading = (
-    <View style={tw`gap-0.5`}>
-      {overline && (
-        <AppText variant="overline" tone="accent">
-          {overline}
-        </AppText>
-      )}
-      <AppText
-        testID="lesson-step-title"
-        variant="title"
-        accessibilityRole="header"
-      >
-        {step.title}
-      </AppText>
-    </View>
-  );
   return (
-    <ScrollView
-      contentContainerStyle={tw.style(
-        'flex-row items-start justify-center gap-5 pb-4 pt-2',
-        { paddingLeft, paddingRight },
+    <View style={tw`flex-1 flex-row`}>
+      {isSideBySide && (
+        <ScrollView
+          style={tw`shrink-0 grow-0`}
+          contentContainerStyle={tw.style('py-2', { paddingLeft })}
+        >
+          <View style={{ width: pictureWidth }}>{picture}</View>
+        </ScrollView>
       )}
-      {...scrollProps}
-    >
-      {isSideBySide && <View style={{ width: pictureWidth }}>{picture}</View>}
-      <View style={tw`max-w-160 flex-1 gap-3`}>
-        {heading}
-        {!isSideBySide && picture && (
-          <View
-            style={tw.style('w-full self-center', { maxWidth: pictureWidth })}
-          >
-            {picture}
+      <ScrollView
+        ref={scrollRef}
+        style={tw`flex-1`}
+        contentContainerStyle={tw.style('items-center pb-4 pt-2', {
+          paddingLeft: isSideBySide ? COLUMN_GAP : paddingLeft,
+          paddingRight,
+        })}
+      >
+        <View style={tw`w-full max-w-160 gap-3`}>
+          <View style={tw`gap-0.5`}>
+            {overline && (
+              <AppText variant="overline" tone="accent">
+                {overline}
+              </AppText>
+            )}
+            <AppText
+              testID="lesson-step-title"
+              variant="title"
+              accessibilityRole="header"
+            >
+              {step.title}
+            </AppText>
           </View>
-        )}
-        {step.body ? <LessonMarkdown body={step.body} /> : null}
-        {children}
-      </View>
-    </ScrollView>
+          {!isSideBySide && picture && (
+            <View
+              style={tw.style('w-full self-center', { maxWidth: pictureWidth })}
+            >
+              {picture}
+            </View>
+          )}
+          {step.body ? <LessonMarkdown body={step.body} /> : null}
+          {children}
+        </View>
+      </ScrollView>
+    </View>
   );
 }

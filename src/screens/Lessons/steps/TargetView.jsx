@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
 import { DEFAULT_CASE_ID, getCase } from '../../../content/cases';
 import { getView } from '../../../content/views';
 import { Thumbnail } from '../pictures/Thumbnail';
@@ -21,9 +22,9 @@ export function TargetView({ viewId, caseId }) {
   const view = getView(viewId);
   const isNormal = caseId === DEFAULT_CASE_ID;
   return (
-    <>
+    <Card style={tw`gap-2 p-3`}>
       <View>
-        <AppText variant="heading">{view.name}</AppText>
+        <AppText variant="bodyStrong">{view.name}</AppText>
         {!isNormal && (
           <AppText variant="caption" tone="muted">{`Simulated case: ${
             getCase(caseId).name
@@ -37,6 +38,6 @@ export function TargetView({ viewId, caseId }) {
           caption={isNormal ? 'Simulated view' : 'In a normal heart'}
         />
       </View>
-    </>
+    </Card>
   );
 }

@@ -1,70 +1,69 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Ruler from 'lucide-react-native/icons/ruler';
-import Target from 'lucide-react-native/icons/target';
-import { View } from 'react-native';
 import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
-import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
 import { getView } from '../../../content/views';
 import { StepLayout } from './StepLayout';
 import { TargetView } from './TargetView';
-import { TaskCard } from './TaskCard';
+import { TaskActions } from './TaskActions';
 
-function Goal({ icon, text }) {
+function ViewTaskStep({ lessonId, step, overline, goal }) {
   return (
-    <View style={tw`flex-row items-center gap-3`}>
-      <IconTile icon={icon} />
-      <AppText variant="label" style={tw`flex-1`}>
-        {text}
-      </AppText>
-    </View>
+    <StepLayout
+      step={step}
+      overline={overline}
+      picture={<TargetView viewId={step.targetViewId} caseId={step.caseId} />}
+    >
+      <TaskActions lessonId={lessonId} step={step} goal={goal} />
+    </StepLayout>
   );
 }
 
 export function ProbeTaskStep({ lessonId, step }) {
   return (
-    <StepLayout step={step} overline="Your turn">
-      <TaskCard lessonId={lessonId} step={step}>
-        <TargetView viewId={step.targetViewId} caseId={step.caseId} />
-        <Goal
-          icon={Target}
-          text={`Reach a match of ${step.requiredMatch}% or more, and hold it for one second.`}
-        />
-      </TaskCard>
-    </StepLayout>
+    <ViewTaskStep
+      lessonId={lessonId}
+      step={step}
+      overline="Your turn"
+      goal={`Reach a match of ${step.requiredMatch}% or more, and hold it for one second.`}
+    />
   );
 }
 
 export function MeasurementTaskStep({ lessonId, step }) {
   return (
-    <StepLayout step={step} overline="Your turn to measure">
-      <TaskCard lessonId={lessonId} step={step}>
-        <TargetView viewId={step.targetViewId} caseId={step.caseId} />
-        <Goal
-          icon={Ruler}
-          text="The lab checks your view, your frame, where you measured and the value."
-        />
-      </TaskCard>
-    </StepLayout>
+    <ViewTaskStep
+      lessonId={lessonId}
+      step={step}
+      overline="Your turn to measure"
+      goal="The lab checks your view, your frame, where you measured and the value."
+    />
   );
 }
 
 export function FinalCheckStep({ lessonId, step }) {
-  return (
-    <StepLayout step={step} overline="Final check">
-      <TaskCard lessonId={lessonId} step={step}>
-        <View style={tw`gap-1.5`}>
-          {step.rounds.map(({ targetViewId }, roundIndex) => (
-            <AppText key={targetViewId} variant="bodyStrong">
-              {`${roundIndex + 1}. ${getView(targetViewId).name}`}
+  const roundList = (
+    <RowGroup>
+      {step.rounds.map(({ targetViewId }, roundIndex) => (
+        <ListRow
+          key={targetViewId}
+          title={getView(targetViewId).name}
+          leading={
+            <AppText variant="heading" tone="accent" isTabular style={tw`pr-1`}>
+              {roundIndex + 1}
             </AppText>
-          ))}
-        </View>
-        <Goal
-          icon={EyeOff}
-          text={`No meter, hints or labels. Each view needs a match of ${step.requiredMatch}% or more.`}
+          }
         />
-      </TaskCard>
+      ))}
+    </RowGroup>
+  );
+  return (
+    <StepLayout step={step} overline="Final check" picture={roundList}>
+      <TaskActions
+        lessonId={lessonId}
+        step={step}
+        goal={`No meter, hints or labels. Each view needs a match of ${step.requiredMatch}% or more.`}
+      />
     </StepLayout>
   );
 }

@@ -3,21 +3,20 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useSelector } from 'react-redux';
 import tw from 'twrnc';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { isStepPassed } from '../../../content/lessons/progress';
 import { selectLessonProgress } from '../../../redux/features/progressSlice';
 
-/** A task's goal (`children`), whether it is passed, and the button that opens it in the lab. */
-export function TaskCard({ lessonId, step, children }) {
+/** Whether a task is passed, the button that opens it in the lab, and its `goal`. */
+export function TaskActions({ lessonId, step, goal }) {
   const navigation = useNavigation();
   const isPassed = useSelector(state =>
     isStepPassed(step, selectLessonProgress(state, lessonId)),
   );
   return (
-    <Card style={tw`gap-3 p-4`}>
-      {children}
+    <>
       {isPassed && (
         <Notice
           testID="lesson-task-passed"
@@ -35,6 +34,9 @@ export function TaskCard({ lessonId, step, children }) {
           navigation.navigate('LessonTask', { lessonId, stepId: step.id })
         }
       />
-    </Card>
+      <AppText variant="caption" tone="muted" style={tw`text-center`}>
+        {goal}
+      </AppText>
+    </>
   );
 }
