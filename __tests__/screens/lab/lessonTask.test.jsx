@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createProgressAtStep } from '../../../e2e/support/lessonTask';
+import { LESSONS } from '../../../src/content/lessons';
 import {
   flushPromises,
   openTab,
@@ -35,12 +36,19 @@ const expectAbsent = testIds =>
   expect(testIds.filter(testId => screen.queryByTestId(testId))).toEqual([]);
 
 describe('a probe task', () => {
-  test('offers no Show me, view picker or rock', async () => {
+  test('offers no Show me, view picker, modes or rock', async () => {
     await openTask('plax', 'find-plax');
-    expectAbsent(['show-target', 'view-picker']);
+    expectAbsent(['show-target', 'view-picker', 'mode-picker']);
     await pressTestId('adjust-button');
     expect(screen.getByTestId('gain-slider')).toBeOnTheScreen();
     expectAbsent(['rock-slider']);
+  });
+
+  test('offers the modes when its step asks for them', async () => {
+    const needsTools = step => step.hasScannerTools;
+    const lesson = LESSONS.find(({ steps }) => steps.some(needsTools));
+    await openTask(lesson.id, lesson.steps.find(needsTools).id);
+    expect(screen.getByTestId('mode-picker')).toBeOnTheScreen();
   });
 
   test('fills the ring, passes after one second and leads back to the lesson', async () => {

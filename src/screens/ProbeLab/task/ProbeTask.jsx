@@ -18,6 +18,7 @@ export function ProbeTask({ step, onPass }) {
   const [session] = useState(() =>
     createLabSession({
       activity: kind,
+      hasTaskScannerTools: step.hasScannerTools,
       requiredMatch,
       ...createTaskState(step),
     }),
