@@ -25,7 +25,7 @@ import {
 
 const { landmarks } = getCaseAnatomy('normal');
 const groundTruth = getDopplerGroundTruth('normal');
-const cycle = getCaseCycle('normal');
+
 // Red levels, out of 255, of a signal and of the background noise.
 const SIGNAL_LEVEL = 70;
 const NOISE_LEVEL = 30;

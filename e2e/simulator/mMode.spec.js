@@ -6,6 +6,8 @@ import { openModesHarness, readStrip } from '../support/stripReading';
 
 // The grey level, out of 255, that separates blood from an echo.
 const ECHO_LEVEL = 40;
+// A leaflet is brighter than the chordae in front of it.
+const LEAFLET_LEVEL = 75;
 const STEP_MM = 0.25;
 
 const { lengths } = getGroundTruth('normal');
@@ -24,18 +26,17 @@ async function readSite(siteId, changes) {
     ...changes,
   };
   const { getLevel, eventTimesMs } = await readStrip(harness, state);
-  const findDepth = isMatch => (timeMs, startMm, direction) => {
+  function findEcho(timeMs, startMm, direction, echoLevel = ECHO_LEVEL) {
     let depthMm = startMm;
     while (
       depthMm > 0 &&
       depthMm < state.depthMm &&
-      !isMatch(getLevel(timeMs / 1000, depthMm))
+      getLevel(timeMs / 1000, depthMm) <= echoLevel
     ) {
       depthMm += direction * STEP_MM;
     }
     return depthMm;
-  };
-  const findEcho = findDepth(level => level > ECHO_LEVEL);
+  }
   return {
     events: eventTimesMs,
     siteDepthMm: state.gateDepthMm,
@@ -64,7 +65,8 @@ test.describe('the anterior mitral leaflet', () => {
       caseId,
     });
     const outflowDepthMm = findEcho(0, siteDepthMm - 12, -1) + 3;
-    const getDepthMm = timeMs => findEcho(timeMs, outflowDepthMm, 1);
+    const getDepthMm = timeMs =>
+      findEcho(timeMs, outflowDepthMm, 1, LEAFLET_LEVEL);
     const diastasisDepthMm = getDepthMm(events.atrialOnset);
     return {
       eHeightMm: diastasisDepthMm - getDepthMm(events.ePeak),

@@ -8,7 +8,7 @@ import {
   convertBodyToImage,
   convertImageToPolar,
 } from '../../simulator/imaging/sectorGeometry';
-import { getFlowGeometry } from '../../simulator/physiology/heartStreams';
+import { getFlowGeometry } from '../../simulator/physiology/flowGeometry';
 import { getCurvePeak } from '../../simulator/physiology/periodicCurve';
 import { getProbeFrame } from '../../simulator/probe/probeFrame';
 import { getViewTarget } from '../views';
@@ -19,6 +19,7 @@ const BASELINE_SHIFT = 0.6;
 // The peak should fill no more than this fraction of its side of the baseline.
 const MAX_PEAK_FRACTION = 0.84;
 const SITE_COLOUR_BOX = { widthDeg: 40, heightMm: 90 };
+const METRES_PER_MM = 0.001;
 const DEPTH_STEP_MM = 10;
 const RIGHT_UPPER_VEIN_INDEX = 2;
 
@@ -39,27 +40,42 @@ function getSitePoint(site, { anatomy, streams }) {
   });
 }
 
-/** The smallest scale that holds the site's flow, with the baseline shifted away from it. */
-function getSiteScale(
-  { mode, flowId, direction, scaleMps, baselineShift = 0 },
-  { flows },
+/** The peak speed that the site's spectrum must hold; undefined for a site with a fixed scale. */
+function getSitePeakMps(
+  { flowId, excursionName },
+  { flows, anatomy, contractionRates },
 ) {
-  if (!flowId) {
-    return {
-      scaleMps: scaleMps ?? DEFAULT_MODE_SETTINGS.scalesMps[mode],
-      baselineShift,
-    };
+  if (excursionName) {
+    return (
+      METRES_PER_MM *
+      anatomy.parameters[excursionName] *
+      getCurvePeak(contractionRates.map(Math.abs))
+    );
   }
   // A cursor through the aortic valve also crosses any obstruction below it.
   const flow =
     (flowId === 'aorticValve' && flows.lvotObstruction) || flows[flowId];
-  const neededMps =
-    getCurvePeak(flow.velocityCurve) / MAX_PEAK_FRACTION / (1 + BASELINE_SHIFT);
+  return flow && getCurvePeak(flow.velocityCurve);
+}
+
+/** The smallest scale that holds the site's signal, with the baseline shifted away from its flow. */
+function getSiteScale(site, caseFlow) {
+  const {
+    mode,
+    direction,
+    scaleMps = DEFAULT_MODE_SETTINGS.scalesMps[mode],
+  } = site;
+  const baselineShift = direction ? -direction * BASELINE_SHIFT : 0;
+  const peakMps = getSitePeakMps(site, caseFlow);
+  if (peakMps === undefined) {
+    return { scaleMps, baselineShift };
+  }
+  const neededMps = peakMps / MAX_PEAK_FRACTION / (1 + Math.abs(baselineShift));
   const options = SCALE_OPTIONS_MPS[mode];
   return {
     scaleMps:
       options.find(option => option >= neededMps) ?? Math.max(...options),
-    baselineShift: -direction * BASELINE_SHIFT,
+    baselineShift,
   };
 }
 

@@ -1,5 +1,6 @@
 // Distances are in mm. Node arguments: point, radius, relative speed.
 import { Vector3 } from 'three';
+import { getFlowGeometry } from './flowGeometry';
 import { getCurvePeak } from './periodicCurve';
 import {
   createJet,
@@ -12,48 +13,9 @@ import {
 // Forward flow that is faster than this breaks up into a jet.
 const STENOTIC_AORTIC_VELOCITY_MPS = 2;
 const STENOTIC_MITRAL_VELOCITY_MPS = 1.7;
-// Outflow runs between the axis of the aortic root (0) and the line from the apex (1).
-const OUTFLOW_APICAL_WEIGHT = 0.75;
-// A prolapsing posterior leaflet moves the leak forwards.
-const PROLAPSE_SHIFT_MM_PER_DEG = 0.06;
 // A regurgitant jet reaches further with the square root of its volume.
 const LEAK_BASE_LENGTH_MM = 9;
 const LEAK_LENGTH_MM_PER_ROOT_ML = 6;
-
-/** The points and directions that the streams, and an operator's cursor, are laid along. */
-export function getFlowGeometry({ landmarks, flowAxes, layout, parameters }) {
-  const getValvePoint = (valveName, point) =>
-    new Vector3(
-      ...layout.convertToBody(layout.getValvePoint(valveName, point)),
-    );
-  const outflowDirection = new Vector3()
-    .copy(flowAxes.aortic)
-    .lerp(
-      getDirection(landmarks.lvApexEpicardial, landmarks.aorticCenter),
-      OUTFLOW_APICAL_WEIGHT,
-    )
-    .normalize();
-  const getOutflowPoint = distanceMm =>
-    movePoint(landmarks.aorticCenter, outflowDirection, distanceMm);
-  return {
-    outflowDirection,
-    getOutflowPoint,
-    aorticOrifice: getOutflowPoint(7),
-    obstructionOrifice: getOutflowPoint(-16),
-    mitralDirection: getDirection(landmarks.mitralCenter, landmarks.lvApex),
-    mitralCoaptation: getValvePoint('mitral', [
-      2,
-      -3.5 * layout.annulusScale +
-        PROLAPSE_SHIFT_MM_PER_DEG * parameters.mitralProlapseDeg,
-      parameters.mitralTentingMm - 1,
-    ]),
-    tricuspidDirection: getDirection(
-      landmarks.tricuspidCenter,
-      landmarks.lvApexEpicardial,
-    ),
-    tricuspidCoaptation: getValvePoint('tricuspid', [0, 3, 5]),
-  };
-}
 
 /** Laminar filling: it gathers in the atrium, is fastest at the leaflet tips and fades towards the apex. */
 function createInflowNodes(flow, annulusCenter, direction, ventricleLengthMm) {

@@ -6,8 +6,8 @@ import { Vector3 } from 'three';
 import { getCircleAreaCm2 } from './flow';
 import { getCurvePeak } from './periodicCurve';
 
-// The velocity holds for about two diameters beyond an orifice (the potential core).
-const CORE_LENGTH_RADII = 4;
+// The velocity holds for about three diameters beyond an orifice (the potential core).
+const CORE_LENGTH_RADII = 6;
 const MIN_CORE_LENGTH_MM = 12;
 const MAX_CORE_FRACTION = 0.7;
 // Radius gained per mm as the jet entrains the blood around it.

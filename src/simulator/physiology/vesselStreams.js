@@ -1,4 +1,5 @@
 import { getRvNodes } from '../anatomy/rightVentricle';
+import { getFlowGeometry } from './flowGeometry';
 import {
   createNode,
   createVesselNodes,
@@ -121,14 +122,14 @@ function createArterialStreams(anatomy, flows) {
 }
 
 function createPulmonaryArteryStreams(anatomy, flow) {
-  const { heart, landmarks, flowAxes, flowPaths, parameters, layout } = anatomy;
+  const { heart, landmarks, flowPaths, parameters, layout } = anatomy;
   const [inlet, ...infundibulum] = getHeartPath(
     anatomy,
     getRvNodes(parameters, layout).outflow,
   );
   const createValveNode = distanceMm =>
     createNode(
-      movePoint(landmarks.pulmonaryCenter, flowAxes.pulmonary, distanceMm),
+      getFlowGeometry(anatomy).getPulmonaryPoint(distanceMm),
       getOrificeRadiusMm(flow),
       1,
     );
@@ -136,7 +137,9 @@ function createPulmonaryArteryStreams(anatomy, flow) {
     createNode(landmarks.rvCenter, 12, 0.15),
     createNode(inlet, inlet.radiusMm, 0.4),
     ...createConstantNodes(infundibulum.slice(0, 1), 0.65),
-    createValveNode(-12),
+    createValveNode(-13),
+    createValveNode(-7),
+    createValveNode(4),
     createValveNode(10),
     ...createVesselNodes(
       flow,

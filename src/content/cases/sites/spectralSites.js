@@ -1,4 +1,3 @@
-import { movePoint } from '../../../simulator/physiology/streamShapes';
 import {
   APICAL_MITRAL_VIEW_IDS,
   APICAL_OUTFLOW_VIEW_IDS,
@@ -38,8 +37,7 @@ export const PW_SITES = {
   rvot: {
     name: 'RVOT',
     viewIds: PULMONARY_VIEW_IDS,
-    getPoint: ({ landmarks, flowAxes }) =>
-      movePoint(landmarks.pulmonaryCenter, flowAxes.pulmonary, -7),
+    getPoint: ({ getPulmonaryPoint }) => getPulmonaryPoint(-6),
     flowId: 'rvOutflow',
     direction: -1,
   },
@@ -54,7 +52,7 @@ export const PW_SITES = {
     viewIds: ['suprasternal'],
     getPoint: getLandmark('proximalDescendingAorta'),
     scaleMps: 1.2,
-    baselineShift: 0.4,
+    direction: -1,
   },
   'abdominal-aorta': {
     name: 'Abdominal aorta',
@@ -133,16 +131,18 @@ export const TDI_SITES = {
     name: 'Septal annulus',
     viewIds: ['apical-4-chamber', 'apical-5-chamber'],
     getPoint: getMitralWallPoint('mitralAnnulusSeptal'),
+    excursionName: MITRAL_EXCURSION,
   },
   'lateral-annulus': {
     name: 'Lateral annulus',
     viewIds: ['apical-4-chamber'],
     getPoint: getMitralWallPoint('mitralAnnulusLateral'),
+    excursionName: MITRAL_EXCURSION,
   },
   'tricuspid-annulus': {
     name: 'Tricuspid annulus',
     viewIds: ['apical-rv-focused', 'apical-4-chamber'],
     getPoint: getTricuspidHinge,
-    scaleMps: 0.2,
+    excursionName: TRICUSPID_EXCURSION,
   },
 };

@@ -17,7 +17,7 @@ export const GATE_LENGTH_MM = { pw: 4, tdi: 6 };
 /** The velocity at either edge of the display while the baseline is central, in ascending order. */
 export const SCALE_OPTIONS_MPS = {
   colour: [0.15, 0.25, 0.35, 0.45, 0.6, 0.75],
-  pw: [0.3, 0.4, 0.5, 0.6, 0.8, 1, 1.2],
+  pw: [0.3, 0.4, 0.5, 0.6, 0.8, 1, 1.2, 1.5],
   cw: [1, 1.5, 2, 2.5, 3, 4, 5, 6],
   tdi: [0.1, 0.15, 0.2, 0.3],
 };
