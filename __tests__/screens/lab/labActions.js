@@ -34,8 +34,8 @@ function getNumber(testId) {
 }
 
 /** Brings the probe to a view's target with adjustable actions alone. */
-export function adjustProbeToView(viewId) {
-  const { position, rotationDeg, tiltDeg } = getViewTarget(viewId).pose;
+export function adjustProbeToView(viewId, caseId) {
+  const { position, rotationDeg, tiltDeg } = getViewTarget(viewId, caseId).pose;
   ['x', 'y'].forEach(axis => {
     const testId = `probe-position-${axis}`;
     const errorMm = position[axis] - getNumber(testId);

@@ -44,11 +44,17 @@ describe('a probe task', () => {
     expectAbsent(['rock-slider']);
   });
 
-  test('offers the modes when its step asks for them', async () => {
+  test('that asks for a mode keeps the modes and the probe after its pass', async () => {
     const needsTools = step => step.hasScannerTools;
     const lesson = LESSONS.find(({ steps }) => steps.some(needsTools));
-    await openTask(lesson.id, lesson.steps.find(needsTools).id);
-    expect(screen.getByTestId('mode-picker')).toBeOnTheScreen();
+    const { id, targetViewId, caseId } = lesson.steps.find(needsTools);
+    await openTask(lesson.id, id);
+    adjustProbeToView(targetViewId, caseId);
+    advanceTime(1000);
+    await flushPromises();
+    ['task-passed', 'mode-picker', 'mannequin'].forEach(testId =>
+      expect(screen.getByTestId(testId)).toBeOnTheScreen(),
+    );
   });
 
   test('fills the ring, passes after one second and leads back to the lesson', async () => {

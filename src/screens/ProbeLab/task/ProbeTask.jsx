@@ -7,6 +7,7 @@ import { createTaskState } from './createTaskState';
 import { HoldRing } from './HoldRing';
 import { TaskBanner } from './TaskBanner';
 import { TaskPassedPanel } from './TaskPassedPanel';
+import { TaskPassedRow } from './TaskPassedRow';
 import { useIsTaskOnScreen } from './useIsTaskOnScreen';
 import { watchHold } from './watchHold';
 
@@ -60,8 +61,9 @@ export function ProbeTask({ step, onPass }) {
           <HoldRing holdStartTimeMs={holdStartTimeMs} isPassed={isPassed} />
         </TaskBanner>
       }
+      meter={isPassed ? <TaskPassedRow /> : null}
       panel={
-        isPassed ? (
+        isPassed && !step.hasScannerTools ? (
           <TaskPassedPanel message={`${name}: found and held.`} />
         ) : null
       }
