@@ -20,7 +20,12 @@ function findChromiumPath() {
 export function getChromiumOptions() {
   return {
     executablePath: findChromiumPath(),
-    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+    // Without the last flag SwiftShader also composites the page, which doubles the cost of a frame.
+    args: [
+      '--use-angle=swiftshader',
+      '--enable-unsafe-swiftshader',
+      '--disable-gpu-compositing',
+    ],
   };
 }
 
