@@ -8,6 +8,8 @@ import { offsetPose } from '../../src/simulator/probe/pose';
 const PASSING_SCORE = 80;
 // The area from which the view guide ticks a landmark.
 const MINIMUM_VISIBLE_AREA_MM2 = 12;
+// In mm and degrees.
+const SEARCH_STEP = 0.05;
 const PHASES = ['endDiastole', 'endSystole', 'earlyDiastole'];
 
 /** The ids of the structures that are in the plane and unshadowed at some phase. */
@@ -53,9 +55,13 @@ function extendToPassingLimit(target, direction) {
   const isPassing = scale =>
     getMatchScore(offsetPose(target.pose, scaleOffset(scale)), target) >=
     PASSING_SCORE;
-  const step = 0.05 / Math.hypot(...Object.values(direction));
+  const directionLength = Math.hypot(...Object.values(direction));
+  const step = SEARCH_STEP / directionLength;
   let scale = 0;
-  while (isPassing(scale + step)) {
+  // The edge of the skin can stop a slide before its score falls.
+  const maxScale =
+    Math.max(target.toleranceMm, target.toleranceDeg) / directionLength;
+  while (scale < maxScale && isPassing(scale + step)) {
     scale += step;
   }
   return scaleOffset(scale);

@@ -7,6 +7,8 @@
 //   depthMm      the default depth for the normal heart
 import { Vector3 } from 'three';
 
+const DEPTH_STEP_MM = 10;
+
 const mixPoints = (from, to, fraction) =>
   new Vector3().lerpVectors(from, to, fraction);
 const movePoint = (point, x, y, z) => new Vector3(x, y, z).add(point);
@@ -45,7 +47,7 @@ function getParasternalPlanes({ landmarks, flowAxes }) {
       inPlane: [
         landmarks.rightPulmonaryArtery,
         landmarks.leftPulmonaryArtery,
-        mixPoints(landmarks.rvotCenter, landmarks.lvMidLevel, 0.34),
+        mixPoints(landmarks.rvotCenter, landmarks.lvMidLevel, 0.31),
       ],
       rotationDeg: 330,
       depthMm: 130,
@@ -81,11 +83,13 @@ function getApicalPlanes({ landmarks }) {
     lvApex,
   } = landmarks;
   const apical = { window, depthMm: 170 };
+  // The 4-chamber planes pass just behind the valve centres, clear of the aortic root.
+  const moveBehind = point => movePoint(point, 0, -1.8, -0.9);
   return {
     'apical-4-chamber': {
       ...apical,
-      centre: mixPoints(mitralCenter, tricuspidCenter, 0.2),
-      inPlane: [lvApex, mitralCenter, tricuspidCenter],
+      centre: moveBehind(mixPoints(mitralCenter, tricuspidCenter, 0.2)),
+      inPlane: [lvApex, moveBehind(mitralCenter), moveBehind(tricuspidCenter)],
       rotationDeg: 75,
     },
     'apical-5-chamber': {
@@ -108,25 +112,33 @@ function getApicalPlanes({ landmarks }) {
     'apical-rv-focused': {
       ...apical,
       window: movePoint(window, 10, 4, -10),
-      centre: tricuspidCenter,
+      centre: moveBehind(tricuspidCenter),
       inPlane: [lvApex, landmarks.tricuspidAnnulusLateral],
       rotationDeg: 75,
     },
   };
 }
 
-function getBodyPlanes({ landmarks }) {
+function getSubcostalPlane({ landmarks }) {
   const { subcostalWindow, tricuspidCenter } = landmarks;
   return {
-    'subcostal-4-chamber': {
-      window: subcostalWindow,
-      centre: mixPoints(tricuspidCenter, landmarks.lvCenter, 0.6),
-      inPlane: [landmarks.laCenter, tricuspidCenter, landmarks.lvMidLevel],
-      rotationDeg: 100,
-      depthMm: 190,
-    },
+    window: subcostalWindow,
+    centre: mixPoints(tricuspidCenter, landmarks.lvCenter, 0.6),
+    inPlane: [
+      landmarks.laCenter,
+      landmarks.mitralCenter,
+      tricuspidCenter,
+      landmarks.lvMidLevel,
+    ],
+    rotationDeg: 100,
+    depthMm: 190,
+  };
+}
+
+function getVesselPlanes({ landmarks }) {
+  return {
     'subcostal-ivc': {
-      window: subcostalWindow,
+      window: landmarks.subcostalWindow,
       centre: landmarks.ivcHepatic,
       inPlane: [landmarks.ivcJunction, landmarks.ivcDistal],
       rotationDeg: 0,
@@ -145,18 +157,39 @@ function getBodyPlanes({ landmarks }) {
     suprasternal: {
       window: landmarks.suprasternalWindow,
       centre: landmarks.aorticArch,
-      inPlane: [landmarks.ascendingAorta, landmarks.proximalDescendingAorta],
-      rotationDeg: 20,
+      inPlane: [
+        landmarks.ascendingAorta,
+        landmarks.proximalDescendingAorta,
+        mixPoints(
+          landmarks.proximalDescendingAorta,
+          landmarks.descendingAorta,
+          0.6,
+        ),
+      ],
+      rotationDeg: 10,
       depthMm: 140,
     },
   };
 }
 
+/** An enlarged heart reaches further from the probe, so its views need more depth. */
+function deepenPlanes(planes, { layout }) {
+  const extraDepthMm =
+    DEPTH_STEP_MM * Math.round(layout.posteriorDisplacementMm / DEPTH_STEP_MM);
+  return Object.fromEntries(
+    Object.entries(planes).map(([viewId, plane]) => [
+      viewId,
+      { ...plane, depthMm: plane.depthMm + extraDepthMm },
+    ]),
+  );
+}
+
 /** The plane definitions for one anatomy, by view id. */
 export function getViewPlanes(anatomy) {
-  return {
+  const heartPlanes = {
     ...getParasternalPlanes(anatomy),
     ...getApicalPlanes(anatomy),
-    ...getBodyPlanes(anatomy),
+    'subcostal-4-chamber': getSubcostalPlane(anatomy),
   };
+  return { ...deepenPlanes(heartPlanes, anatomy), ...getVesselPlanes(anatomy) };
 }

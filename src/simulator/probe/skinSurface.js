@@ -4,7 +4,7 @@ import { MathUtils } from 'three';
 import grid from './skinHeights.json';
 
 /** The region that the probe can reach. The grid extends beyond it. */
-export const SKIN_BOUNDS_MM = { minX: -100, maxX: 126, minY: -150, maxY: 170 };
+export const SKIN_BOUNDS_MM = { minX: -100, maxX: 126, minY: -150, maxY: 174 };
 
 // Half the probe's footprint: the normal is averaged over the contact area.
 const NORMAL_RADIUS_MM = 10;

@@ -30,7 +30,7 @@ export const APICAL_VIEWS = [
     shortName: 'A4C',
     windowId: 'apical',
     toleranceMm: 15,
-    toleranceDeg: 14,
+    toleranceDeg: 12,
     clinicalClipId: 'a4c_normal',
     landmarks: [
       LV_APEX,
@@ -48,6 +48,7 @@ export const APICAL_VIEWS = [
       'left-atrium',
       'right-atrium',
       'mitral-valve',
+      'tricuspid-valve',
     ],
     forbiddenStructureIds: ['aortic-root', 'aortic-valve'],
     guide: {
@@ -127,7 +128,7 @@ export const APICAL_VIEWS = [
     shortName: 'A2C',
     windowId: 'apical',
     toleranceMm: 15,
-    toleranceDeg: 18,
+    toleranceDeg: 15,
     clinicalClipId: 'a2c_normal',
     landmarks: [
       LV_APEX,
@@ -186,6 +187,7 @@ export const APICAL_VIEWS = [
       'left-atrium',
       'mitral-valve',
       'lvot',
+      'aortic-root',
     ],
     forbiddenStructureIds: ['tricuspid-valve'],
     guide: {
@@ -218,7 +220,7 @@ export const APICAL_VIEWS = [
     shortName: 'RV-focused',
     windowId: 'apical',
     toleranceMm: 15,
-    toleranceDeg: 14,
+    toleranceDeg: 12,
     landmarks: [
       RIGHT_VENTRICLE,
       createLandmark('RV free wall', 'rv-free-wall'),

@@ -35,8 +35,10 @@ export const PARASTERNAL_LONG_AXIS_VIEWS = [
     ],
     requiredStructureIds: [
       'left-ventricle',
+      'right-ventricle',
       'left-atrium',
       'aortic-root',
+      'aortic-valve',
       'mitral-valve',
       'interventricular-septum',
     ],
@@ -90,11 +92,11 @@ export const PARASTERNAL_LONG_AXIS_VIEWS = [
     guide: {
       summary:
         'The right atrium, tricuspid valve and right ventricle on their own. It often lines up well with a jet of tricuspid regurgitation.',
-      marker: 'Towards the right shoulder, as for PLAX.',
+      marker: 'Towards the right shoulder, or a little clockwise from it.',
       steps: [
         'Start from a good PLAX.',
         'Tilt to aim under the sternum, towards the right hip. The tail moves towards the left shoulder.',
-        'Keep going until the LV has gone and the tricuspid valve opens in the middle of the image.',
+        'Rotate slightly clockwise, until the LV has gone and the tricuspid valve opens in the middle of the image.',
       ],
       faults: [
         {
@@ -115,14 +117,14 @@ export const PARASTERNAL_LONG_AXIS_VIEWS = [
     shortName: 'RV outflow',
     windowId: 'parasternal',
     toleranceMm: 15,
-    toleranceDeg: 18,
+    toleranceDeg: 16,
     landmarks: [
       RV_OUTFLOW_TRACT,
       createLandmark('Pulmonary valve', 'pulmonary-valve'),
       createLandmark('Main pulmonary artery', 'pulmonary-artery'),
     ],
-    requiredStructureIds: ['rvot', 'pulmonary-artery'],
-    forbiddenStructureIds: ['right-atrium', 'tricuspid-valve'],
+    requiredStructureIds: ['rvot', 'pulmonary-valve', 'pulmonary-artery'],
+    forbiddenStructureIds: ['right-atrium', 'tricuspid-valve', 'aortic-valve'],
     guide: {
       summary:
         'The outflow tract, pulmonary valve and main pulmonary artery, running away from the probe and well aligned for Doppler.',

@@ -35,8 +35,14 @@ export const PARASTERNAL_SHORT_AXIS_VIEWS = [
       ATRIAL_SEPTUM,
       LEFT_ATRIUM,
     ],
-    requiredStructureIds: ['left-atrium', 'right-atrium', 'rvot'],
+    requiredStructureIds: [
+      'aortic-root',
+      'left-atrium',
+      'right-atrium',
+      'rvot',
+    ],
     forbiddenStructureIds: [
+      'mitral-valve',
       'anterolateral-papillary-muscle',
       'posteromedial-papillary-muscle',
     ],
@@ -75,7 +81,11 @@ export const PARASTERNAL_SHORT_AXIS_VIEWS = [
     toleranceMm: 15,
     toleranceDeg: 16,
     landmarks: [RIGHT_VENTRICLE, SEPTUM, LEFT_VENTRICLE, MITRAL_VALVE],
-    requiredStructureIds: ['left-ventricle', 'interventricular-septum'],
+    requiredStructureIds: [
+      'left-ventricle',
+      'interventricular-septum',
+      'mitral-valve',
+    ],
     forbiddenStructureIds: ['aortic-valve', 'aortic-root'],
     guide: {
       summary:

@@ -113,7 +113,6 @@ export const SUBCOSTAL_VIEWS = [
     toleranceMm: 16,
     toleranceDeg: 14,
     landmarks: [
-      LIVER,
       createLandmark('Abdominal aorta', 'abdominal-aorta'),
       createLandmark(
         'Coeliac trunk or superior mesenteric artery',
@@ -122,7 +121,7 @@ export const SUBCOSTAL_VIEWS = [
       ),
       createLandmark('Spine', 'spine'),
     ],
-    requiredStructureIds: ['abdominal-aorta', 'liver'],
+    requiredStructureIds: ['abdominal-aorta'],
     forbiddenStructureIds: ['inferior-vena-cava'],
     guide: {
       summary:

@@ -11,7 +11,7 @@ const fraction = z.number().min(0).max(1);
 
 const overlaySchema = z.strictObject({
   aspectRatio: z.number().positive(),
-  // Absent where the frame has no legible depth scale.
+  // Simulated frames only: converts image mm to fractions of the frame.
   sector: z
     .strictObject({
       apexX: fraction,
