@@ -1,5 +1,6 @@
 import { getTaskStartPose } from '../../../src/content/lessons';
 import { getViewTarget, VIEWS } from '../../../src/content/views';
+import { getMeasurementDefinition } from '../../../src/simulator/measurement/catalogue';
 import { getMatchScore } from '../../../src/simulator/probe/matchScore';
 import { createPose, START_POSE } from '../../../src/simulator/probe/pose';
 import { findInvalidPaths, getStepsOfKind } from './courseSteps';
@@ -57,4 +58,17 @@ test('a start with no view is the lab’s start pose plus its offset', () => {
   const pose = getTaskStartPose({ poseOffset: { x: 5, rotationDeg: -30 } });
   expect(pose.position.x).toBe(START_POSE.position.x + 5);
   expect(pose.rotationDeg).toBe(330);
+});
+
+test('every measurement task names a measurement that is made in its view and exists in its case', () => {
+  const isMeasurable = ({ measurementId, targetViewId, caseId }) => {
+    const definition = getMeasurementDefinition(measurementId);
+    return (
+      definition?.viewIds.includes(targetViewId) &&
+      definition.getTrueValue(caseId) > 0
+    );
+  };
+  expect(
+    findInvalidPaths(getStepsOfKind('measurementTask'), isMeasurable),
+  ).toEqual([]);
 });

@@ -57,8 +57,9 @@ export const APICAL_4_CHAMBER_LESSON = {
     },
     {
       id: 'which-ventricle',
-      kind: 'text',
-      title: 'Know the right ventricle by its features',
+      kind: 'media',
+      title: 'Know the right ventricle',
+      picture: { mediaId: 'apical-4-chamber-loop' },
       paragraphs: [
         'Never name a ventricle by its size or its side of the screen. The right ventricle has:',
         '- a valve that hinges slightly **nearer the apex** than the mitral',

@@ -37,7 +37,7 @@ export const APICAL_5_CHAMBER_LESSON = {
       kind: 'probeTask',
       title: 'Tilt to open the outflow tract',
       paragraphs: [
-        'Watch the centre of the heart as you tilt, a degree or two at a time. Stop when a channel opens there with a valve in it.',
+        'Watch the centre of the heart as you tilt, a degree or two at a time. When a channel opens there with a valve in it, a touch of anticlockwise rotation lengthens it.',
       ],
       targetViewId: 'apical-5-chamber',
       start: { viewId: 'apical-4-chamber' },

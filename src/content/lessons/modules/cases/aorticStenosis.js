@@ -98,7 +98,7 @@ export const AORTIC_STENOSIS_LESSON = {
       kind: 'text',
       title: 'The valve area',
       paragraphs: [
-        'Here is the sum for a similar patient. Open the calculator to do it with your own three measurements, then check that area, velocity and gradient tell the same story.',
+        'Here is the sum for a similar patient. Open the calculator, where your own three measurements are waiting. Then check that area, velocity and gradient tell the same story.',
       ],
       example: {
         calculatorId: 'aortic-valve-area-vti',

@@ -53,6 +53,21 @@ export const MITRAL_STENOSIS_LESSON = {
       ],
     }),
     {
+      id: 'gradient',
+      kind: 'media',
+      title: 'A jet into the ventricle',
+      picture: {
+        options: [
+          { label: 'Colour', mediaId: 'colour-mitral-stenosis' },
+          { label: 'CW', mediaId: 'cw-mitral-stenosis' },
+        ],
+      },
+      paragraphs: [
+        'From the apex, colour shows a narrow, fast jet entering the ventricle in diastole. Lay the CW cursor along it.',
+        'The velocity stays high until the valve shuts. Tracing the whole envelope gives the **mean gradient**, which is what the patient’s lungs feel.',
+      ],
+    },
+    {
       id: 'half-time',
       kind: 'media',
       title: 'The tighter, the slower',

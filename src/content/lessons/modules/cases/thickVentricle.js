@@ -87,6 +87,31 @@ export const THICK_VENTRICLE_LESSON = {
       ],
       referenceIds: ['lvot-peak-gradient'],
     },
+    createQuiz({
+      id: 'name-the-trace',
+      title: 'Where is this obstruction?',
+      picture: { mediaId: 'cw-lvot-obstruction' },
+      paragraphs: [
+        'This is CW from the apex, through the outflow tract and aortic valve. Look at the shape.',
+      ],
+      answer: {
+        text: 'Below the valve, and dynamic',
+        explanation:
+          'The envelope starts slowly, curves inwards and peaks late. The channel is narrowing as the ventricle empties.',
+      },
+      distractors: [
+        {
+          text: 'At the valve itself, and fixed',
+          explanation:
+            'A fixed narrowing gives a full, rounded envelope that rises steeply from the start.',
+        },
+        {
+          text: 'Nowhere: it is normal',
+          explanation:
+            'Check the scale. Normal outflow peaks early, at little more than 1 m/s.',
+        },
+      ],
+    }),
     {
       id: 'outflow-view',
       kind: 'probeTask',

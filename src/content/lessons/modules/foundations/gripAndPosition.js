@@ -54,12 +54,26 @@ export const GRIP_AND_POSITION_LESSON = {
     },
     {
       id: 'other-positions',
-      kind: 'text',
-      title: 'Two windows need them on their back',
+      kind: 'media',
+      title: 'Two windows are supine',
+      picture: {
+        options: [
+          { label: 'Subcostal', mediaId: 'probe-position-subcostal-4-chamber' },
+          { label: 'Suprasternal', mediaId: 'probe-position-suprasternal' },
+        ],
+      },
       paragraphs: [
         '**Subcostal:** supine with the knees bent, which slackens the abdominal wall. Here the grip changes: hand on top of the probe, so that it can lie almost flat.',
         '**Suprasternal:** supine with a pillow under the shoulders and the chin raised.',
-        'Look after yourself too. Bring the patient close, keep your elbow near your side and your wrist straight, and put the screen in front of you.',
+      ],
+    },
+    {
+      id: 'safety',
+      kind: 'text',
+      title: 'Look after both of you',
+      paragraphs: [
+        '**The patient.** Explain the scan and ask for consent. Clean your hands and the probe before and after. Ultrasound has an excellent safety record, but keep output and scanning time as low as the question allows.',
+        '**You.** Scanning injures shoulders and wrists. Bring the patient close, keep your elbow near your side and your wrist straight, and put the screen in front of you.',
       ],
     },
     createQuiz({

@@ -90,7 +90,7 @@ export const MARKER_AND_SCREEN_LESSON = {
       kind: 'probeTask',
       title: 'Point the marker at the right shoulder',
       paragraphs: [
-        'The probe is in the right place, but its marker is at 3 o’clock. Rotate anticlockwise without sliding.',
+        'The probe is in the right place, but its marker is near 3 o’clock. Rotate anticlockwise without sliding.',
         'On the way the ventricle turns from a ring into a long cavity.',
       ],
       targetViewId: 'plax',

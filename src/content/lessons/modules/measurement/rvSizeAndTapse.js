@@ -11,7 +11,7 @@ export const RV_SIZE_AND_TAPSE_LESSON = {
       id: 'basal-diameter',
       kind: 'media',
       title: 'The basal diameter',
-      picture: { mediaId: 'apical-4-chamber-still', lengthIds: ['rvBasal'] },
+      picture: { mediaId: 'apical-rv-focused-still', lengthIds: ['rvBasal'] },
       paragraphs: [
         'Use the **RV-focused** view at end-diastole. Measure the widest part of the basal third, from the free wall to the septum, parallel to the tricuspid annulus.',
         'Stay on the ventricular side of the valve: this is not the width of the annulus.',
@@ -46,7 +46,7 @@ export const RV_SIZE_AND_TAPSE_LESSON = {
       title: 'How far does the annulus travel?',
       picture: { illustrationId: 'tapse' },
       paragraphs: [
-        '**M-mode** draws one line of the image against time. Put that line through the **lateral tricuspid annulus**, along its direction of travel, and the annulus draws a wave.',
+        'Put the **M-mode** cursor through the **lateral tricuspid annulus**, along its direction of travel, and the annulus draws a wave.',
         'The height from trough to peak is the tricuspid annular plane systolic excursion, **TAPSE**. Follow the same edge of the same line.',
       ],
       referenceIds: ['tapse'],

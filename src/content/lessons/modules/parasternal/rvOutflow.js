@@ -106,7 +106,7 @@ export const RV_OUTFLOW_LESSON = {
       kind: 'probeTask',
       title: 'Sweep from inflow to outflow',
       paragraphs: [
-        'Three views share this one spot on the skin. Start at the tricuspid valve, pass through PLAX, and finish on the pulmonary valve.',
+        'Three views share almost the same spot on the skin. Start at the tricuspid valve, pass through PLAX, and finish on the pulmonary valve.',
       ],
       targetViewId: 'rv-outflow',
       start: { viewId: 'rv-inflow' },

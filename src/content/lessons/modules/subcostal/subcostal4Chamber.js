@@ -72,8 +72,17 @@ export const SUBCOSTAL_4_CHAMBER_LESSON = {
     }),
     {
       id: 'strengths',
-      kind: 'text',
+      kind: 'media',
       title: 'What it shows best',
+      picture: {
+        options: [
+          { label: 'Normal', mediaId: 'subcostal-4-chamber-loop' },
+          {
+            label: 'Pericardial fluid',
+            mediaId: 'pericardial-effusion-subcostal-loop',
+          },
+        ],
+      },
       paragraphs: [
         'Structures are clearest when the beam meets them square on. From here, that means:',
         '- The **atrial septum**. From the apex it lies along the beam and drops out; from here a gap is far more likely to be real.',
