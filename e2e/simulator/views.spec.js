@@ -1,10 +1,8 @@
-import { expect, test } from '@playwright/test';
-import { openHarness } from '../../scripts/simulatorHarness/openHarness';
 import { CASES } from '../../src/content/cases';
 import { getViewTarget, VIEWS } from '../../src/content/views';
 import { START_POSE } from '../../src/simulator/probe/pose';
 import { getProbeFrame } from '../../src/simulator/probe/probeFrame';
-import { summariseLabelMap } from '../../src/simulator/imaging/labelMap';
+import { expect, test } from '../support/simulatorTest';
 import {
   createPassingOffsets,
   listMissingLandmarks,
@@ -14,35 +12,31 @@ import {
 
 const RANDOM_POSE_COUNT = 12;
 
-let harness;
-
-test.beforeAll(async ({ browser }) => {
-  harness = await openHarness({ page: await browser.newPage() });
-});
-
-test.afterAll(() => harness.page.close());
-
-test('the start pose shows a beating left ventricle', async () => {
-  const readAreaMm2 = async contraction => {
-    const labelMap = await harness.readLabelMap({
-      probeFrame: getProbeFrame(START_POSE),
-      motion: { contraction },
+test('the start pose shows a beating left ventricle', async ({ scanner }) => {
+  const readAreaMm2 = async phase => {
+    const probeFrame = getProbeFrame(START_POSE);
+    const labels = await scanner.readLabels({
+      viewId: 'plax',
+      probeFrame,
+      phase,
     });
-    return summariseLabelMap(labelMap)['left-ventricle'].visibleAreaMm2;
+    return labels.getVisibleAreaMm2('left-ventricle');
   };
-  const diastolicAreaMm2 = await readAreaMm2(0);
+  const diastolicAreaMm2 = await readAreaMm2('endDiastole');
   expect(diastolicAreaMm2).toBeGreaterThan(1000);
-  expect(await readAreaMm2(1)).toBeLessThan(0.7 * diastolicAreaMm2);
+  expect(await readAreaMm2('endSystole')).toBeLessThan(0.7 * diastolicAreaMm2);
 });
 
 for (const view of VIEWS) {
-  test(`poses that score 80 for ${view.id} show its required structures and no forbidden one`, async () => {
+  test(`poses that score 80 for ${view.id} show its required structures and no forbidden one`, async ({
+    scanner,
+  }) => {
     const faults = [];
     for (const poseOffset of createPassingOffsets(
       getViewTarget(view.id),
       RANDOM_POSE_COUNT,
     )) {
-      const visibleIds = await readVisibleStructureIds(harness, {
+      const visibleIds = await readVisibleStructureIds(scanner, {
         viewId: view.id,
         poseOffset,
       });
@@ -57,10 +51,12 @@ for (const view of VIEWS) {
 }
 
 for (const { id: caseId } of CASES) {
-  test(`every target of ${caseId} shows its landmarks and no forbidden structure`, async () => {
+  test(`every target of ${caseId} shows its landmarks and no forbidden structure`, async ({
+    scanner,
+  }) => {
     const faults = [];
     for (const view of VIEWS) {
-      const visibleIds = await readVisibleStructureIds(harness, {
+      const visibleIds = await readVisibleStructureIds(scanner, {
         viewId: view.id,
         caseId,
       });

@@ -1,7 +1,5 @@
 // What a view shows over one beat, read from the simulator's label map.
 import fc from 'fast-check';
-import { createFrameRequest } from '../../scripts/generateAssets/media/createFrameRequest';
-import { summariseLabelMap } from '../../src/simulator/imaging/labelMap';
 import { getMatchScore } from '../../src/simulator/probe/matchScore';
 import { offsetPose } from '../../src/simulator/probe/pose';
 
@@ -10,20 +8,21 @@ const PASSING_SCORE = 80;
 const MINIMUM_VISIBLE_AREA_MM2 = 12;
 // In mm and degrees.
 const SEARCH_STEP = 0.05;
+// The lab's own label map, on the coarsest grid that a phone may use.
+const LABEL_SETTINGS = { qualityLevel: 'low', rowCount: 80 };
 const PHASES = ['endDiastole', 'endSystole', 'earlyDiastole'];
 
 /** The ids of the structures that are in the plane and unshadowed at some phase. */
-export async function readVisibleStructureIds(harness, frameSettings) {
+export async function readVisibleStructureIds(scanner, frameSettings) {
   const structureIds = new Set();
   for (const phase of PHASES) {
-    const request = createFrameRequest({
+    const { structures } = await scanner.readLabels({
       ...frameSettings,
+      ...LABEL_SETTINGS,
       phase,
-      qualityLevel: 'low',
     });
-    const summary = summariseLabelMap(await harness.readLabelMap(request));
-    Object.keys(summary)
-      .filter(id => summary[id].visibleAreaMm2 >= MINIMUM_VISIBLE_AREA_MM2)
+    Object.keys(structures)
+      .filter(id => structures[id].visibleAreaMm2 >= MINIMUM_VISIBLE_AREA_MM2)
       .forEach(id => structureIds.add(id));
   }
   return structureIds;

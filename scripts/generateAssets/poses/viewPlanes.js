@@ -163,7 +163,7 @@ function getVesselPlanes({ landmarks }) {
         mixPoints(
           landmarks.proximalDescendingAorta,
           landmarks.descendingAorta,
-          0.6,
+          0.45,
         ),
       ],
       rotationDeg: 10,
