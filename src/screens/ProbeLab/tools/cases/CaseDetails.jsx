@@ -30,7 +30,7 @@ function AnswerResult({ clinicalCase, answeredCaseId }) {
       message={
         isCorrect
           ? 'Correct.'
-          : `Not this time. You chose ${name.toLowerCase()}, which shows ${summary[0].toLowerCase()}${summary.slice(
+          : `Not this time. Your answer, ${name.toLowerCase()}, would show ${summary[0].toLowerCase()}${summary.slice(
               1,
             )}.`
       }

@@ -40,7 +40,7 @@ function gradeValue({ tableId, parameterName }, value, unit) {
     flagLabel: band?.label,
     rangeText:
       band &&
-      `This grade: ${appendUnit(
+      `${band.label} ${appendUnit(
         formatBandRange(band, band.decimals),
         parameter.unit,
       )}`,

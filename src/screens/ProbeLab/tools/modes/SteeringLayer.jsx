@@ -19,6 +19,12 @@ function SteeringAdjuster({ adjustment }) {
   const { id, label, step, selectValue, getChanges, formatValue } = adjustment;
   const session = useLabSession();
   const value = useLabSelector(selectValue);
+
+  function stepValue(sign) {
+    const state = session.getState();
+    session.setState(getChanges(state, selectValue(state) + sign * step));
+  }
+
   return (
     <View
       testID={id}
@@ -26,8 +32,7 @@ function SteeringAdjuster({ adjustment }) {
       {...getAdjustableProps({
         label,
         valueText: formatValue(value),
-        onStep: sign =>
-          session.setState(getChanges(session.getState(), value + sign * step)),
+        onStep: stepValue,
       })}
     />
   );
