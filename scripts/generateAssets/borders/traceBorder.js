@@ -23,7 +23,7 @@ const VALVE_GAP_MM = 1.2;
 /** `valveDirection` is 1 if the valve lies deeper in an apical image than the chamber, and -1 if shallower. */
 const CHAMBERS = {
   lv: {
-    expression: 'lvChamber',
+    expression: 'lvTracedCavity',
     nextExpression: 'laChamber',
     center: 'lvMidLevel',
     valveDirection: 1,

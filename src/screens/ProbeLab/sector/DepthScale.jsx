@@ -24,6 +24,10 @@ function Tick({ layout, depthCm, rangeMm, isNumbered }) {
     rangeMm,
     isNumbered ? MAJOR_TICK_END : MINOR_TICK_END,
   );
+  // Zoom moves the deeper ticks out of the viewport.
+  if (start.x > layout.width) {
+    return null;
+  }
   const number = getEdgePoint(layout, rangeMm, NUMBER_OFFSET);
   // A number that would cross the viewport's side moves up the edge instead.
   const overflow = Math.max(number.x + NUMBER_HALF_WIDTH - layout.width, 0);

@@ -10,8 +10,16 @@ import { getDistance, interpolatePoint } from '../polyline';
 
 const ARTERIAL_WALL_MM = 1.3;
 
-/** `wallMm` moves each end outwards, for a convention that includes the near or the far wall. */
-function defineLength({ lengthId, wallMm = [0, 0], ...definition }) {
+/**
+ * `wallMm` moves each end outwards, for a convention that includes the near or the far wall.
+ * `mModeOffsetMm` moves both ends deeper on an M-mode.
+ */
+function defineLength({
+  lengthId,
+  wallMm = [0, 0],
+  mModeOffsetMm = 0,
+  ...definition
+}) {
   const getLength = caseId => getGroundTruth(caseId).lengths[lengthId];
   const { unit = 'cm', moment, momentsOfEnds = [moment, moment] } = definition;
 
@@ -31,7 +39,7 @@ function defineLength({ lengthId, wallMm = [0, 0], ...definition }) {
     const { namedPhases, periodSeconds } = getCaseCycle(scan.caseId);
     return getImagePoints(scan).map((point, index) => ({
       x: (namedPhases[momentsOfEnds[index]] ?? 0) * periodSeconds,
-      y: convertImageToPolar(point).rangeMm,
+      y: convertImageToPolar(point).rangeMm + mModeOffsetMm,
     }));
   }
 
@@ -169,6 +177,8 @@ export const LENGTH_DEFINITIONS = [
     viewIds: ['apical-rv-focused', 'apical-4-chamber'],
     modes: ['m-mode'],
     momentsOfEnds: ['endDiastole', 'endSystole'],
+    // The annulus shows as a band on the ventricular side of the hinge.
+    mModeOffsetMm: -3,
     siteId: 'tapse',
     referenceId: 'tapse',
     unit: 'mm',

@@ -12,8 +12,8 @@ import { findMinimum, simplifyPolyline } from '../polyline';
 import { TRACE_POINT_COUNT } from '../tools';
 
 const WAVE_SAMPLE_COUNT = 60;
-/** A slope's second point lies this far from the peak towards the baseline. */
-const SLOPE_FRACTION = 0.3;
+/** A slope's second point lies this far from the peak towards the baseline, unless the wave ends sooner. */
+const MAX_SLOPE_FRACTION = 0.7;
 
 function sampleBetweenEvents(cycle, events, getValue) {
   const [startMs, endMs] = events.map(
@@ -67,14 +67,17 @@ export function getAccelerationPoints(wave, caseId) {
 }
 
 export function getMitralSlopePoints(wave, caseId) {
-  const [peak] = getPeakPoints(wave, caseId);
-  const { decelerationTime } = getDopplerGroundTruth(caseId);
+  const points = sampleWave(wave, caseId);
+  const peak = findPeak(points);
+  const decelerationSeconds =
+    getDopplerGroundTruth(caseId).decelerationTime / MS_PER_S;
+  const fraction = Math.min(
+    (points[points.length - 1].x - peak.x) / decelerationSeconds,
+    MAX_SLOPE_FRACTION,
+  );
   return [
     peak,
-    {
-      x: peak.x + (SLOPE_FRACTION * decelerationTime) / MS_PER_S,
-      y: (1 - SLOPE_FRACTION) * peak.y,
-    },
+    { x: peak.x + fraction * decelerationSeconds, y: (1 - fraction) * peak.y },
   ];
 }
 

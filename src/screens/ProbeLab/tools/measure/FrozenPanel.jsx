@@ -19,7 +19,7 @@ import { ReportButton } from './results/ReportButton';
 /** In a lower window the scrubber gives its row to the image while measuring. */
 const MIN_SCRUBBER_WINDOW_HEIGHT = 720;
 /** Beneath the image the readout scrolls in a constant height, so that the image never moves under a finger. */
-const READOUT_HEIGHT = 104;
+const READOUT_HEIGHT = 112;
 const MAX_READOUT_FONT_SCALE = 1.5;
 
 /** Stands in for the probe controls while the image is frozen. `readout` replaces the calliper's readout. */

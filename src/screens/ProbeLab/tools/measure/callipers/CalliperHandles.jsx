@@ -1,5 +1,4 @@
 import { Circle, G, Line } from 'react-native-svg';
-import { ANNOTATION_COLOR } from '../../../../../components/media/ImageLabel';
 import {
   getDistance,
   interpolatePoint,
@@ -10,12 +9,12 @@ import { GRIP_RADIUS } from './handles';
 const DOT_RADIUS = 2.75;
 const TETHER_GAP = 9;
 
-function Grip({ index, point, grip }) {
+function Grip({ index, point, grip, color }) {
   const length = getDistance(point, grip);
   const start = interpolatePoint(point, grip, TETHER_GAP / length);
   const end = interpolatePoint(grip, point, GRIP_RADIUS / length);
   return (
-    <G stroke={ANNOTATION_COLOR}>
+    <G stroke={color}>
       <Line
         x1={start.x}
         y1={start.y}
@@ -31,13 +30,13 @@ function Grip({ index, point, grip }) {
         fill={OUTLINE_COLOR}
         strokeWidth={1.5}
       />
-      <Circle cx={grip.x} cy={grip.y} r={DOT_RADIUS} fill={ANNOTATION_COLOR} />
+      <Circle cx={grip.x} cy={grip.y} r={DOT_RADIUS} fill={color} />
     </G>
   );
 }
 
 /** The active calliper's grips, and a dot on each point of a trace. */
-export function CalliperHandles({ handles, isTrace }) {
+export function CalliperHandles({ handles, isTrace, color }) {
   return handles.map(handle => (
     <G key={handle.index}>
       {isTrace && (
@@ -45,11 +44,11 @@ export function CalliperHandles({ handles, isTrace }) {
           cx={handle.point.x}
           cy={handle.point.y}
           r={DOT_RADIUS}
-          fill={ANNOTATION_COLOR}
+          fill={color}
           stroke={OUTLINE_COLOR}
         />
       )}
-      {handle.grip && <Grip {...handle} />}
+      {handle.grip && <Grip {...handle} color={color} />}
     </G>
   ));
 }

@@ -12,6 +12,7 @@ import {
 } from '../../../../../components/media/labelBounds';
 import { useTheme } from '../../../../../context/ThemeContext';
 import { selectUnitSystem } from '../../../../../redux/features/preferencesSlice';
+import { isSpectralMode } from '../../../../../simulator/imaging/modes/modeSettings';
 import { getExtent } from '../../../../../simulator/measurement/polyline';
 import { useLabSelector } from '../../../session/LabSessionContext';
 import { listShownCallipers, selectActiveCalliper } from '../measureSelectors';
@@ -23,6 +24,8 @@ import { listHandles } from './handles';
 import { PointAdjusters } from './PointAdjusters';
 import { createProjection } from './projection';
 
+/** Yellow would vanish on the gold of a spectrum. */
+const SPECTRUM_CALLIPER_COLOR = '#7dd3fc';
 const LABEL_GAP = 10;
 const CLIP_PATH_ID = 'calliper-picture';
 
@@ -56,6 +59,9 @@ export function CalliperOverlay() {
   const handles = active
     ? listHandles(active, state.activePointIndex, projection)
     : [];
+  const color = isSpectralMode(state.mode)
+    ? SPECTRUM_CALLIPER_COLOR
+    : ANNOTATION_COLOR;
   const guide = createGuide(state);
   const labels = removeOverlappingLabels(
     others.map(calliper =>
@@ -86,7 +92,7 @@ export function CalliperOverlay() {
                 key={calliper.id}
                 calliper={calliper}
                 project={project}
-                color={ANNOTATION_COLOR}
+                color={color}
               />
             ))}
             {labels.map(({ id, ...label }) => (
@@ -97,12 +103,13 @@ export function CalliperOverlay() {
                 testID="calliper-active"
                 calliper={active}
                 project={project}
-                color={ANNOTATION_COLOR}
+                color={color}
                 hasDisks
               />
             )}
           </G>
           <CalliperHandles
+            color={color}
             handles={handles}
             isTrace={active?.points.length > 2}
           />

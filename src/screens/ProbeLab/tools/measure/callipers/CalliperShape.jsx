@@ -18,12 +18,10 @@ export function CalliperShape({
         <Path d={faint} stroke={color} strokeOpacity={0.3} />
       )}
       {dashed !== '' && (
-        <Path
-          d={dashed}
-          stroke={color}
-          strokeWidth={1.25}
-          strokeDasharray="2 4"
-        />
+        <G strokeDasharray="2 5">
+          <Path d={dashed} stroke={OUTLINE_COLOR} strokeWidth={3.5} />
+          <Path d={dashed} stroke={color} strokeWidth={1.5} />
+        </G>
       )}
       <Path d={solid} stroke={OUTLINE_COLOR} strokeWidth={3.5} />
       <Path testID={testID} d={solid} stroke={color} strokeWidth={1.5} />

@@ -1,4 +1,11 @@
+import Crosshair from 'lucide-react-native/icons/crosshair';
 import Eraser from 'lucide-react-native/icons/eraser';
+import Lasso from 'lucide-react-native/icons/lasso';
+import MoveDiagonal from 'lucide-react-native/icons/move-diagonal';
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
+import MoveVertical from 'lucide-react-native/icons/move-vertical';
+import Spline from 'lucide-react-native/icons/spline';
+import TriangleRight from 'lucide-react-native/icons/triangle-right';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { View } from 'react-native';
 import tw from 'twrnc';
@@ -15,6 +22,16 @@ import {
   undoCalliperChange,
 } from './calliperActions';
 import { TOOL_DESCRIPTIONS } from './toolDescriptions';
+
+const TOOL_ICONS = {
+  distance: MoveDiagonal,
+  border: Lasso,
+  depth: MoveVertical,
+  time: MoveHorizontal,
+  velocity: Crosshair,
+  envelope: Spline,
+  slope: TriangleRight,
+};
 
 /** The mode's calliper tools, then Undo, Clear and `children`. */
 export function CalliperToolbar({ children }) {
@@ -35,7 +52,7 @@ export function CalliperToolbar({ children }) {
           <ToolButton
             key={toolId}
             testID={`calliper-tool-${toolId}`}
-            icon={TOOL_DESCRIPTIONS[toolId].icon}
+            icon={TOOL_ICONS[toolId]}
             label={TOOL_DESCRIPTIONS[toolId].label}
             isSelected={toolId === chosenToolId}
             onPress={() => chooseTool(session, toolId)}

@@ -6,7 +6,7 @@ import {
   selectTaskDefinition,
   selectToolId,
 } from '../measureSelectors';
-import { DEFAULT_STROKE_CREATORS } from './defaultStrokes';
+import { DEFAULT_STROKE_CREATORS, getDefaultTap } from './defaultStrokes';
 import { createProjection } from './projection';
 
 /** Replaces the callipers as one step of Undo. */
@@ -59,13 +59,12 @@ export function saveCalliper(session, calliper) {
 export function placeCalliper(session, tap) {
   const state = session.getState();
   const projection = createProjection(state);
-  const { x, y, width, height } = projection.rectangle;
   const createStroke = DEFAULT_STROKE_CREATORS[selectToolId(state)];
   saveCalliper(
     session,
     createCalliper(
       state,
-      createStroke(tap ?? { x: x + width / 2, y: y + height / 2 }, projection),
+      createStroke(tap ?? getDefaultTap(state.mode, projection), projection),
     ),
   );
 }

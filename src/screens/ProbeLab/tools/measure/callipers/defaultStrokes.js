@@ -1,4 +1,6 @@
 // The shape that a tap places, as the finger's path that would draw it, in viewport points about the tap.
+import { isSpectralMode } from '../../../../../simulator/imaging/modes/modeSettings';
+
 const HALF_LENGTH = 28;
 const BORDER_HALF_WIDTH = 28;
 const BORDER_HEIGHT = 80;
@@ -21,6 +23,18 @@ const createVerticalLine = ({ x, y }) => [
 ];
 
 const getBaselineY = ({ project }) => project({ x: 0, y: 0 }).y;
+
+/** The middle of the picture; on a spectrum, the middle of the larger side of the baseline. */
+export function getDefaultTap(mode, projection) {
+  const { x, y, width, height } = projection.rectangle;
+  const middle = { x: x + width / 2, y: y + height / 2 };
+  if (!isSpectralMode(mode)) {
+    return middle;
+  }
+  const baselineY = getBaselineY(projection);
+  const farEdgeY = baselineY > middle.y ? y : y + height;
+  return { x: middle.x, y: (baselineY + farEdgeY) / 2 };
+}
 
 export const DEFAULT_STROKE_CREATORS = {
   distance: createVerticalLine,

@@ -9,6 +9,7 @@ import tw from 'twrnc';
 import { AppText } from '../../../../../components/AppText';
 import { Chip } from '../../../../../components/Chip';
 import { IconButton } from '../../../../../components/IconButton';
+import { DEFAULT_CASE_ID } from '../../../../../content/cases';
 import { selectUnitSystem } from '../../../../../redux/features/preferencesSlice';
 import { suggestDefinitions } from '../../../../../simulator/measurement/grading';
 import {
@@ -42,7 +43,12 @@ function ChipRow({ children }) {
 
 const NameChips = memo(function NameChipsContent({ calliper }) {
   const session = useLabSession();
-  const definitions = suggestDefinitions(calliper);
+  const isCaseHidden = useLabSelector(state => state.isCaseHidden);
+  // A name that only a diseased heart has, such as "Effusion", would give an unknown case away.
+  const definitions = suggestDefinitions(calliper).filter(
+    ({ getTrueValue }) =>
+      !isCaseHidden || getTrueValue(DEFAULT_CASE_ID) !== null,
+  );
   if (definitions.length === 0) {
     return (
       <AppText
@@ -78,15 +84,9 @@ const CalculatorChips = memo(function CalculatorChipsContent({
   calliper,
 }) {
   const navigation = useNavigation();
-  const result = createResult(calliper);
-  const offers = listCalculatorOffers(listResults(callipers), [result]);
-  if (offers.length === 0) {
-    return (
-      <View style={tw`min-h-11 justify-center px-4`}>
-        <RangeLine result={result} />
-      </View>
-    );
-  }
+  const offers = listCalculatorOffers(listResults(callipers), [
+    createResult(calliper),
+  ]);
   return (
     <ChipRow>
       {offers.map(({ calculator: { id, name }, missingInputs }) => (
@@ -112,13 +112,15 @@ function NamedReading({ calliper }) {
   const unitSystem = useSelector(selectUnitSystem);
   const isGuideVisible = useLabSelector(state => state.isGuideVisible);
   const isCaseHidden = useLabSelector(state => state.isCaseHidden);
+  const result = createResult(calliper);
   return (
     <>
       <View accessible style={tw`flex-1`}>
         <AppText testID="calliper-reading" variant="heading" isTabular>
           {formatReading(calliper, unitSystem)}
         </AppText>
-        <ErrorLine result={createResult(calliper)} />
+        <RangeLine result={result} />
+        <ErrorLine result={result} />
       </View>
       {!isCaseHidden && (
         <IconButton
@@ -150,7 +152,7 @@ export function CalliperReadout() {
   const stored = callipers.find(({ id }) => id === calliper.id);
   return (
     <>
-      <View style={tw`min-h-13 flex-row items-center pl-4 pr-1`}>
+      <View style={tw`min-h-16 flex-row items-center pl-4 pr-1`}>
         {calliper.measurementId ? (
           <NamedReading calliper={calliper} />
         ) : (

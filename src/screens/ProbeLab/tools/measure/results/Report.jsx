@@ -62,7 +62,7 @@ function ResultRow({ result }) {
 
 const describeMissingInputs = missingInputs =>
   missingInputs.length === 0
-    ? 'Your measurements fill it'
+    ? 'Ready with your measurements'
     : `Also needs: ${missingInputs.map(({ label }) => label).join(', ')}`;
 
 /** The named measurements and the calculators that take them. `onLeave` runs before a calculator opens. */

@@ -1,4 +1,4 @@
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { BottomSheet } from '../../../../../components/BottomSheet';
 import { ToolButton } from '../../../../../components/ToolButton';
@@ -14,7 +14,7 @@ export function ReportButton() {
     <>
       <ToolButton
         testID="report-button"
-        icon={ClipboardList}
+        icon={FileText}
         label="Report"
         accessibilityLabel={`Report, ${namedCount} named`}
         onPress={() => setIsOpen(true)}

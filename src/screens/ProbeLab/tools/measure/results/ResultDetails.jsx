@@ -1,12 +1,9 @@
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import tw from 'twrnc';
 import { AppText } from '../../../../../components/AppText';
-import { BandSwatch } from '../../../../../components/BandSwatch';
 import { selectUnitSystem } from '../../../../../redux/features/preferencesSlice';
 import { isWithinTolerance } from '../../../../../simulator/measurement/grading';
 import { useLabSelector } from '../../../session/LabSessionContext';
-import { describeRange, formatError } from './resultText';
+import { compareResult, formatError } from './resultText';
 
 /** How far the result is from the ground truth. It would give away an unknown case, so it waits for the answer. */
 export function ErrorLine({ result }) {
@@ -36,24 +33,23 @@ export function ErrorLine({ result }) {
   );
 }
 
-/** The reference range and, outside it, the value's grade. */
+const FLAG_LABELS = { high: 'High', low: 'Low' };
+
+/** The patient's reference range, flagged if the result is outside it. */
 export function RangeLine({ result }) {
-  const range = describeRange(result, useSelector(selectUnitSystem));
-  if (!range) {
+  const comparison = compareResult(result, useSelector(selectUnitSystem));
+  if (!comparison) {
     return null;
   }
-  const { text, band } = range;
+  const { rangeText, flag } = comparison;
   return (
-    <View style={tw`flex-row items-center gap-1.5`}>
-      {band && <BandSwatch tone={band.tone} />}
-      <AppText
-        testID="result-range"
-        variant="caption"
-        tone="muted"
-        style={tw`shrink`}
-      >
-        {band && band.tone !== 'normal' ? `${band.label} · ${text}` : text}
-      </AppText>
-    </View>
+    <AppText testID="result-range" variant="caption" tone="muted" isTabular>
+      {flag && (
+        <AppText variant="caption" tone="error">
+          {FLAG_LABELS[flag]} ·{' '}
+        </AppText>
+      )}
+      {rangeText}
+    </AppText>
   );
 }

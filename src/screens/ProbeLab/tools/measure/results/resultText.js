@@ -1,20 +1,15 @@
-import { findBand } from '../../../../../calculation/bands';
 import {
   appendUnit,
   formatNumber,
 } from '../../../../../calculation/formatting';
-import { roundToDecimals } from '../../../../../calculation/rounding';
 import {
   convertDecimals,
   convertUnit,
   getPreferredUnit,
 } from '../../../../../calculation/units';
 import { getCase } from '../../../../../content/cases';
-import { getRangeRows, getReference } from '../../../../../content/references';
-import {
-  getRangeBands,
-  getThresholdBands,
-} from '../../../../../content/references/bands';
+import { getReference } from '../../../../../content/references';
+import { compareWithReference } from '../../../../../content/references/patientRange';
 import { createResult } from '../../../../../simulator/measurement/report';
 import { measureCalliper } from '../../../../../simulator/measurement/tools';
 
@@ -83,49 +78,15 @@ export function formatError({ definition, value, trueValue }, unitSystem) {
   }`;
 }
 
-/** `ageGroup` is "21–40", "Over 60" or null. */
-function isInAgeGroup(ageGroup, ageYears) {
-  const [lower, upper] = ageGroup?.match(/\d+/g).map(Number) ?? [-Infinity];
-  return upper === undefined
-    ? ageYears > lower
-    : ageYears >= lower && ageYears <= upper;
-}
-
-/** `{ text, band }`: the reference range for the case's sex and age, and the value's band. Null if there is none. */
-export function describeRange({ definition, caseId, value }, unitSystem) {
+/** `{ rangeText, flag }` for the case's sex and age (see compareWithReference), or null if there is no range. */
+export function compareResult({ definition, caseId, value }, unitSystem) {
   const reference = getReference(definition.referenceId);
-  if (!reference || value === null) {
-    return null;
-  }
-  const { sex, ageYears } = getCase(caseId);
-  const rangeIndex = reference.ranges.findIndex(
-    range =>
-      [sex, 'any'].includes(range.sex) &&
-      isInAgeGroup(range.ageGroup, ageYears),
-  );
-  const range = reference.ranges[rangeIndex];
-  if (!range && !reference.threshold) {
-    return null;
-  }
-  const { label, text } = getRangeRows(reference, unitSystem)[
-    Math.max(rangeIndex, 0)
-  ];
-  const bands = range
-    ? getRangeBands(range, reference, 'metric')
-    : getThresholdBands(reference, 'metric');
-  // Limits are published to few decimals, and a value is graded as it would be reported.
-  const { decimals } = range?.normal ?? reference.threshold.interval;
-  const prefix = range
-    ? ['Normal', label && `(${label.toLowerCase()})`].filter(Boolean).join(' ')
-    : label;
-  return {
-    text: `${prefix} ${text}`,
-    band: findBand(
-      bands,
-      roundToDecimals(
-        convertUnit(value, definition.unit, reference.unit),
-        decimals,
-      ),
-    ),
-  };
+  return reference && value !== null
+    ? compareWithReference(reference, {
+        value,
+        unit: definition.unit,
+        patient: getCase(caseId),
+        unitSystem,
+      })
+    : null;
 }

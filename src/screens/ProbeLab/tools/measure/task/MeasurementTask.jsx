@@ -15,7 +15,7 @@ import { TaskPassedPanel } from '../../../task/TaskPassedPanel';
 import { nameActiveCalliper } from '../callipers/calliperActions';
 import { selectActiveCalliper } from '../measureSelectors';
 import {
-  describeRange,
+  compareResult,
   formatError,
   formatReading,
 } from '../results/resultText';
@@ -50,7 +50,7 @@ function describePass(calliper, unitSystem) {
   return [
     formatReading(calliper, unitSystem),
     formatError(result, unitSystem),
-    describeRange(result, unitSystem)?.text,
+    compareResult(result, unitSystem)?.rangeText,
   ]
     .filter(Boolean)
     .join('\n');

@@ -15,14 +15,14 @@ import {
   getViewScore,
 } from '../../../../../simulator/measurement/placementErrors';
 import { selectIsFrozen } from '../../../session/labSelectors';
-import { MODE_OPTIONS } from '../../modes/modeOptions';
 import { TOOL_DESCRIPTIONS } from '../callipers/toolDescriptions';
 import {
   selectActiveCalliper,
   selectTaskDefinition,
 } from '../measureSelectors';
 
-const getModeName = ({ modes }) => MODE_OPTIONS[modes[0]].shortName;
+const getModeName = ({ modes: [mode] }) =>
+  mode === 'm-mode' ? 'M-mode' : mode.toUpperCase();
 
 /** The first thing that the picture still needs before the callipers, in a few words; null if nothing. */
 function findPictureAction(state) {

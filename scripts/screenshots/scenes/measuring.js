@@ -1,0 +1,91 @@
+import {
+  createProgressAtStep,
+  openCurrentTask,
+} from '../../../e2e/support/lessonTask';
+import {
+  drawMeasurement,
+  drawOverGuide,
+  takeMeasurement,
+} from '../../../e2e/support/measuring';
+import { showView, waitForLabReady } from '../../../e2e/support/probeLab';
+
+async function tapAll(page, testIds) {
+  for (const testId of testIds) {
+    await page.getByTestId(testId).tap();
+  }
+}
+
+const createPracticeScene = (name, viewId, performSteps) => ({
+  name: `measure-${name}`,
+  async prepare(page) {
+    await waitForLabReady(page);
+    await showView(page, viewId);
+    await performSteps(page);
+  },
+});
+
+const createTaskScene = (name, [lessonId, stepId], performSteps) => ({
+  name: `measure-task-${name}`,
+  storage: { progress: createProgressAtStep(lessonId, stepId) },
+  async prepare(page) {
+    await openCurrentTask(page);
+    await waitForLabReady(page);
+    await performSteps?.(page);
+  },
+});
+
+async function measureLv(page) {
+  await tapAll(page, ['calliper-button']);
+  await takeMeasurement(page, 'lvids');
+  await takeMeasurement(page, 'septalThickness');
+  await takeMeasurement(page, 'lvidd');
+}
+
+async function traceGuide(page) {
+  await tapAll(page, ['task-show-me']);
+  await drawOverGuide(page);
+}
+
+export const MEASURING_SCENES = [
+  createPracticeScene('frozen', 'plax', page =>
+    tapAll(page, ['freeze-button', 'cine-midSystole', 'zoom-in']),
+  ),
+  createPracticeScene('empty', 'plax', page =>
+    tapAll(page, ['calliper-button']),
+  ),
+  createPracticeScene('unnamed', 'plax', async page => {
+    await tapAll(page, ['calliper-button', 'cine-midSystole']);
+    await drawMeasurement(page, 'lvotDiameter');
+    await tapAll(page, ['zoom-in', 'zoom-in']);
+  }),
+  createPracticeScene('named', 'plax', measureLv),
+  createPracticeScene('report', 'plax', async page => {
+    await measureLv(page);
+    // A tablet shows the report beside the image.
+    if (await page.getByTestId('report-button').isVisible()) {
+      await tapAll(page, ['report-button']);
+    }
+  }),
+  createPracticeScene('border', 'apical-4-chamber', async page => {
+    await tapAll(page, ['calliper-button']);
+    await takeMeasurement(page, 'endDiastolicVolume');
+  }),
+  createTaskScene('start', ['lv-size', 'measure-lvidd']),
+  createTaskScene('fault', ['lv-size', 'measure-lvidd'], page =>
+    tapAll(page, ['task-show-me', 'calliper-place', 'task-check']),
+  ),
+  createTaskScene('m-mode', ['rv-size-and-tapse', 'measure-tapse'], page =>
+    tapAll(page, ['task-show-me', 'calliper-place']),
+  ),
+  createTaskScene('envelope', ['stroke-volume', 'trace-lvot'], traceGuide),
+  createTaskScene(
+    'slope',
+    ['mitral-stenosis', 'measure-half-time'],
+    traceGuide,
+  ),
+  createTaskScene('passed', ['stroke-volume', 'trace-lvot'], async page => {
+    await traceGuide(page);
+    await tapAll(page, ['task-check']);
+    await page.getByTestId('task-passed').waitFor();
+  }),
+];
