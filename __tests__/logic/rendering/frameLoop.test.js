@@ -4,7 +4,7 @@ import { createFrameLoop } from '../../../src/simulator/rendering/createFrameLoo
 const DISPLAY_INTERVAL_MS = 1000 / 60;
 
 /** Runs the loop against a painter that only counts, on a clock that the test advances. */
-function createLoop({ gpuWaitMs = 10, ...stateOverrides } = {}) {
+function createLoop({ gpuWaitMs = 12, ...stateOverrides } = {}) {
   const session = createLabSession(stateOverrides);
   const painters = [];
   const presentFrame = jest.fn();

@@ -11,6 +11,8 @@ const REPAINT_COUNT = 3;
 /** State that does not affect the canvas, or that the loop writes itself. */
 const IGNORED_KEYS = ['status', 'qualityLevel', 'labelMap', 'isLabelMapNeeded'];
 
+const isLive = state => state.frozenTimeSeconds === null;
+
 const hasChanged = (state, previousState) =>
   state !== previousState &&
   Object.keys(state).some(
@@ -40,23 +42,17 @@ export function createFrameLoop({
   let labelReadTimeMs = -Infinity;
   let gpuCheckTimeMs = 0;
 
+  const isPaintNeeded = state =>
+    isLive(state) ||
+    isSettling ||
+    pendingRepaintCount > 0 ||
+    hasChanged(state, paintedState);
+
+  const isLabelReadNeeded = state => state.isLabelMapNeeded && isLabelMapStale;
+
   function disposePainter() {
     painter?.dispose();
     painter = null;
-    paintedState = null;
-    isLabelMapStale = false;
-  }
-
-  function adaptQuality() {
-    const startTimeMs = getTimeMs();
-    waitForGpu();
-    gpuCheckTimeMs = getTimeMs();
-    quality.recordWait(gpuCheckTimeMs - startTimeMs);
-    const { qualityLevel } = quality.getStep();
-    if (qualityLevel !== session.getState().qualityLevel) {
-      painter.imager.setQualityLevel(qualityLevel);
-      session.setState({ qualityLevel });
-    }
   }
 
   function paintState(state, timeMs) {
@@ -66,45 +62,57 @@ export function createFrameLoop({
       session.getTimeSeconds(),
       elapsedMs / 1000,
     );
-    presentFrame();
     pendingRepaintCount = Math.max(pendingRepaintCount - 1, 0);
     paintedState = state;
     paintTimeMs = timeMs;
     isLabelMapStale = true;
   }
 
-  function paintFirstImage(state, timeMs) {
+  function measureGpuWaitMs() {
+    const startTimeMs = getTimeMs();
+    waitForGpu();
+    gpuCheckTimeMs = getTimeMs();
+    return gpuCheckTimeMs - startTimeMs;
+  }
+
+  function paintFirstImage(state) {
     painter = createPainter({
       caseId: state.caseId,
       qualityLevel: state.qualityLevel,
     });
-    paintState(state, timeMs);
-    // Shader compilation must not count as a slow GPU.
-    waitForGpu();
-    gpuCheckTimeMs = getTimeMs();
+    paintState(state, getTimeMs());
+    // This wait includes shader compilation, so it says nothing about the GPU's speed.
+    measureGpuWaitMs();
+    presentFrame();
     session.setState({ status: 'ready' });
   }
 
-  const isPaintNeeded = state =>
-    state.frozenTimeSeconds === null ||
-    isSettling ||
-    pendingRepaintCount > 0 ||
-    hasChanged(state, paintedState);
-
-  const isLabelReadNeeded = state => state.isLabelMapNeeded && isLabelMapStale;
+  function paintNextImage(state, timeMs) {
+    const { qualityLevel } = quality.getStep();
+    // A change of level empties the imager's targets, so it immediately precedes a frame.
+    if (qualityLevel !== state.qualityLevel) {
+      painter.imager.setQualityLevel(qualityLevel);
+      session.setState({ qualityLevel });
+    }
+    const isModeNew = state.mode !== paintedState.mode;
+    paintState(state, timeMs);
+    if (isLive(state) && timeMs - gpuCheckTimeMs >= GPU_CHECK_INTERVAL_MS) {
+      const waitMs = measureGpuWaitMs();
+      // The first frames of a mode or of a camera position do extra work.
+      if (!isModeNew && !isSettling) {
+        quality.recordWait(waitMs);
+      }
+    }
+    presentFrame();
+  }
 
   function advanceImage(state, timeMs) {
     const frameIntervalMs = 1000 / quality.getStep().framesPerSecond;
     if (timeMs - paintTimeMs < frameIntervalMs - FRAME_TOLERANCE_MS) {
       return;
     }
-    // Both blocking calls precede the new frame, when the GPU has least left to do.
+    // The read blocks least before the new frame is submitted.
     if (
-      state.frozenTimeSeconds === null &&
-      timeMs - gpuCheckTimeMs >= GPU_CHECK_INTERVAL_MS
-    ) {
-      adaptQuality();
-    } else if (
       isLabelReadNeeded(state) &&
       timeMs - labelReadTimeMs >= LABEL_READ_INTERVAL_MS
     ) {
@@ -113,7 +121,7 @@ export function createFrameLoop({
       session.setState({ labelMap: painter.imager.readLabelMap() });
     }
     if (isPaintNeeded(state)) {
-      paintState(state, timeMs);
+      paintNextImage(state, timeMs);
     }
   }
 
@@ -129,7 +137,7 @@ export function createFrameLoop({
       disposePainter();
       session.setState({ status: 'loading', labelMap: null });
     } else {
-      paintFirstImage(state, getTimeMs());
+      paintFirstImage(state);
     }
     return true;
   }

@@ -15,26 +15,29 @@ const SCENE_RADIUS_MM = 420;
 /** Contains every acoustic window, from the suprasternal notch to the epigastrium. */
 const CHEST_FRAMING = {
   x: 14,
-  y: 34,
+  y: 27,
   z: -36,
-  halfWidthMm: 196,
+  halfWidthMm: 230,
   halfHeightMm: 162,
 };
 /** Each direction is some 30° off the probe's axis in that window, so that the handle shows. */
 const FRAMINGS_BY_WINDOW = {
   parasternal: { azimuthDeg: 5, elevationDeg: -6 },
   apical: { azimuthDeg: 24, elevationDeg: -2 },
-  subcostal: { azimuthDeg: 14, elevationDeg: 10 },
+  // The handle lies over the abdomen, below the usual framing.
+  subcostal: { azimuthDeg: 18, elevationDeg: 0, y: 2, halfHeightMm: 186 },
   // The handle lies over the neck, above the usual framing.
-  suprasternal: { azimuthDeg: 14, elevationDeg: 20, y: 66, halfHeightMm: 188 },
+  suprasternal: { azimuthDeg: 14, elevationDeg: 20, y: 62, halfHeightMm: 192 },
 };
 
 /** Of the two sides of a scan plane, See inside shows the one that faces this direction. */
 const PREFERRED_SIDE = new Vector3(0.35, 0.3, 1);
-/** Turns the camera from the plane's normal towards the front, where the chest is recognisable. */
-const FRONTAL_BIAS = new Vector3(0, 0, 0.6);
+/** Turns the camera from the plane's normal towards the front, where the chest is recognisable and the skin is not edge-on. */
+const FRONTAL_BIAS = new Vector3(0, 0, 0.8);
 const FOCUS_DEPTH_FRACTION = 0.42;
 const MINIMUM_INSIDE_RADIUS_MM = 108;
+/** Leaves room for the probe beside the heart. */
+const INSIDE_ASPECT_RATIO = 1.35;
 const PROBE_MARGIN_MM = 20;
 /** The framing widens in steps, so that the camera is still during most of a drag. */
 const RADIUS_STEP_MM = 35;
@@ -82,8 +85,8 @@ export function getFraming(state, framing = {}) {
     );
   }
   Object.assign(framing, getPlaneFraming(target), state.cameraOrbit);
-  framing.halfWidthMm = getInsideRadiusMm(framing, state.pose.position);
-  framing.halfHeightMm = framing.halfWidthMm;
+  framing.halfHeightMm = getInsideRadiusMm(framing, state.pose.position);
+  framing.halfWidthMm = INSIDE_ASPECT_RATIO * framing.halfHeightMm;
   return framing;
 }
 

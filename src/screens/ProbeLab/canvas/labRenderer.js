@@ -1,5 +1,8 @@
 import { Camera, Group, WebGLRenderer } from 'three';
 
+// An opaque canvas is cheaper to composite, and three.js never asks for one.
+// Multisampling would smooth little, at a cost for every pixel of the lab.
+const CONTEXT_ATTRIBUTES = { alpha: false, antialias: false };
 const EMPTY_SCENE = new Group();
 const CAMERA = new Camera();
 const functionsByRenderer = new WeakMap();
@@ -14,9 +17,9 @@ function throwShaderError(context, program, vertexShader, fragmentShader) {
 }
 
 /** The Canvas's `gl` factory. It throws if no WebGL 2 context is available. */
-export function createRenderer(canvasOptions) {
-  // Multisampling would only smooth the probe, at a cost for every pixel of the lab.
-  const renderer = new WebGLRenderer({ ...canvasOptions, antialias: false });
+export function createRenderer({ canvas }) {
+  const context = canvas.getContext('webgl2', CONTEXT_ATTRIBUTES);
+  const renderer = new WebGLRenderer({ canvas, context });
   renderer.debug.onShaderError = throwShaderError;
   functionsByRenderer.set(renderer, { render: renderer.render });
   return renderer;
