@@ -72,6 +72,8 @@ export function createNativeModules({ storedEntries, onError }) {
     }),
     expoModules: createModuleRegistry({
       ExponentConstants: { manifest: null },
+      // There is no file system, so reading a model stays pending.
+      ExpoAsset: { downloadAsync: () => new Promise(() => {}) },
     }),
   };
 }

@@ -30,6 +30,7 @@ export function buildReleaseBundle(platform, outputDirectory) {
       cwd: PROJECT_DIRECTORY,
       env: { ...process.env, ...OFFLINE_ENVIRONMENT, NODE_ENV: 'production' },
       stdio: 'pipe',
+      encoding: 'utf8',
     },
   );
   const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));

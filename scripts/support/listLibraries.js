@@ -2,13 +2,15 @@ import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { PROJECT_DIRECTORY } from './projectDirectory';
 
-/** Joins the hard-wrapped lines of each paragraph, so that the text wraps to a phone's width. */
-function unwrapParagraphs(text) {
+/**
+ * Splits a licence text into unwrapped paragraphs, which fit a phone's width.
+ * Hermes stores equal strings once, so the paragraphs that licences share cost no extra bytecode.
+ */
+function splitParagraphs(text) {
   return text
     .trim()
     .split(/\r?\n\s*\n/)
-    .map(paragraph => paragraph.replace(/\s+/g, ' '))
-    .join('\n\n');
+    .map(paragraph => paragraph.replace(/\s+/g, ' '));
 }
 
 function readLibrary(packageDirectory) {
@@ -20,10 +22,12 @@ function readLibrary(packageDirectory) {
   const licenceFile = readdirSync(
     path.join(PROJECT_DIRECTORY, packageDirectory),
   ).find(file => /^licen[cs]e/i.test(file));
-  const notice = licenceFile
-    ? unwrapParagraphs(readPackageFile(licenceFile))
-    : `This package declares the ${licence} licence and includes no licence file.`;
-  return { name, licence, notice };
+  const paragraphs = licenceFile
+    ? splitParagraphs(readPackageFile(licenceFile))
+    : [
+        `This package declares the ${licence} licence and includes no licence file.`,
+      ];
+  return { name, licence, paragraphs };
 }
 
 /** Returns the name, licence and licence text of each package that owns one of `modulePaths`. */

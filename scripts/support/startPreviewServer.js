@@ -18,6 +18,7 @@ export async function startPreviewServer() {
   if (!isBuilt) {
     execFileSync(process.execPath, ['dev/build.js'], {
       cwd: PROJECT_DIRECTORY,
+      encoding: 'utf8',
     });
     isBuilt = true;
   }

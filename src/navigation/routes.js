@@ -3,28 +3,28 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Settings from 'lucide-react-native/icons/settings';
-import { CalculatorDetailScreen } from '../screens/Calculators/CalculatorDetailScreen';
-import { CalculatorListScreen } from '../screens/Calculators/CalculatorListScreen';
-import { LessonDetailScreen } from '../screens/Lessons/LessonDetailScreen';
-import { LessonListScreen } from '../screens/Lessons/LessonListScreen';
-import { ProbeLabScreen } from '../screens/ProbeLab/ProbeLabScreen';
-import { LessonTaskScreen } from '../screens/ProbeLab/task/LessonTaskScreen';
-import { ReferenceDetailScreen } from '../screens/References/ReferenceDetailScreen';
-import { ReferenceListScreen } from '../screens/References/ReferenceListScreen';
-import { AboutScreen } from '../screens/Settings/AboutScreen';
-import { LicencesScreen } from '../screens/Settings/LicencesScreen';
-import { SettingsScreen } from '../screens/Settings/SettingsScreen';
-import { SourcePageScreen } from '../screens/Settings/SourcePageScreen';
 
-// A screen is { name, component, options }: the props of a native-stack Screen.
+// A screen is the props of a native-stack Screen. getComponent loads its code and content on first
+// use, which keeps the other tabs out of the launch time.
 
 /** Screens that every tab's stack holds, so that Back returns to where the user came from. */
 export const SHARED_SCREENS = [
-  { name: 'CalculatorDetail', component: CalculatorDetailScreen },
-  { name: 'ReferenceDetail', component: ReferenceDetailScreen },
+  {
+    name: 'CalculatorDetail',
+    getComponent: () =>
+      require('../screens/Calculators/CalculatorDetailScreen')
+        .CalculatorDetailScreen,
+  },
+  {
+    name: 'ReferenceDetail',
+    getComponent: () =>
+      require('../screens/References/ReferenceDetailScreen')
+        .ReferenceDetailScreen,
+  },
   {
     name: 'SourcePage',
-    component: SourcePageScreen,
+    getComponent: () =>
+      require('../screens/Settings/SourcePageScreen').SourcePageScreen,
     options: { title: 'Source' },
   },
 ];
@@ -40,7 +40,8 @@ export const TABS = [
     screens: [
       {
         name: 'ProbeLab',
-        component: ProbeLabScreen,
+        getComponent: () =>
+          require('../screens/ProbeLab/ProbeLabScreen').ProbeLabScreen,
         options: { headerShown: false },
       },
     ],
@@ -53,13 +54,19 @@ export const TABS = [
     screens: [
       {
         name: 'LessonList',
-        component: LessonListScreen,
+        getComponent: () =>
+          require('../screens/Lessons/LessonListScreen').LessonListScreen,
         options: { title: 'Lessons' },
       },
-      { name: 'LessonDetail', component: LessonDetailScreen },
+      {
+        name: 'LessonDetail',
+        getComponent: () =>
+          require('../screens/Lessons/LessonDetailScreen').LessonDetailScreen,
+      },
       {
         name: 'LessonTask',
-        component: LessonTaskScreen,
+        getComponent: () =>
+          require('../screens/ProbeLab/task/LessonTaskScreen').LessonTaskScreen,
         options: { headerShown: false, gestureEnabled: false },
       },
     ],
@@ -72,7 +79,9 @@ export const TABS = [
     screens: [
       {
         name: 'CalculatorList',
-        component: CalculatorListScreen,
+        getComponent: () =>
+          require('../screens/Calculators/CalculatorListScreen')
+            .CalculatorListScreen,
         options: { title: 'Calculators' },
       },
     ],
@@ -85,7 +94,9 @@ export const TABS = [
     screens: [
       {
         name: 'ReferenceList',
-        component: ReferenceListScreen,
+        getComponent: () =>
+          require('../screens/References/ReferenceListScreen')
+            .ReferenceListScreen,
         options: { title: 'References' },
       },
     ],
@@ -98,13 +109,20 @@ export const TABS = [
     screens: [
       {
         name: 'Settings',
-        component: SettingsScreen,
+        getComponent: () =>
+          require('../screens/Settings/SettingsScreen').SettingsScreen,
         options: { title: 'Settings' },
       },
-      { name: 'About', component: AboutScreen, options: { title: 'About' } },
+      {
+        name: 'About',
+        getComponent: () =>
+          require('../screens/Settings/AboutScreen').AboutScreen,
+        options: { title: 'About' },
+      },
       {
         name: 'Licences',
-        component: LicencesScreen,
+        getComponent: () =>
+          require('../screens/Settings/LicencesScreen').LicencesScreen,
         options: { title: 'Sources & licences' },
       },
     ],

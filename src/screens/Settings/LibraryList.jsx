@@ -36,7 +36,9 @@ export function LibraryList({ contentContainerStyle }) {
           title={selectedLibrary.name}
           onClose={() => setSelectedLibrary(null)}
         >
-          <AppText variant="caption">{selectedLibrary.notice}</AppText>
+          <AppText variant="caption">
+            {selectedLibrary.paragraphs.join('\n\n')}
+          </AppText>
         </BottomSheet>
       )}
     </>
