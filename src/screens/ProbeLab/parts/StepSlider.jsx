@@ -94,6 +94,7 @@ export function StepSlider({ control }) {
         <View aria-hidden>
           {/* The slider takes a value of 0 as unset, so its own range starts at 0. */}
           <Slider
+            accessibilityLabel={label}
             value={value - minimum}
             maximumValue={maximum - minimum}
             step={step}
