@@ -17,8 +17,8 @@ export const LA_EXPRESSION =
   'max(laChamber, min(leftAtrialBody - 1., leftVentricle))';
 export const RA_EXPRESSION = 'max(raChamber, rightAtrialBody - 1.)';
 const VOLUMES = {
-  lvEdvMl: ['lvChamber', 'endDiastole'],
-  lvEsvMl: ['lvChamber', 'endSystole'],
+  lvEdvMl: ['lvTracedCavity', 'endDiastole'],
+  lvEsvMl: ['lvTracedCavity', 'endSystole'],
   rvEdvMl: ['rvChamber', 'endDiastole'],
   rvEsvMl: ['rvChamber', 'endSystole'],
   laVolumeMl: [LA_EXPRESSION, 'endSystole'],
@@ -120,14 +120,17 @@ async function measureLength(sampler, line) {
   const run = findNearestRun(
     await sampler.sampleLine(line, origin, step, LINE_SAMPLE_COUNT),
   );
-  return (
-    run &&
-    describeLength(
-      line,
-      [run[0] - 0.5, run[1] + 0.5].map(index =>
-        translatePoint(origin, step, index),
-      ),
-    )
+  if (!run) {
+    return null;
+  }
+  const [nearWallMm, farWallMm] = line.includedWallsMm ?? [0, 0];
+  const offsetsMm = [
+    (run[0] - 0.5) * LINE_STEP_MM - nearWallMm,
+    (run[1] + 0.5) * LINE_STEP_MM + farWallMm,
+  ];
+  return describeLength(
+    line,
+    offsetsMm.map(offsetMm => translatePoint(origin, line.direction, offsetMm)),
   );
 }
 

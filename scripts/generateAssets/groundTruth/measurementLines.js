@@ -1,6 +1,7 @@
 // Where each length is measured. `center` is an end-diastolic body point, which
 // moves with the tissue. The length is the run along `direction`, nearest to
-// that point, in which the GLSL `expression` is negative.
+// that point, in which the GLSL `expression` is negative, plus `includedWallsMm`
+// at its near and far ends.
 import { SINUS_LEVEL_MM } from '../../../src/simulator/anatomy/aorticRoot';
 import {
   getFrameAxis,
@@ -11,8 +12,10 @@ import { SEPTAL_DIRECTION } from '../../../src/simulator/anatomy/heartLayout';
 
 /** Just beyond the tips of the open mitral leaflets, in the normal LV. */
 const LV_MEASUREMENT_LEVEL_MM = 25;
-const RV_BASAL_LEVEL_MM = 14;
-const LVOT_LEVEL_MM = -2.5;
+const ROOT_WALL_MM = 2;
+const ABDOMINAL_WALL_MM = 2.7;
+const RV_BASAL_LEVEL_MM = 16;
+const LVOT_LEVEL_MM = -2;
 
 export const convertToArray = ({ x, y, z }) => [x, y, z];
 
@@ -66,6 +69,8 @@ function getParasternalLines({ layout, landmarks }) {
       ...acrossRoot,
       center: getRootCenter(SINUS_LEVEL_MM),
       expression: 'aorta',
+      // Leading edge to leading edge.
+      includedWallsMm: [ROOT_WALL_MM, 0],
     },
     laDiameter: {
       ...acrossRoot,
@@ -88,6 +93,7 @@ function getApicalLines({ layout }) {
     },
     rvBasal: {
       ...apical,
+      viewId: 'apical-rv-focused',
       center: convertToBody(
         translatePoint(getValvePoint('tricuspid', [0, 0, 0]), [
           0,
@@ -122,6 +128,8 @@ function getAbdominalLines({ parameters, landmarks }) {
         ? [0, 0, -1]
         : [0, -0.196, -0.981],
       expression: 'descendingAorta',
+      // Outer wall to outer wall.
+      includedWallsMm: [ABDOMINAL_WALL_MM, ABDOMINAL_WALL_MM],
       isStatic: true,
     },
   };

@@ -21,7 +21,12 @@ export function getAscendingAortaNodes(
   { getValvePoint, convertToHeart },
 ) {
   return [
-    getValvePoint('aortic', [0, 0, 12, 11 + aorticRootDilationMm]),
+    getValvePoint('aortic', [
+      0,
+      0,
+      12 + aorticRootDilationMm,
+      11 + aorticRootDilationMm,
+    ]),
     getValvePoint('aortic', [
       0,
       0,
@@ -38,7 +43,11 @@ export function createAorticRoot(parameters, layout) {
     parameters.lvotDiameterMm / 2 + 0.2 + parameters.aorticRootDilationMm;
   const sinuses = SINUS_CENTERS.map(([x, y]) =>
     createSphere(
-      layout.getValvePoint('aortic', [x, y, SINUS_LEVEL_MM]),
+      layout.getValvePoint('aortic', [
+        x,
+        y,
+        SINUS_LEVEL_MM + parameters.aorticRootDilationMm,
+      ]),
       sinusRadiusMm,
     ),
   );

@@ -99,7 +99,7 @@ export function createLeftAtrium(parameters, layout) {
           [0, -0.3, 1],
         ),
         createTube(
-          [0, -3, -4, vestibuleRadiusMm],
+          [0, -3.5, -4, vestibuleRadiusMm],
           translatePoint([12, 11.5, -24, 14.5], offset),
         ),
       ],
@@ -125,7 +125,7 @@ export function createLeftAtrium(parameters, layout) {
         ),
       ],
       clipBlend: 6,
-      subtract: [createReference('aorticWall', 0.6)],
+      subtract: [createReference('aorticWall', 1)],
       subtractBlend: 3,
     },
   };

@@ -30,9 +30,11 @@ const GROUND_TRUTH_BY_CASE_ID = Object.fromEntries(
 
 /**
  * A case's true dimensions, at end-expiration. Atrial volumes are end-systolic.
- * Each of `lengths` is { valueMm, viewId, phaseName, endPoints }, from inner edge to inner
- * edge in the body frame, or null if the case lacks the structure. `ivcMin` is at the peak
- * of a sniff, and the end points of `tapse` are the annulus at end-diastole and end-systole.
+ *
+ * Each of `lengths` is { valueMm, viewId, phaseName, endPoints }, with end points in the body
+ * frame, or null if the case lacks the structure. Cavities run from inner edge to inner edge,
+ * `aorticSinus` from leading edge to leading edge, and `abdominalAorta` from outer wall to outer
+ * wall. `ivcMin` is at the peak of a sniff. `tapse` runs from end-diastole to end-systole.
  */
 export function getGroundTruth(caseId) {
   if (!(caseId in GROUND_TRUTH_BY_CASE_ID)) {

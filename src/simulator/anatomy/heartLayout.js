@@ -38,7 +38,7 @@ function createHeartToBody(parameters, rvOffset) {
 
 function createValveFrames({ aorticOffset, tricuspidOffset, pulmonaryOffset }) {
   return {
-    mitral: createFrame([0, -2, 0], [0, 0.06, 1], [0, 1, 0]),
+    mitral: createFrame([0, -3.3, 0], [0, 0.06, 1], [0, 1, 0]),
     aortic: createFrame(
       translatePoint([1.5, 24.5, -1], aorticOffset),
       [0.05, 0.46, -0.89],

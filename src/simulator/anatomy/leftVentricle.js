@@ -1,5 +1,14 @@
 // Heart frame, mm, at end-diastole.
-import { Z, add, max, mix, multiply, projectOnto, ramp } from './expressions';
+import {
+  Z,
+  add,
+  max,
+  min,
+  mix,
+  multiply,
+  projectOnto,
+  ramp,
+} from './expressions';
 import { translatePoint } from './frames';
 import { MID_SEPTAL_DIRECTION } from './heartLayout';
 import {
@@ -13,6 +22,7 @@ import {
 
 /** Keeps the mid-systolic diameter at `lvotDiameterMm` while the base contracts. */
 const OUTFLOW_DISTENSION_MM = 0.3;
+const CURTAIN_THICKNESS_MM = 2.6;
 const INFARCT_THINNING_FRACTION = 0.4;
 /** Offsets the shrinkage that the muscles would share with the cavity. */
 const PAPILLARY_THICKENING_MM = 2;
@@ -127,17 +137,27 @@ export function createLeftVentricle(parameters, layout) {
       clip: [createDownstreamSide(valveFrames.mitral)],
       clipBlend: 8,
     },
-    leftVentricle: {
-      blend: 4,
+    // Stops short of the outflow tract, which leaves the aortomitral curtain between them.
+    mitralOrifice: {
       parts: [
-        'lvInflow',
-        'lvOutflow',
-        createEllipsoid(
-          [0, -2, 2],
-          [mitralRadiiMm[0] - 2, mitralRadiiMm[1] - 0.5, 12],
+        createEllipsoid(getValvePoint('mitral', [0, 0, 2]), [
+          mitralRadiiMm[0] - 2,
+          mitralRadiiMm[1] - 0.5,
+          12,
+        ]),
+      ],
+      subtract: [
+        createReference(
+          'lvOutflow',
+          multiply(CURTAIN_THICKNESS_MM, ramp(3, -1, Z)),
         ),
       ],
     },
+    lvInflowTract: { blend: 4, parts: ['lvInflow', 'mitralOrifice'] },
+    leftVentricle: min('lvInflowTract', {
+      blend: 3,
+      parts: ['lvInflow', 'lvOutflow'],
+    }),
     anterolateralPapillaryMuscle: createPapillaryMuscle(
       PAPILLARY_MUSCLE_NODES.anterolateral,
     ),

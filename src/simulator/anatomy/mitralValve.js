@@ -46,9 +46,11 @@ function createAngles(
   anteriorWeight,
 ) {
   const commissureWeight = subtract(1, min(multiply(0.0013, square(X)), 0.5));
+  // The leaflets stay about half open in the slow flow between the E and A waves.
+  const excursion = multiply('mitralOpening', mix(1.4, 1, 'mitralOpening'));
   const openingRad = multiply(
     mitralOpeningFraction,
-    'mitralOpening',
+    excursion,
     commissureWeight,
     mix(POSTERIOR_OPENING_RAD, ANTERIOR_OPENING_RAD, anteriorWeight),
   );
@@ -112,7 +114,7 @@ export function createMitralValve(parameters, { annulusScale, mitralRadiiMm }) {
     ),
     bellyRatio: mix(0.45, -0.1, 'contraction'),
     coaptationLengthMm: add(
-      mix(5.5, 4, 'contraction'),
+      mix(6.2, 4, 'contraction'),
       multiply(systolicAnteriorMotionMm, anteriorMotion),
     ),
     freeEdgeAngleRad: add(
@@ -126,7 +128,7 @@ export function createMitralValve(parameters, { annulusScale, mitralRadiiMm }) {
     thicknessMm:
       0.3 + 0.2 * mitralRheumaticSeverity + 0.006 * mitralProlapseDeg,
     // A normal leaflet tapers to its free edge.
-    tipThickeningMm: 1.5 * mitralRheumaticSeverity - 0.4,
+    tipThickeningMm: 1.4 * mitralRheumaticSeverity - 0.3,
     echoLevelDb: -16 + 2 * mitralRheumaticSeverity,
   };
 }

@@ -19,7 +19,7 @@ export const NORMAL_PARAMETERS = {
   rvDilationMm: 0,
   rvWallThicknessMm: 3.2,
   /** Inward motion of the free wall in systole. */
-  rvWallExcursionMm: 7,
+  rvWallExcursionMm: 5.5,
   tricuspidAnnularExcursionMm: 22,
   /** Depth to which the septum is pressed into the left ventricle. */
   septalFlatteningMm: 0,
@@ -45,6 +45,6 @@ export const NORMAL_PARAMETERS = {
   ivcDiameterMm: 18,
   /** Fraction of the diameter that is lost at the peak of a sniff. */
   ivcCollapseFraction: 0.68,
-  /** 0 leaves the infrarenal aorta normal. */
+  /** Of the lumen; 0 leaves the infrarenal aorta normal. */
   aneurysmDiameterMm: 0,
 };

@@ -30,6 +30,8 @@ export function createChamberDistances({ valveFrames }) {
       min(createDownstreamSide(mitral), 'lvOutflow'),
       createUpstreamSide(aortic),
     ),
+    // An apical tracing leaves out the outflow tract.
+    lvTracedCavity: max('lvInflowTract', createDownstreamSide(mitral)),
     laChamber: max(
       min('leftAtrium', max('leftVentricle', negate('lvOutflow'))),
       createUpstreamSide(mitral),

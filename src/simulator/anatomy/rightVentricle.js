@@ -1,12 +1,24 @@
 // Heart frame, mm, at end-diastole. The cavity is an envelope minus the LV wall,
 // which gives the ventricles their shared septum.
-import { X, Y, Z, add, mix, multiply, ramp, subtract } from './expressions';
+import {
+  X,
+  Y,
+  Z,
+  abs,
+  add,
+  max,
+  mix,
+  multiply,
+  ramp,
+  subtract,
+} from './expressions';
 import { translatePoint } from './frames';
 import { SEPTAL_DIRECTION } from './heartLayout';
 import {
   createDownstreamSide,
   createEllipsoid,
   createReference,
+  createSphere,
   createTube,
 } from './shapes';
 
@@ -54,7 +66,7 @@ export function getRvNodes(parameters, layout) {
 
 /** Inward systolic motion of the free wall: greatest at the margin, none at the valves. */
 function createWallMotion({ rvWallExcursionMm }) {
-  const outflowWeight = mix(1, 0.55, ramp(-20, 5, X));
+  const outflowWeight = mix(1, 0.65, ramp(-20, 5, X));
   const inferiorWeight = mix(1, 0.45, ramp(26, 8, Y));
   const annulusWeight = ramp(
     -6,
@@ -128,6 +140,14 @@ export function createRightVentricle(parameters, layout) {
       subtract: ['lvWall', createReference('aorticWall', 0.6)],
       subtractBlend: 3,
     },
+    // The fibrous, fatty groove around the valve.
+    tricuspidGroove: max(
+      subtract(abs(createDownstreamSide(valveFrames.tricuspid)), 3),
+      createSphere(
+        getValvePoint('tricuspid', [0, -8, 0]),
+        tricuspidRadiiMm[1] + 4,
+      ),
+    ),
     rvMuscleBands: {
       blend: 2,
       parts: [

@@ -38,6 +38,7 @@ const LV_WALL_LEVEL_DB = add(
   multiply(-7, 'fibreAlignment'),
   multiply(9, createNoise([12, 12, 16], 2)),
 );
+const THIN_WALL_LEVEL_DB = mix(-29, -13, ramp(2, -2, 'tricuspidGroove'));
 // The pericardium is brightest behind the LV, where it meets the lung.
 const PERICARDIAL_LEVEL_DB = add(
   mix(-2, -15, ramp(-5, 35, Y)),
@@ -47,7 +48,7 @@ const PERICARDIAL_LEVEL_DB = add(
 // The portal vein has a bright fibrous sheath, and systemic veins have almost no wall.
 const VESSEL_EDGE_LEVEL_DB = add(
   -20,
-  multiply(8, ramp(4, 2, min('arteries', 'portalVein'))),
+  multiply(6.5, ramp(4, 2, min('arteries', 'portalVein'))),
 );
 const BONE_EDGE_LEVEL_DB = mix(-7, -18, 'cartilageFraction');
 
@@ -73,7 +74,11 @@ export const HEART_TEXTURES = [
   ],
   [
     defineField('aorticRootWall', max('aorticWall', subtract(Z, 8))),
-    defineField('lvWallLevel', LV_WALL_LEVEL_DB, [-52, -8]),
+    defineField(
+      'wallLevel',
+      mix(LV_WALL_LEVEL_DB, THIN_WALL_LEVEL_DB, ramp(0, 3, 'lvWall')),
+      [-52, -8],
+    ),
     defineField('pericardialLevel', PERICARDIAL_LEVEL_DB, [-30, 0]),
     // The fraction of the heart's displacement that adjacent tissue follows.
     defineField('motionCoupling', ramp(26, 0, 'pericardium'), [0, 1]),

@@ -5,6 +5,7 @@
 // textureDb    amplitude of the slow variation of that echo
 // edge         specular echo from the boundary
 // roughnessMm  irregularity of the boundary
+// isBlurCompensated  grown by the blur of its own edge, so that callipers read its true size
 // attenuation  two-way loss in dB/cm; omitted if the layer only names tissue
 import {
   abs,
@@ -87,14 +88,14 @@ export const TISSUE_LAYERS = [
   {
     labelField: 'thinWallIndex',
     distance: insidePericardium('myocardium'),
-    levelDb: -28,
+    levelDb: 'wallLevel',
     textureDb: 6,
     attenuation: 1.3,
   },
   {
     labelField: 'lvWallIndex',
     distance: insidePericardium('lvWall'),
-    levelDb: 'lvWallLevel',
+    levelDb: 'wallLevel',
     textureDb: 6.5,
     edge: createEdge(-27, 0.7),
     attenuation: 1.3,
@@ -115,6 +116,7 @@ export const TISSUE_LAYERS = [
     distance: min('heartBlood', 'vessels'),
     levelDb: -57,
     roughnessMm: 0.9,
+    isBlurCompensated: true,
     edge: createEdge('bloodEdgeLevel', 0.7),
     attenuation: 0.5,
   },

@@ -29,7 +29,7 @@ float getLeafletDistance(vec3 p, vec2 radii, float coaptationDistance, LeafletPr
   vec2 freeEdge = tip + rotateAboutHinge(vec2(0., profile.coaptationLength + 6. * openness * (1. - spanFraction)), profile.freeEdgeAngle);
 
   float nearest = min(
-    min(getSegmentDistance(point, vec2(-1.5, 0.), firstThird), getSegmentDistance(point, firstThird, secondThird)),
+    min(getSegmentDistance(point, vec2(-.3, -.6), firstThird), getSegmentDistance(point, firstThird, secondThird)),
     min(getSegmentDistance(point, secondThird, tip), getSegmentDistance(point, tip, freeEdge)));
   return nearest - profile.tipThickening * computeRamp(10., 2., distance(point, freeEdge));
 }

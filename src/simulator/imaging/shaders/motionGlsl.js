@@ -1,6 +1,7 @@
 // The primitives never move. One inverse deformation maps a point at the current
 // time to its end-diastolic position, so walls thicken and speckle moves with them.
 import { IVC_JUNCTION } from '../../anatomy/atria';
+import { SEPTAL_DIRECTION } from '../../anatomy/heartLayout';
 import { compileExpression } from '../compiler/compileExpression';
 import {
   formatRotation,
@@ -8,6 +9,9 @@ import {
   formatVector,
 } from '../compiler/formatGlsl';
 import { MOTION_STATE_GLSL } from './motionStateGlsl';
+
+/** Inward motion of the lateral tricuspid annulus per mm of descent. */
+const TRICUSPID_SLOPE = 0.4;
 
 const compileConstants = ({ parameters, layout }) => /* glsl */ `
 const vec3 HEART_ORIGIN = ${formatVector(
@@ -29,8 +33,10 @@ const float MITRAL_EXCURSION = ${formatScalar(
   parameters.mitralAnnularExcursionMm,
 )};
 const float TRICUSPID_EXCURSION = ${formatScalar(
-  parameters.tricuspidAnnularExcursionMm,
+  parameters.tricuspidAnnularExcursionMm / Math.hypot(1, TRICUSPID_SLOPE),
 )};
+const float TRICUSPID_SLOPE = ${formatScalar(TRICUSPID_SLOPE)};
+const vec2 SEPTAL_DIRECTION = ${formatVector(SEPTAL_DIRECTION, 2)};
 const float ATRIAL_ROOF = ${formatScalar(
   -52 -
     2 *
@@ -55,8 +61,10 @@ vec3 invertLongitudinalMotion(vec3 p) {
   float atrialWeight = (p.z - ATRIAL_ROOF) / (ANNULUS_LEVEL - ATRIAL_ROOF + descent);
   descent *= clamp(min(ventricularWeight, atrialWeight), 0., 1.) * computeRamp(0., 42., distance(p, IVC_TETHER));
   p.z -= descent;
+  // The lateral tricuspid annulus heads for the apex, so the annulus also shortens.
+  p.xy += descent * TRICUSPID_SLOPE * computeRamp(30., 60., dot(p.xy, SEPTAL_DIRECTION)) * SEPTAL_DIRECTION;
   // The base and the posterior wall also swing anteriorly; the RV free wall does not.
-  float swing = .12 + .2 * computeRamp(36., 16., p.z) * computeRamp(-25., 12., p.y);
+  float swing = .06 + .25 * computeRamp(32., 15., p.z) * computeRamp(-25., 12., p.y);
   p.y -= descent * swing * computeRamp(66., 42., p.y) * (1. - rightWeight);
   return p;
 }
@@ -73,7 +81,7 @@ vec3 invertRadialMotion(vec3 p) {
   float restRadius = LV_RADIUS * sqrt(max(1. - height * height, 0.));
   // The fibrous base does not contract, and extends further on the outflow side.
   float outflowShift = OUTFLOW_DELAY_MM * computeRamp(0., 22., radial.y);
-  float activation = contraction * computeRamp(outflowShift - 10., 18. + .45 * outflowShift, p.z)
+  float activation = contraction * computeRamp(outflowShift - 10., 18. + .1 * outflowShift, p.z)
     * (1. - getAkinesia(vec3(LV_CENTER.xy + radial * (restRadius / radius), p.z)));
 
   float scale = 1. - LV_SHORTENING * activation, cavityRadius = restRadius * scale;

@@ -40,9 +40,10 @@ const compileLayer = ({
   levelDb,
   textureDb = 0,
   roughnessMm,
+  isBlurCompensated,
   edge,
 }) => `
-d = ${compileExpression(distance)};
+d = ${compileExpression(distance)}${isBlurCompensated ? ' - blurMm' : ''};
 material = mix(material, vec3(${compileAmplitude(levelDb)}, ${formatScalar(
   textureDb,
 )}, 0.), getCoverage(d${
@@ -64,6 +65,7 @@ uniform float uNoiseSeed;
 out vec4 outColor;
 
 const float FINE_TEXTURE_CELL_MM = 2.5, SPECULAR_TEXTURE_DB = 9., ENDOCARDIAL_LEVEL_DB = -21.;
+const float PULSE_BLUR_MM = .35, BLUR_PER_SAMPLE = .7;
 // Gives each complex pair unit power.
 const float SIGNAL_SCALE = 2.449;
 
@@ -90,10 +92,12 @@ void main() {
   // material is (diffuse amplitude, texture in dB, specular amplitude).
   vec3 material = vec3(0.);
   float d;
+  // Distances are end-diastolic, so each spans more of the LV wall as it thickens.
+  float blurMm = (PULSE_BLUR_MM + BLUR_PER_SAMPLE * uDepth / uImageSize.y) * (lvWall < 0. ? 1. - .35 * contraction : 1.);
   ${TISSUE_LAYERS.filter(layer => layer.levelDb)
     .map(compileLayer)
     .join('')}
-  material.z += computeSquare(texelFetch(uThinStructures, ivec2(gl_FragCoord.xy), 0).r) * computeRamp(2.2, 1., heartBlood);
+  material.z += computeSquare(texelFetch(uThinStructures, ivec2(gl_FragCoord.xy), 0).r) * computeRamp(2.8, 1.6, heartBlood);
   float variation = .78 * (noise.y + coarseTexture);
   float amplitude = material.x * convertToAmplitude(material.y * variation) + material.z * convertToAmplitude(SPECULAR_TEXTURE_DB * variation);
 
