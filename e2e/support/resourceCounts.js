@@ -37,6 +37,8 @@ export async function countResources(page) {
     window.glTrace.programs.length = 0;
   });
   const client = await page.context().newCDPSession(page);
+  // DOM objects are freed by the collection after the one that frees their wrappers.
+  await client.send('HeapProfiler.collectGarbage');
   await client.send('HeapProfiler.collectGarbage');
   const { nodes, jsEventListeners } = await client.send(
     'Memory.getDOMCounters',
