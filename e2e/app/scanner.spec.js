@@ -1,5 +1,10 @@
 import { showView, waitForLabReady } from '../support/probeLab';
-import { readAdjusterValue, selectMode, steerCursor } from '../support/scanner';
+import {
+  readAdjusterValue,
+  selectMode,
+  steerCursor,
+  stepModeControl,
+} from '../support/scanner';
 import { expect, test } from '../support/test';
 import { dragFinger, getCenter } from '../support/touch';
 
@@ -31,6 +36,16 @@ test('the colour box and the PW gate are placed by touch', async ({
     const grip = await getCenter(page.getByTestId('colour-box-grip'));
     await dragFinger(page, grip, { x: grip.x + 60, y: grip.y });
     expect((await readBox()).widthDeg).toBeGreaterThan(initialBox.widthDeg + 5);
+  });
+
+  await test.step('a baseline shift moves both Nyquist limits', async () => {
+    await stepModeControl(page, 'baseline', -1);
+    await expect(page.getByTestId('colour-bar')).toHaveText('+72 cm/s−48');
+  });
+
+  await test.step('a tap in colour still names a structure', async () => {
+    await page.getByTestId('steering-layer').tap();
+    await expect(page.getByTestId('structure-name')).toBeVisible();
   });
 
   await test.step('slow drags bring the gate within 1 mm and 0.5°', async () => {

@@ -41,6 +41,18 @@ test('a screen reader lowers the colour scale, and the probe stays adjustable', 
   );
 });
 
+test('a shifted baseline extends the scale in one direction', async () => {
+  await openMode('apical-4-chamber', 'colour');
+  await pressTestId('mode-control-baseline');
+  adjustValue('baseline-slider', -2);
+  expect(getValueText('baseline-slider')).toBe('Down 2');
+  await pressTestId('mode-control-close');
+  // 60 cm/s and two steps of 20%.
+  expect(screen.getByTestId('mode-control-scale')).toHaveAccessibleName(
+    'Scale: 84 cm/s',
+  );
+});
+
 test('going to a site names it and finds the view', async () => {
   await openMode('apical-4-chamber', 'tdi');
   await pressTestId('mode-control-site');

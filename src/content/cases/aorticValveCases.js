@@ -2,7 +2,7 @@ export const AORTIC_VALVE_CASES = [
   {
     id: 'moderate-aortic-stenosis',
     name: 'Moderate aortic stenosis',
-    shortName: 'Moderate AS',
+    shortName: 'Mod. AS',
     summary: 'A thickened valve with a raised gradient',
     sex: 'male',
     ageYears: 71,

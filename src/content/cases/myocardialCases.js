@@ -132,7 +132,7 @@ export const MYOCARDIAL_CASES = [
   {
     id: 'hypertensive-heart',
     name: 'Hypertensive heart',
-    shortName: 'Hypertensive',
+    shortName: 'HTN',
     summary: 'Thick walls and slow relaxation',
     sex: 'female',
     ageYears: 68,

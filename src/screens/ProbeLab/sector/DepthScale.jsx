@@ -13,6 +13,8 @@ const NUMBER_OFFSET = 19;
 const NUMBER_FONT_SIZE = 12;
 const NUMBER_BASELINE_OFFSET = 4;
 const NUMBER_HALF_WIDTH = 10;
+/** At a smaller scale, numbers 5 cm apart would overlap. */
+const MIN_NUMBERED_POINTS_PER_MM = 0.55;
 const MARKER_OFFSET = { x: 26, y: 6 };
 const MARKER_RADIUS = 4.5;
 
@@ -41,7 +43,7 @@ function Tick({ layout, depthCm, rangeMm, isNumbered }) {
         stroke={isNumbered ? colors.textMuted : colors.borderStrong}
         strokeWidth={1.25}
       />
-      {isNumbered && (
+      {isNumbered && layout.pointsPerMm >= MIN_NUMBERED_POINTS_PER_MM && (
         <Text
           x={number.x - overflow}
           y={number.y - overflow + NUMBER_BASELINE_OFFSET}

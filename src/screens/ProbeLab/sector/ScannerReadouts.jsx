@@ -8,6 +8,8 @@ import { useLabSelector } from '../session/LabSessionContext';
 import { useSectorLayout } from './useSectorLayout';
 
 const MAX_FONT_SCALE = 1.3;
+/** In points. A narrower sector has room only for the tag. */
+const MIN_READOUT_WIDTH = 160;
 
 /** The "Simulated" tag and the scanner's settings, in the two corners that the sector leaves empty. */
 export function ScannerReadouts() {
@@ -17,6 +19,7 @@ export function ScannerReadouts() {
     state => getCase(state.caseId).timing.heartRateBpm,
   );
   const width = useSectorLayout()?.width;
+  const isNarrow = width < MIN_READOUT_WIDTH;
   const readouts = [
     `${heartRateBpm} bpm`,
     DEPTH_CONTROL.formatValue(depthMm),
@@ -33,7 +36,7 @@ export function ScannerReadouts() {
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={tw`text-right text-xs`}
       >
-        {readouts.filter(Boolean).join('\n')}
+        {!isNarrow && readouts.filter(Boolean).join('\n')}
       </AppText>
     </View>
   );

@@ -51,9 +51,14 @@ function ModeControls({ mode }) {
   const session = useLabSession();
   const isFreePractice = useLabSelector(selectIsFreePractice);
   const hasSniff = useLabSelector(selectHasSniff);
-  const controls = useMemo(() => listModeControls(mode), [mode]);
-  const [openControl, setOpenControl] = useState(null);
-  const closeControl = useCallback(() => setOpenControl(null), []);
+  const baselineShift = useLabSelector(state => state.baselineShifts[mode]);
+  const controls = useMemo(
+    () => listModeControls(mode, baselineShift),
+    [mode, baselineShift],
+  );
+  const [openControlId, setOpenControlId] = useState(null);
+  const closeControl = useCallback(() => setOpenControlId(null), []);
+  const openControl = controls.find(({ id }) => id === openControlId);
 
   if (openControl) {
     return <OpenControl control={openControl} onClose={closeControl} />;
@@ -65,7 +70,7 @@ function ModeControls({ mode }) {
         <ControlButton
           key={control.id}
           control={control}
-          onPress={() => setOpenControl(control)}
+          onPress={() => setOpenControlId(control.id)}
         />
       ))}
       {hasSniff && (

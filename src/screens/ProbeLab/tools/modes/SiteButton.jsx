@@ -9,7 +9,10 @@ import { OptionRow } from '../OptionRow';
 import { listSites, moveToSite } from './modeActions';
 import { SettingButton } from './SettingButton';
 
-/** The named place that the cursor or box is on, and a sheet of the others in this view. */
+/** The longest site name, in characters, that a phone's mode bar fits on one line. */
+const MAX_ONE_LINE_LENGTH = { portrait: 16, landscape: 9 };
+
+/** The named site that the cursor or box is on, and a sheet of the others in this view. */
 export function SiteButton() {
   const session = useLabSession();
   const siteId = useLabSelector(state => state.isOnSite && state.siteId);
@@ -25,6 +28,10 @@ export function SiteButton() {
     return null;
   }
 
+  const valueText = sites.find(({ id }) => id === siteId)?.name ?? 'Choose';
+  const maxNameLength =
+    MAX_ONE_LINE_LENGTH[isLandscape ? 'landscape' : 'portrait'];
+
   function chooseSite(chosenSiteId) {
     setIsOpen(false);
     moveToSite(session, chosenSiteId);
@@ -35,8 +42,8 @@ export function SiteButton() {
       <SettingButton
         testID="mode-control-site"
         label="Site"
-        valueText={sites.find(({ id }) => id === siteId)?.name ?? 'Choose'}
-        isLabelHidden={isLandscape && !isTablet && Boolean(siteId)}
+        valueText={valueText}
+        isLabelHidden={!isTablet && valueText.length > maxNameLength}
         onPress={() => setIsOpen(true)}
         style={tw`shrink`}
       />

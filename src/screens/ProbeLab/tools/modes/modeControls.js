@@ -31,7 +31,18 @@ function createOptionControl({
   };
 }
 
-const createScaleControl = mode =>
+/** With a shifted baseline, the scale is named by the fastest velocity that it shows. */
+function formatScale(mode, scaleMps, baselineShift) {
+  const limitText = formatVelocity(
+    mode,
+    scaleMps * (1 + Math.abs(baselineShift)),
+  );
+  return `${baselineShift === 0 ? '±' : ''}${limitText} ${
+    getVelocityUnit(mode).name
+  }`;
+}
+
+const createScaleControl = (mode, baselineShift) =>
   createOptionControl({
     id: 'scale',
     label: 'Scale',
@@ -40,8 +51,7 @@ const createScaleControl = mode =>
     getChanges: ({ scalesMps }, scaleMps) => ({
       scalesMps: { ...scalesMps, [mode]: scaleMps },
     }),
-    formatOption: scaleMps =>
-      `±${formatVelocity(mode, scaleMps)} ${getVelocityUnit(mode).name}`,
+    formatOption: scaleMps => formatScale(mode, scaleMps, baselineShift),
   });
 
 function formatBaseline(stepCount) {
@@ -79,9 +89,9 @@ const SWEEP_CONTROL = createOptionControl({
 });
 
 /** The StepSlider controls that `mode` has. */
-export const listModeControls = mode => [
+export const listModeControls = (mode, baselineShift) => [
   ...(mode in SCALE_OPTIONS_MPS
-    ? [createScaleControl(mode), createBaselineControl(mode)]
+    ? [createScaleControl(mode, baselineShift), createBaselineControl(mode)]
     : []),
   ...(isStripMode(mode) ? [SWEEP_CONTROL] : []),
 ];
