@@ -112,3 +112,30 @@ for (const { id: caseId, haemodynamics } of CASES) {
     );
   });
 }
+
+for (const [caseId, siteId, startEvent, measurementId] of [
+  ['mitral-stenosis', 'mitral-valve', 'ePeak', 'pressureHalfTime'],
+  [
+    'aortic-regurgitation',
+    'aortic-regurgitation',
+    'inflowOpening',
+    'arPressureHalfTime',
+  ],
+]) {
+  test(`${caseId}: the slope of the envelope gives the pressure half-time within 15%`, async () => {
+    const strip = await readStrip(harness, getSiteState(siteId, caseId));
+    const { speeds, peakMps } = traceEnvelope(strip, 1, [
+      startEvent,
+      'atrialOnset',
+    ]);
+    const fallMpsPerMs =
+      (peakMps - speeds.at(-1)) /
+      (1000 * strip.secondsPerPixel * speeds.length);
+    expectWithin(
+      0.15,
+      (peakMps * (1 - Math.SQRT1_2)) / fallMpsPerMs,
+      getDopplerGroundTruth(caseId)[measurementId],
+      measurementId,
+    );
+  });
+}

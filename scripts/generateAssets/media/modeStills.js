@@ -6,7 +6,6 @@ import { DEFAULT_MODE_SETTINGS } from '../../../src/simulator/imaging/modes/mode
 
 // A strip ends just after the start of this beat, so that it shows whole beats.
 const STRIP_END_BEAT = 3.04;
-const PEAK_EJECTION_PHASE = 0.22;
 
 const setScale = (mode, scaleMps) => ({
   scalesMps: { ...DEFAULT_MODE_SETTINGS.scalesMps, [mode]: scaleMps },
@@ -80,13 +79,6 @@ const ROWS = [
     'pulmonary-hypertension',
     { phase: 'midSystole' },
   ],
-  [
-    'colour-aortic-stenosis',
-    'Colour Doppler in aortic stenosis',
-    'aortic-colour',
-    'severe-aortic-stenosis',
-    { phase: PEAK_EJECTION_PHASE },
-  ],
   ['pw-lvot', 'PW Doppler in the LVOT', 'lvot', 'normal'],
   [
     'pw-lvot-aliased',
@@ -94,12 +86,6 @@ const ROWS = [
     'lvot',
     'normal',
     { settings: setScale('pw', 0.6) },
-  ],
-  [
-    'pw-lvot-severe-aortic-stenosis',
-    'PW Doppler in the LVOT in aortic stenosis',
-    'lvot',
-    'severe-aortic-stenosis',
   ],
   [
     'pw-mitral-inflow',
@@ -114,34 +100,16 @@ const ROWS = [
     'hypertensive-heart',
   ],
   [
-    'pw-mitral-inflow-restrictive',
-    'Restrictive mitral inflow',
-    'mitral-inflow',
-    'dilated-cardiomyopathy',
-  ],
-  [
     'tdi-septal',
     'Tissue Doppler of the septal annulus',
     'septal-annulus',
     'normal',
   ],
   [
-    'tdi-septal-hypertensive',
-    'Tissue Doppler with impaired relaxation',
-    'septal-annulus',
-    'hypertensive-heart',
-  ],
-  [
     'cw-aortic-normal',
     'CW Doppler of a normal aortic valve',
     'aortic-valve',
     'normal',
-  ],
-  [
-    'cw-moderate-aortic-stenosis',
-    'CW Doppler in moderate aortic stenosis',
-    'aortic-valve',
-    'moderate-aortic-stenosis',
   ],
   [
     'cw-aortic-stenosis',
@@ -166,12 +134,6 @@ const ROWS = [
     'CW Doppler in mitral stenosis',
     'mitral-valve',
     'mitral-stenosis',
-  ],
-  [
-    'cw-mitral-regurgitation',
-    'CW Doppler in mitral regurgitation',
-    'mitral-regurgitation',
-    'mitral-regurgitation',
   ],
   [
     'cw-tricuspid-regurgitation',

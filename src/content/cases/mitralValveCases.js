@@ -79,7 +79,7 @@ export const MITRAL_VALVE_CASES = [
       earlyRelaxationFraction: 0.68,
     },
     haemodynamics: {
-      mitralValveAreaCm2: 5.3,
+      mitralValveAreaCm2: 4.9,
       mitralRegurgitantFraction: 0.53,
       tricuspidRegurgitantVolumeMl: 5,
       leftAtrialPressureMmHg: 20,

@@ -8,7 +8,7 @@ import {
 } from './motionCurves';
 import { createCurve, sampleCurve, wrapPhase } from './periodicCurve';
 
-export const MILLISECONDS_PER_SECOND = 1000;
+const MILLISECONDS_PER_SECOND = 1000;
 
 /**
  * Tabulates one heartbeat for `timingOverrides` (see NORMAL_TIMING).

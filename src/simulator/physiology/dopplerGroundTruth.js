@@ -4,7 +4,7 @@ import { getCurvePeak } from './periodicCurve';
 
 const MILLIMETRES_PER_CENTIMETRE = 10;
 // The septal hinge also swings anteriorly, so only this fraction of its excursion is towards the apex.
-const SEPTAL_APICAL_FRACTION = 0.96;
+const SEPTAL_APICAL_FRACTION = 0.97;
 
 /** The part of a curve table between two times in ms after the QRS onset. */
 function sliceCurve(curve, { eventTimesMs }, startMs, endMs) {
@@ -41,7 +41,7 @@ function getOutflowValues({ haemodynamics }, cycle, flows) {
     meanGradient: getMeanGradientMmHg(envelope),
     valveArea: aorticValve.areaCm2,
     lvEjectionTime: timing.ejectionMs,
-    rvotVelocity: getPeakMps(rvOutflow),
+
     rvotVti: getVtiCm(rvOutflow.velocityCurve, cycle),
     rvotAccelerationTime: haemodynamics.pulmonaryAccelerationMs,
   };

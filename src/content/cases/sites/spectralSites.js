@@ -23,7 +23,7 @@ export const PW_SITES = {
   'mitral-inflow': {
     name: 'Mitral inflow',
     viewIds: APICAL_MITRAL_VIEW_IDS,
-    getPoint: getApicalPoint('mitralCenter', 23),
+    getPoint: getApicalPoint('mitralLeafletTips', 8),
     flowId: 'mitralInflow',
     direction: 1,
   },

@@ -12,7 +12,7 @@ export const isStripMode = mode => mode === 'm-mode' || isSpectralMode(mode);
 /** Whether `mode` listens at one depth only. */
 export const isGatedMode = mode => mode === 'pw' || mode === 'tdi';
 
-export const GATE_LENGTH_MM = { pw: 4, tdi: 6 };
+const GATE_LENGTH_MM = { pw: 4, tdi: 6 };
 
 /** The velocity at either edge of the display while the baseline is central, in ascending order. */
 export const SCALE_OPTIONS_MPS = {

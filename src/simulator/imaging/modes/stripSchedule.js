@@ -6,7 +6,7 @@ export const STRIP_COLUMN_COUNT = 512;
 /** A live strip is extended by this many columns at once, ahead of the clock and behind the erase bar. */
 export const BLOCK_COLUMN_COUNT = 16;
 // After a longer gap, one redraw of the whole strip is cheaper.
-const MAX_BLOCKS_PER_FRAME = 8;
+const MAX_BLOCKS_PER_FRAME = 24;
 
 // A live strip keeps what it recorded while the probe, the cursor or the gain changes, as a scanner does.
 const AXIS_KEYS = [

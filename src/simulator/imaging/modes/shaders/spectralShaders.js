@@ -72,7 +72,7 @@ uniform float uWallFilter, uLaminarFill, uBandFraction, uClickPower, uGain;
 
 const float ROW_COUNT = ${formatScalar(STRIP_ROW_COUNT)};
 const float DYNAMIC_RANGE_DB = 28., PEAK_LEVEL_DB = 1.5, NOISE_POWER = .0032;
-const float EDGE_SPAN_FRACTION = .008, TURBULENT_FILL = .6, CLICK_REACH_MPS = .5;
+const float EDGE_SPAN_FRACTION = .0065, TURBULENT_FILL = .6, CLICK_REACH_MPS = .5;
 // A continuous beam adds up everything on its line; this many samples give full brightness.
 const float CONTINUOUS_SAMPLE_COUNT = 9.;
 // Slow eddies and wall motion leave a ragged band on each side of the wall filter.
