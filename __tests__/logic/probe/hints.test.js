@@ -119,6 +119,14 @@ describe('hysteresis', () => {
     );
   });
 
+  test('a slide ends within 1 mm of the target', () => {
+    const angles = { rotationDeg: 2, tiltDeg: 2 };
+    const slideHint = getHintAtOffset('plax', { ...angles, x: 5 });
+    expect(
+      getHintAtOffset('plax', { ...angles, x: 0.8 }, slideHint).action,
+    ).toBe('rotate');
+  });
+
   test('the hold ends when the score falls below 90', () => {
     const holdHint = getHint(PLAX.pose, PLAX);
     expect(getHintAtOffset('plax', { x: 4 }, holdHint).action).toBe('slide');

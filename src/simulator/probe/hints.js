@@ -30,6 +30,9 @@ const COARSE_ROTATION_DEG = 20;
 const KEEP_ACTION_RATIO = 0.25;
 const MAX_COST_POINTS = 20;
 
+// A finger cannot correct a smaller error.
+const SLIDE_RESOLUTION_MM = 1;
+
 const KEEP_BEARING_DEG = 35;
 // Near a half turn either direction is as short, so the previous one is kept.
 const KEEP_TURN_DEG = 165;
@@ -48,11 +51,9 @@ function getActionCosts(error, { toleranceMm, toleranceDeg }) {
   // The step buttons move by 1°, so half a degree cannot be corrected.
   const getAngleCost = errorDeg =>
     getLostPoints(Math.ceil(Math.abs(errorDeg) - 0.5), toleranceDeg);
+  const slideMm = error.distanceMm > SLIDE_RESOLUTION_MM ? error.distanceMm : 0;
   return {
-    slide: Math.min(
-      getLostPoints(error.distanceMm, toleranceMm),
-      MAX_COST_POINTS,
-    ),
+    slide: Math.min(getLostPoints(slideMm, toleranceMm), MAX_COST_POINTS),
     rotate: Math.min(getAngleCost(error.rotationDeg), MAX_COST_POINTS),
     tilt: Math.min(getAngleCost(error.tiltDeg), MAX_COST_POINTS),
   };
