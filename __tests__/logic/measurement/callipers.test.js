@@ -7,9 +7,8 @@ import {
   undoCalliperChange,
 } from '../../../src/screens/ProbeLab/tools/measure/callipers/calliperActions';
 import {
-  endCalliperDrag,
+  createCalliperDrag,
   handleCalliperTap,
-  startCalliperDrag,
 } from '../../../src/screens/ProbeLab/tools/measure/callipers/calliperTouches';
 import { listHandles } from '../../../src/screens/ProbeLab/tools/measure/callipers/handles';
 import { createProjection } from '../../../src/screens/ProbeLab/tools/measure/callipers/projection';
@@ -117,9 +116,18 @@ describe('a calliper', () => {
 
   test('is not drawn by a drag that a second finger interrupts', () => {
     const session = createMeasuringSession();
-    startCalliperDrag(session, TOP)(BOTTOM);
-    endCalliperDrag(session, false);
+    const drag = createCalliperDrag(session, TOP);
+    drag.move(MIDDLE);
+    drag.cancel();
+    drag.move(BOTTOM);
+    drag.finish();
     expect(selectActiveCalliper(session.getState())).toBeNull();
+  });
+
+  test('takes a slip of the finger as a tap, which places a 56 point line', () => {
+    const session = createMeasuringSession();
+    dragThrough(session, [MIDDLE, { x: 184, y: 140 }]);
+    expect(readDistanceCm(session)).toBeCloseTo(2.8);
   });
 
   test('can start on the end of another once the tool is pressed again, and a tap selects the first', () => {

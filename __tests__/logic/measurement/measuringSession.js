@@ -2,10 +2,7 @@ import { getSiteState } from '../../../src/content/cases/cursorPlacement';
 import { getViewTarget } from '../../../src/content/views';
 import { createLabSession } from '../../../src/screens/ProbeLab/session/createLabSession';
 import { nameActiveCalliper } from '../../../src/screens/ProbeLab/tools/measure/callipers/calliperActions';
-import {
-  endCalliperDrag,
-  startCalliperDrag,
-} from '../../../src/screens/ProbeLab/tools/measure/callipers/calliperTouches';
+import { createCalliperDrag } from '../../../src/screens/ProbeLab/tools/measure/callipers/calliperTouches';
 import { createProjection } from '../../../src/screens/ProbeLab/tools/measure/callipers/projection';
 import {
   freezeImage,
@@ -33,8 +30,9 @@ export const createPhoneSession = overrides =>
 
 /** Drags one finger through `touches`, in viewport points. */
 export function dragThrough(session, [start, ...touches]) {
-  touches.forEach(startCalliperDrag(session, start));
-  endCalliperDrag(session, true);
+  const drag = createCalliperDrag(session, start);
+  touches.forEach(drag.move);
+  drag.finish();
 }
 
 /** Draws over `points`, in the picture's own coordinates; a single point is approached from beside it. */

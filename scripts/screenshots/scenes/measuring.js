@@ -61,10 +61,7 @@ export const MEASURING_SCENES = [
   createPracticeScene('named', 'plax', measureLv),
   createPracticeScene('report', 'plax', async page => {
     await measureLv(page);
-    // A tablet shows the report beside the image.
-    if (await page.getByTestId('report-button').isVisible()) {
-      await tapAll(page, ['report-button']);
-    }
+    await tapAll(page, ['report-button']);
   }),
   createPracticeScene('border', 'apical-4-chamber', async page => {
     await tapAll(page, ['calliper-button']);

@@ -3,7 +3,8 @@
 // - where it is made: viewIds and modes (best first), toolIds, and optionally a cine `moment` and a cursor `siteId`;
 // - what it reads: quantityId, unit, decimals, and `extraOutputs`, further calculator inputs by quantity id;
 // - how it is graded: `tolerance` (in its unit) or `relativeTolerance`, positionToleranceMm,
-//   getTrueValue(caseId), which is null if the case lacks it, and getPoints(scan).
+//   getTrueValue(caseId), which is null if the case lacks it, getPoints(scan), and getBestReading(caseId)
+//   if a perfect calliper cannot read the true value.
 import { roundToDecimals } from '../../calculation/rounding';
 import { convertUnit } from '../../calculation/units';
 import { getCaseCycle } from '../../content/cases';

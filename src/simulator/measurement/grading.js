@@ -90,14 +90,17 @@ function describePositionFault(definition, calliper) {
   return `${fault} ${definition.placement}`;
 }
 
-export function isWithinTolerance(
-  { tolerance, relativeTolerance },
-  value,
-  trueValue,
-) {
-  return !isGreater(
-    Math.abs(value - trueValue),
-    tolerance ?? relativeTolerance * trueValue,
+/** Whether `value` is near the true value, or near the best that the method can read if that differs. */
+export function isAccurate(definition, caseId, value) {
+  const { tolerance, relativeTolerance, getBestReading } = definition;
+  const isNear = expected =>
+    !isGreater(
+      Math.abs(value - expected),
+      tolerance ?? relativeTolerance * expected,
+    );
+  return (
+    isNear(readTrueValue(definition, caseId)) ||
+    Boolean(getBestReading && isNear(getBestReading(caseId)))
   );
 }
 
@@ -111,7 +114,7 @@ function describeValueFault(definition, calliper) {
     (100 * Math.abs(value - trueValue)) / trueValue,
   );
   return (
-    !isWithinTolerance(definition, value, trueValue) &&
+    !isAccurate(definition, calliper.scan.caseId, value) &&
     `That reads ${errorPercent}% too ${value > trueValue ? 'high' : 'low'}. ${
       definition.placement
     }`

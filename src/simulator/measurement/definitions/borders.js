@@ -21,24 +21,28 @@ function defineBorder({ volumeName, ...definition }) {
   const { viewId, moment } = BORDER_PLANES[definition.id];
   const getBorder = caseId =>
     parsePoints(CHAMBER_BORDERS[caseId][definition.id]);
-  const getAreaCm2 = caseId =>
+  const measureTrueBorder = caseId =>
     measureCalliper({
       toolId: 'border',
       points: getBorder(caseId),
       scan: { mode: '2d' },
-    }).area.value;
+    });
   return {
     viewIds: [viewId],
     moment,
     modes: ['2d', 'colour'],
     toolIds: ['border'],
     positionToleranceMm: 9,
-    relativeTolerance: 0.18,
+    relativeTolerance: 0.15,
     ...(volumeName
       ? { quantityId: 'volume', unit: 'mL', decimals: 0 }
       : { quantityId: 'area', unit: 'cm²', decimals: 1 }),
     getTrueValue: caseId =>
-      volumeName ? getGroundTruth(caseId)[volumeName] : getAreaCm2(caseId),
+      volumeName
+        ? getGroundTruth(caseId)[volumeName]
+        : measureTrueBorder(caseId).area.value,
+    getBestReading: caseId =>
+      measureTrueBorder(caseId)[volumeName ? 'volume' : 'area'].value,
     getPoints({ caseId, pose }) {
       const targetFrame = getProbeFrame(getViewTarget(viewId, caseId).pose);
       const probeFrame = getProbeFrame(pose);

@@ -6,33 +6,17 @@ import {
   convertImageToPolar,
 } from '../../imaging/sectorGeometry';
 import { getProbeFrame } from '../../probe/probeFrame';
-import { getDistance, interpolatePoint } from '../polyline';
 
-const ARTERIAL_WALL_MM = 1.3;
-
-/**
- * `wallMm` moves each end outwards, for a convention that includes the near or the far wall.
- * `mModeOffsetMm` moves both ends deeper on an M-mode.
- */
-function defineLength({
-  lengthId,
-  wallMm = [0, 0],
-  mModeOffsetMm = 0,
-  ...definition
-}) {
+/** `mModeOffsetMm` moves both ends deeper on an M-mode. */
+function defineLength({ lengthId, mModeOffsetMm = 0, ...definition }) {
   const getLength = caseId => getGroundTruth(caseId).lengths[lengthId];
   const { unit = 'cm', moment, momentsOfEnds = [moment, moment] } = definition;
 
   function getImagePoints({ caseId, pose }) {
     const probeFrame = getProbeFrame(pose);
-    const [near, far] = getLength(caseId).endPoints.map(point =>
+    return getLength(caseId).endPoints.map(point =>
       convertBodyToImage(probeFrame, point),
     );
-    const lengthMm = getDistance(near, far);
-    return [
-      interpolatePoint(near, far, -wallMm[0] / lengthMm),
-      interpolatePoint(far, near, -wallMm[1] / lengthMm),
-    ];
   }
 
   function getMModePoints(scan) {
@@ -53,10 +37,7 @@ function defineLength({
     positionToleranceMm: 6,
     getTrueValue(caseId) {
       const length = getLength(caseId);
-      return (
-        length &&
-        convertUnit(length.valueMm + wallMm[0] + wallMm[1], 'mm', unit)
-      );
+      return length && convertUnit(length.valueMm, 'mm', unit);
     },
     getPoints: scan =>
       scan.mode === 'm-mode' ? getMModePoints(scan) : getImagePoints(scan),
@@ -137,7 +118,6 @@ export const LENGTH_DEFINITIONS = [
     id: 'aorticDiameter',
     name: 'Aortic root',
     lengthId: 'aorticSinus',
-    wallMm: [ARTERIAL_WALL_MM, 0],
     viewIds: ['plax'],
     moment: 'endDiastole',
     siteId: 'aortic-m-mode',
@@ -212,7 +192,6 @@ export const LENGTH_DEFINITIONS = [
     id: 'abdominalAortaDiameter',
     name: 'Abdominal aorta',
     lengthId: 'abdominalAorta',
-    wallMm: [ARTERIAL_WALL_MM, ARTERIAL_WALL_MM],
     viewIds: ['abdominal-aorta'],
     referenceId: 'abdominal-aorta-diameter',
     tolerance: 0.4,

@@ -30,6 +30,7 @@ export function FrozenPanel({ isSideBySide, readout = <CalliperReadout /> }) {
   const isMeasuring = useLabSelector(state => state.isMeasuring);
   const hasStrip = useLabSelector(state => isStripMode(state.mode));
   const hasReport = useLabSelector(selectIsFreePractice);
+  const isReportInline = isTablet && isSideBySide;
   useBackAction(useCallback(() => unfreezeImage(session), [session]));
   const readoutHeight =
     READOUT_HEIGHT * Math.min(fontScale, MAX_READOUT_FONT_SCALE);
@@ -47,7 +48,7 @@ export function FrozenPanel({ isSideBySide, readout = <CalliperReadout /> }) {
         {isMeasuring && (
           <>
             <CalliperToolbar>
-              {hasReport && !isTablet && <ReportButton />}
+              {hasReport && !isReportInline && <ReportButton />}
             </CalliperToolbar>
             <View style={[styles.divider, tw`mt-1`]} />
             <ScrollView
@@ -64,7 +65,7 @@ export function FrozenPanel({ isSideBySide, readout = <CalliperReadout /> }) {
             </ScrollView>
           </>
         )}
-        {hasReport && isTablet && (
+        {hasReport && isReportInline && (
           <View style={tw`px-3 pb-3`}>
             <Report />
           </View>

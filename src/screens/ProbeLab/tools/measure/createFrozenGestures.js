@@ -1,56 +1,68 @@
 import { Gesture } from 'react-native-gesture-handler';
 import { isStripMode } from '../../../../simulator/imaging/modes/modeSettings';
 import {
-  endCalliperDrag,
+  createCalliperDrag,
   handleCalliperTap,
-  startCalliperDrag,
 } from './callipers/calliperTouches';
 import { panSector, scaleSector } from './cine/zoomActions';
 
 /** Small, because the last correction of a calliper is only a few points. */
 const ACTIVATION_DISTANCE = 3;
 
-function createCalliperGesture(session) {
-  let followFinger = null;
-  const handleMove = ({ x, y }) => followFinger?.({ x, y });
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .maxPointers(1)
-    .minDistance(ACTIVATION_DISTANCE)
-    .onBegin(({ x, y }) => {
-      followFinger = startCalliperDrag(session, { x, y });
-    })
-    .onStart(handleMove)
-    .onUpdate(handleMove)
-    .onEnd((_, isCompleted) => endCalliperDrag(session, isCompleted));
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .onStart(({ x, y }) => handleCalliperTap(session, { x, y }));
-  return Gesture.Race(drag, tap);
-}
-
-function createZoomGestures(session, panPointerCount) {
+function createZoomGestures(session, { panPointerCount, onStart }) {
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minPointers(panPointerCount)
     .averageTouches(true)
+    .onStart(() => onStart?.())
     .onChange(({ changeX, changeY }) =>
       panSector(session, { x: changeX, y: changeY }),
     );
   const pinch = Gesture.Pinch()
     .runOnJS(true)
+    .onStart(() => onStart?.())
     .onChange(({ scaleChange, focalX, focalY }) =>
       scaleSector(session, scaleChange, { x: focalX, y: focalY }),
     );
   return [pan, pinch];
 }
 
+function createMeasuringGestures(session, mode) {
+  let calliperDrag = null;
+  const handleMove = ({ x, y }) => calliperDrag.move({ x, y });
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .maxPointers(1)
+    .minDistance(ACTIVATION_DISTANCE)
+    .onBegin(({ x, y }) => {
+      calliperDrag = createCalliperDrag(session, { x, y });
+    })
+    .onStart(handleMove)
+    .onUpdate(handleMove)
+    .onEnd((_, isCompleted) =>
+      isCompleted ? calliperDrag.finish() : calliperDrag.cancel(),
+    );
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .onStart(({ x, y }) => handleCalliperTap(session, { x, y }));
+  // The first finger of a pinch may already have begun a calliper.
+  const zoomGestures = isStripMode(mode)
+    ? []
+    : createZoomGestures(session, {
+        panPointerCount: 2,
+        onStart: () => calliperDrag?.cancel(),
+      });
+  return Gesture.Race(Gesture.Simultaneous(drag, ...zoomGestures), tap);
+}
+
 /** A pinch zooms the sector. One finger pans it, unless it is measuring; then two do. */
 export function createFrozenGestures(session, { mode, isMeasuring }) {
+  if (isMeasuring) {
+    return createMeasuringGestures(session, mode);
+  }
   return Gesture.Simultaneous(
-    ...(isMeasuring ? [createCalliperGesture(session)] : []),
-    ...(isStripMode(mode)
-      ? []
-      : createZoomGestures(session, isMeasuring ? 2 : 1)),
+    ...createZoomGestures(session, { panPointerCount: 1 }).map(gesture =>
+      gesture.enabled(!isStripMode(mode)),
+    ),
   );
 }

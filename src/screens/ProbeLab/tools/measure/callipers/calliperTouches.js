@@ -15,6 +15,8 @@ import { createProjection, isInsideRectangle } from './projection';
 
 /** Closer samples of a stroke add only the finger's tremor. */
 const MIN_SAMPLE_SPACING = 3;
+/** A shorter stroke is a tap whose finger slipped. */
+const MIN_STROKE_LENGTH = 8;
 
 function findActiveHandle(state, touch) {
   const calliper = selectActiveCalliper(state);
@@ -47,40 +49,18 @@ function createHandleDrag(state, { index, point }, start) {
 function createStrokeDrag(state, start) {
   const stroke = [start];
   return touch => {
-    if (getDistance(stroke[stroke.length - 1], touch) >= MIN_SAMPLE_SPACING) {
+    const spacing =
+      stroke.length === 1 ? MIN_STROKE_LENGTH : MIN_SAMPLE_SPACING;
+    if (getDistance(stroke[stroke.length - 1], touch) >= spacing) {
       stroke.push(touch);
     }
-    return {
-      activePointIndex: 0,
-      draftCalliper: createCalliper(state, [...stroke, touch]),
-    };
+    return stroke.length === 1
+      ? null
+      : {
+          activePointIndex: 0,
+          draftCalliper: createCalliper(state, [...stroke, touch]),
+        };
   };
-}
-
-/**
- * Begins a drag at `start`: of a handle, or else of a new calliper. Returns a function that follows the finger,
- * or null if `start` is off the picture.
- */
-export function startCalliperDrag(session, start) {
-  const state = session.getState();
-  const handle = findActiveHandle(state, start);
-  if (!handle && !isInsideRectangle(createProjection(state).rectangle, start)) {
-    return null;
-  }
-  const getChanges = handle
-    ? createHandleDrag(state, handle, start)
-    : createStrokeDrag(state, start);
-  return touch => session.setState(getChanges(touch));
-}
-
-/** A drag that did not complete, because a second finger landed, changes nothing. */
-export function endCalliperDrag(session, isCompleted) {
-  const { draftCalliper } = session.getState();
-  if (draftCalliper && isCompleted) {
-    saveCalliper(session, draftCalliper);
-  } else if (draftCalliper) {
-    session.setState({ draftCalliper: null });
-  }
 }
 
 /** A tap selects a point or a calliper. On free space it releases an active line or trace, or else places one. */
@@ -101,4 +81,37 @@ export function handleCalliperTap(session, tap) {
   } else if (isInsideRectangle(rectangle, tap)) {
     placeCalliper(session, tap);
   }
+}
+
+/** A drag from `start`, of a handle or else of a new calliper: `{ move(touch), finish(), cancel() }`. */
+export function createCalliperDrag(session, start) {
+  const state = session.getState();
+  const handle = findActiveHandle(state, start);
+  const getChanges = handle
+    ? createHandleDrag(state, handle, start)
+    : createStrokeDrag(state, start);
+  let isActive =
+    Boolean(handle) ||
+    isInsideRectangle(createProjection(state).rectangle, start);
+
+  return {
+    move(touch) {
+      const changes = isActive && getChanges(touch);
+      if (changes) {
+        session.setState(changes);
+      }
+    },
+    finish() {
+      const { draftCalliper } = session.getState();
+      if (draftCalliper) {
+        saveCalliper(session, draftCalliper);
+      } else if (isActive) {
+        handleCalliperTap(session, start);
+      }
+    },
+    cancel() {
+      isActive = false;
+      session.setState({ draftCalliper: null });
+    },
+  };
 }

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { AppText } from '../../../../../components/AppText';
 import { selectUnitSystem } from '../../../../../redux/features/preferencesSlice';
-import { isWithinTolerance } from '../../../../../simulator/measurement/grading';
+import { isAccurate } from '../../../../../simulator/measurement/grading';
 import { useLabSelector } from '../../../session/LabSessionContext';
 import { compareResult, formatError } from './resultText';
 
@@ -16,16 +16,12 @@ export function ErrorLine({ result }) {
       </AppText>
     );
   }
-  const isAccurate = isWithinTolerance(
-    result.definition,
-    result.value,
-    result.trueValue,
-  );
+  const { definition, caseId, value } = result;
   return (
     <AppText
       testID="result-error"
       variant="caption"
-      tone={isAccurate ? 'success' : 'caution'}
+      tone={isAccurate(definition, caseId, value) ? 'success' : 'caution'}
       isTabular
     >
       {formatError(result, unitSystem)}

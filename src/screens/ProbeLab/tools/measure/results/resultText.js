@@ -13,6 +13,7 @@ import { compareWithReference } from '../../../../../content/references/patientR
 import { createResult } from '../../../../../simulator/measurement/report';
 import { measureCalliper } from '../../../../../simulator/measurement/tools';
 
+const NO_BREAK_SPACE = '\u00a0';
 const NO_VALUE = '–';
 
 /** The first argument is a quantity, or a definition with a `value`. */
@@ -52,9 +53,11 @@ export function formatReading(calliper, unitSystem) {
 export const formatOtherQuantities = (calliper, mainQuantityId, unitSystem) =>
   Object.entries(measureCalliper(calliper))
     .filter(([id]) => id !== mainQuantityId)
-    .map(
-      ([, quantity]) =>
-        `${quantity.label} ${formatQuantity(quantity, unitSystem)}`,
+    .map(([, quantity]) =>
+      `${quantity.label} ${formatQuantity(quantity, unitSystem)}`.replace(
+        / /g,
+        NO_BREAK_SPACE,
+      ),
     )
     .join(' · ');
 
@@ -73,7 +76,7 @@ export function formatError({ definition, value, trueValue }, unitSystem) {
   );
   return `${trueText} · ${
     value === trueValue
-      ? 'spot on'
+      ? 'exact'
       : `${sizeText} ${value > trueValue ? 'over' : 'under'}`
   }`;
 }

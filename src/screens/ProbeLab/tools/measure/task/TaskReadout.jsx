@@ -40,7 +40,7 @@ export function TaskReadout({ onPass }) {
   const isTaskTool =
     findToolId(definition, calliper.scan.mode) === calliper.toolId;
   return (
-    <View style={tw`grow pb-1 pl-4 pr-2`}>
+    <View style={tw`grow py-1 pl-4 pr-2`}>
       <View style={tw`min-h-13 flex-row items-center`}>
         <ReadingText
           calliper={calliper}
