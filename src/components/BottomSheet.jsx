@@ -23,7 +23,7 @@ function SheetPanel({ title, onClose, backdrop, footer, children, testID }) {
     >
       <Pressable
         accessible={false}
-        focusable={false}
+        tabIndex={-1}
         onPress={onClose}
         style={tw`absolute inset-0`}
       />

@@ -108,7 +108,7 @@ export const SUBCOSTAL_VIEWS = [
   {
     id: 'abdominal-aorta',
     name: 'Abdominal aorta',
-    shortName: 'Abdominal aorta',
+    shortName: 'Abd. aorta',
     windowId: 'subcostal',
     toleranceMm: 16,
     toleranceDeg: 14,
