@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Canvas } from '@react-three/fiber';
 import { Asset } from 'expo-asset';
 import Video from 'react-native-video';
 import { clinicalMedia } from '../../src/platform/clinicalMedia';
 import { createFakePageLoader } from '../fakes/createFakePageLoader';
 import { FakeCanvas } from '../fakes/FakeCanvas';
+import { PreviewCanvas } from './PreviewCanvas';
 import { PreviewPagerView } from './PreviewPagerView';
 import { waitForGpu } from './waitForGpu';
 
@@ -23,7 +23,7 @@ function getPageOutcome() {
 export const previewPlatform = {
   storage: AsyncStorage,
   // `?gl=off` spares checks of the other tabs the cost of software rendering.
-  Canvas: query.get('gl') === 'off' ? FakeCanvas : Canvas,
+  Canvas: query.get('gl') === 'off' ? FakeCanvas : PreviewCanvas,
   PagerView: PreviewPagerView,
   Video,
   PageLoader: createFakePageLoader(getPageOutcome),
