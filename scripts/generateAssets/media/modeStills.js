@@ -16,7 +16,13 @@ const ROWS = [
   ['m-mode-lv', 'M-mode of the left ventricle', 'lv-m-mode', 'normal'],
   ['m-mode-mitral', 'M-mode of the mitral valve', 'mitral-m-mode', 'normal'],
   ['m-mode-aortic', 'M-mode of the aortic valve', 'aortic-m-mode', 'normal'],
-  ['m-mode-tapse', 'M-mode of the tricuspid annulus', 'tapse', 'normal'],
+  [
+    'm-mode-tapse',
+    'M-mode of the tricuspid annulus',
+    'tapse',
+    'normal',
+    { viewId: 'apical-4-chamber', settings: { depthMm: 150, gainDb: 3 } },
+  ],
   [
     'm-mode-ivc-sniff',
     'M-mode of the IVC during a sniff',

@@ -18,7 +18,11 @@ import { CURSOR_SITES } from './cursorSites';
 const BASELINE_SHIFT = 0.6;
 // The peak should fill no more than this fraction of its side of the baseline.
 const MAX_PEAK_FRACTION = 0.84;
-const SITE_COLOUR_BOX = { widthDeg: 40, heightMm: 90 };
+// Shallow sites are seen side on and deep ones end on, so the box goes from wide to tall with depth.
+const COLOUR_BOX_WIDTH_MM = 68;
+const COLOUR_BOX_MAX_WIDTH_DEG = 56;
+const COLOUR_BOX_HEIGHT_TO_DEPTH_RATIO = 1.1;
+const COLOUR_BOX_MAX_HEIGHT_MM = 120;
 const METRES_PER_MM = 0.001;
 const DEPTH_STEP_MM = 10;
 const RIGHT_UPPER_VEIN_INDEX = 2;
@@ -65,7 +69,9 @@ function getSiteScale(site, caseFlow) {
     direction,
     scaleMps = DEFAULT_MODE_SETTINGS.scalesMps[mode],
   } = site;
-  const baselineShift = direction ? -direction * BASELINE_SHIFT : 0;
+  const baselineShift = direction
+    ? -direction * BASELINE_SHIFT
+    : site.baselineShift ?? 0;
   const peakMps = getSitePeakMps(site, caseFlow);
   if (peakMps === undefined) {
     return { scaleMps, baselineShift };
@@ -104,7 +110,14 @@ export function getSiteSettings(siteId, caseId, pose) {
     cursorAngleDeg: angleDeg,
     gateDepthMm: rangeMm,
     colourBox: {
-      ...SITE_COLOUR_BOX,
+      widthDeg: Math.min(
+        MathUtils.radToDeg(COLOUR_BOX_WIDTH_MM / rangeMm),
+        COLOUR_BOX_MAX_WIDTH_DEG,
+      ),
+      heightMm: Math.min(
+        COLOUR_BOX_HEIGHT_TO_DEPTH_RATIO * rangeMm,
+        COLOUR_BOX_MAX_HEIGHT_MM,
+      ),
       centerAngleDeg: angleDeg,
       centerDepthMm: rangeMm,
     },

@@ -39,7 +39,7 @@ export const COLOUR_SITES = {
   'aortic-colour': {
     name: 'LVOT and aortic valve',
     viewIds: ['apical-5-chamber', 'plax', 'apical-3-chamber', 'psax-aortic'],
-    getPoint: ({ getOutflowPoint }) => getOutflowPoint(-4),
+    getPoint: ({ getOutflowPoint }) => getOutflowPoint(-10),
   },
   'mitral-colour': {
     name: 'Mitral valve',
@@ -49,7 +49,7 @@ export const COLOUR_SITES = {
       'subcostal-4-chamber',
       'psax-mitral',
     ],
-    getPoint: getApicalPoint('mitralCenter', 8),
+    getPoint: getApicalPoint('mitralCenter', 10),
   },
   'tricuspid-colour': {
     name: 'Tricuspid valve',

@@ -51,8 +51,8 @@ export const PW_SITES = {
     name: 'Descending aorta',
     viewIds: ['suprasternal'],
     getPoint: getLandmark('proximalDescendingAorta'),
-    scaleMps: 1.2,
-    direction: -1,
+    scaleMps: 1.5,
+    baselineShift: 0.4,
   },
   'abdominal-aorta': {
     name: 'Abdominal aorta',

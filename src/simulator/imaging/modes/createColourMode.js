@@ -11,7 +11,7 @@ import {
 import { createSignalTable } from './signalTable';
 
 /** [lines, samples] across the box, so that a smaller box has finer detail, as on a scanner. */
-const GRID_SIZE = [56, 96];
+const GRID_SIZE = [52, 104];
 const NOISE_UPDATES_PER_SECOND = 20;
 const NOISE_SEED_COUNT = 256;
 

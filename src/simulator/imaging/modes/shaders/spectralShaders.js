@@ -24,11 +24,12 @@ ${COMMON_GLSL}${SCAN_GLSL}${FIELD_SAMPLERS_GLSL}${SIGNAL_GLSL}${compileMotion(
 uniform vec2 uListeningRange;
 uniform int uSampleCount;
 uniform float uBeamRadius;
-uniform bool uIsTissueMode;
+uniform bool uIsPulsed, uIsTissueMode;
 out vec4 outColor;
 
 // A jet that fills little of the beam is faint, but never too faint to trace.
 const float THIN_JET_POWER = .4;
+const float DEEP_FLOW_POWER = .12, FADE_START_MM = 115., FADE_END_MM = 150.;
 const float TISSUE_REACH_MM = 5.5;
 const float CONTRACTION_STEP = .05, METRES_PER_MM = .001;
 
@@ -53,6 +54,8 @@ void main() {
   Flow flow = sampleFlow(polar, column, uBeamRadius, vec3(0.), 1.);
   bool isBlood = !uIsTissueMode && flow.bloodDistance < .5;
   float bloodPower = mix(THIN_JET_POWER, 1., flow.filling);
+  // Without a gate there is no time-gain compensation, so the deepest flow is faint.
+  if (!uIsPulsed) bloodPower *= mix(1., DEEP_FLOW_POWER, computeRamp(FADE_START_MM, FADE_END_MM, range));
   // Tissue echoes are so strong that the edge of the beam picks up a wall nearby.
   float tissuePower = computeRamp(-TISSUE_REACH_MM, 0., flow.bloodDistance);
   vec3 velocity = flow.velocity;
