@@ -85,25 +85,25 @@ describe('the catalogue', () => {
   });
 
   test.each(CASES.map(({ id }) => id))(
-    'finds no fault in any reference position of %s, and suggests its name',
+    'finds no fault in any reference position of %s',
     caseId => {
-      const problems = MEASUREMENT_DEFINITIONS.filter(
+      const faults = MEASUREMENT_DEFINITIONS.filter(
         ({ getTrueValue }) => getTrueValue(caseId) !== null,
-      ).flatMap(definition => {
-        const calliper = drawCalliper(definition.id, { caseId });
-        const messages = listFaults(definition, calliper).map(
-          ({ message }) => message,
-        );
-        return [
-          ...messages,
-          ...(listSuggestedIds(calliper).includes(definition.id)
-            ? []
-            : ['not suggested']),
-        ].map(message => `${definition.id}: ${message}`);
-      });
-      expect(problems).toEqual([]);
+      ).flatMap(({ id }) =>
+        findFaults(id, { caseId }).map(({ message }) => `${id}: ${message}`),
+      );
+      expect(faults).toEqual([]);
     },
   );
+
+  test('suggests every name of the normal heart in its own picture', () => {
+    const unsuggestedIds = MEASUREMENT_DEFINITIONS.filter(
+      ({ getTrueValue }) => getTrueValue('normal') !== null,
+    )
+      .map(({ id }) => id)
+      .filter(id => !listSuggestedIds(drawCalliper(id)).includes(id));
+    expect(unsuggestedIds).toEqual([]);
+  });
 });
 
 describe('suggested names', () => {

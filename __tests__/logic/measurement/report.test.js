@@ -24,7 +24,10 @@ const LV_BORDER_IDS = [
 ];
 
 const createStore = () =>
-  configureStore({ reducer: { sharedValues: sharedValuesSlice.reducer } });
+  configureStore({
+    reducer: { sharedValues: sharedValuesSlice.reducer },
+    middleware: () => [],
+  });
 const getOffer = (store, measurementId) =>
   store.getState().sharedValues[measurementId]?.[0];
 

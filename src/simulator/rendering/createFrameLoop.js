@@ -9,7 +9,19 @@ const MAXIMUM_ELAPSED_MS = 100;
 /** expo-gl resizes its surface on its own thread, up to a frame after the layout changes. */
 const REPAINT_COUNT = 3;
 /** State that does not affect the canvas, or that the loop writes itself. */
-const IGNORED_KEYS = ['status', 'qualityLevel', 'labelMap', 'isLabelMapNeeded'];
+const IGNORED_KEYS = [
+  'status',
+  'qualityLevel',
+  'labelMap',
+  'isLabelMapNeeded',
+  'callipers',
+  'draftCalliper',
+  'activeCalliperId',
+  'activePointIndex',
+  'undoStack',
+  'toolId',
+  'isGuideVisible',
+];
 
 const isLive = state => state.frozenTimeSeconds === null;
 

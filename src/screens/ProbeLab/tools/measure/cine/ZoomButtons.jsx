@@ -32,7 +32,7 @@ export function ZoomButtons({ layout }) {
   return (
     <View
       pointerEvents="box-none"
-      style={tw.style('absolute items-end justify-end gap-1.5 p-1.5', {
+      style={tw.style('absolute flex-row items-end justify-end gap-1.5 p-1.5', {
         width: layout.width,
         height: layout.height,
       })}
