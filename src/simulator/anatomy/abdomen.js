@@ -58,6 +58,8 @@ function createInferiorVenaCava(parameters) {
     parts: [createTube(...getIvcNodes(parameters))],
     clip: [add(slab, collapseMm)],
     clipBlend: 0.5,
+    subtract: [createReference('descendingAorta', 4)],
+    subtractBlend: 2,
   };
 }
 

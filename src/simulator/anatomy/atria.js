@@ -17,20 +17,20 @@ const SEPTAL_RIM_THICKNESS_MM = 4.5;
 /** Left inferior, left superior, right superior and right inferior veins, from the atrium outwards. */
 const PULMONARY_VEIN_NODES = [
   [
-    [12, -9, -28, 5.5],
-    [29, -19, -48, 4.5],
+    [11, -11, -28, 5.5],
+    [25, -21, -50, 4.5],
   ],
   [
     [13, 3, -31, 6],
     [38, -1, -44, 4.5],
   ],
   [
-    [-7, 4, -32, 5.5],
-    [-16, 10, -58, 4.2],
+    [-8, 2, -32, 5.5],
+    [-18, 6, -58, 4.4],
   ],
   [
-    [-10, -7, -31, 5.5],
-    [-30, -12, -56, 4.2],
+    [-9, -9, -30, 5.5],
+    [-30, -16, -54, 4.2],
   ],
 ];
 const APPENDAGE_NODES = [

@@ -39,7 +39,7 @@ export const CASE_PARAMETERS = {
   },
   'regional-infarct': {
     lvDiastolicDiameterMm: 53,
-    lvSystolicDiameterMm: 37,
+    lvSystolicDiameterMm: 34,
     lvLengthMm: 89,
     infarctSeverity: 1,
     mitralAnnularExcursionMm: 10,
@@ -128,5 +128,5 @@ export const CASE_PARAMETERS = {
     leftAtrialDilationMm: -1,
     effusionThicknessMm: 22,
   },
-  'abdominal-aortic-aneurysm': { aneurysmDiameterMm: 50 },
+  'abdominal-aortic-aneurysm': { aneurysmDiameterMm: 47 },
 };

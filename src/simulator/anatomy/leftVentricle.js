@@ -43,8 +43,8 @@ export const PAPILLARY_MUSCLE_NODES = {
 
 /** 0 to 1: the territory of the left anterior descending artery, scaled by the severity. */
 export function createInfarctMask({ infarctSeverity }, { getLvPoint }) {
-  const territory = createSphere(getLvPoint([-3, 20, 70]), 34);
-  return infarctSeverity && multiply(infarctSeverity, ramp(8, -6, territory));
+  const territory = createSphere(getLvPoint([5, 22, 63]), 38);
+  return infarctSeverity && multiply(infarctSeverity, ramp(10, -7, territory));
 }
 
 function createWallThickness(parameters, layout) {

@@ -41,7 +41,7 @@ const SPINE_NODES = [
 const VERTEBRA_HEIGHT_MM = 33;
 const AORTIC_DISTENSION_MM = 0.5;
 
-export const ANEURYSM_CENTER = [7, -150, -76];
+export const ANEURYSM_CENTER = [7, -150, -74.5];
 
 /** Moves the nodes that lie behind the heart out of its way. */
 function displaceNodes(nodes, { posteriorDisplacementMm }) {
@@ -62,15 +62,15 @@ function createArteries({ aneurysmDiameterMm }, layout) {
   const aneurysmRadiusMm = aneurysmDiameterMm / 2;
   const aneurysm = createEllipsoid(ANEURYSM_CENTER, [
     aneurysmRadiusMm,
-    1.45 * aneurysmRadiusMm,
+    1.25 * aneurysmRadiusMm,
     aneurysmRadiusMm,
   ]);
   // An aneurysm lifts the superior mesenteric artery off the aorta.
-  const liftMm = 0.62 * aneurysmDiameterMm;
+  const liftMm = 0.7 * aneurysmDiameterMm;
   return {
     aorticArch: createTube(...arch),
     descendingAorta: {
-      blend: 8,
+      blend: 6,
       parts: [
         createTube(arch[arch.length - 1], ...descending, ...abdominal),
         ...(aneurysmDiameterMm ? [aneurysm] : []),

@@ -14,6 +14,7 @@ import {
   min,
   mix,
   multiply,
+  ramp,
   subtract,
 } from '../anatomy/expressions';
 
@@ -43,13 +44,14 @@ export const TISSUE_LAYERS = [
     levelDb: -30,
     textureDb: 5,
     edge: createEdge(-7, 1),
-    attenuation: 30,
+    attenuation: 48,
   },
   {
     label: 'bowel',
     distance: 'abdominalCavity',
-    levelDb: -33,
-    textureDb: 15,
+    // Retroperitoneal fat outlines the vessels.
+    levelDb: mix(-33, -27, ramp(6, 2, 'vessels')),
+    textureDb: mix(15, 8, ramp(6, 2, 'vessels')),
     edge: createEdge(-16, 0.9),
     attenuation: 2.2,
   },

@@ -44,7 +44,7 @@ const compileLayer = ({
   edge,
 }) => `
 d = ${compileExpression(distance)}${isBlurCompensated ? ' - blurMm' : ''};
-material = mix(material, vec3(${compileAmplitude(levelDb)}, ${formatScalar(
+material = mix(material, vec3(${compileAmplitude(levelDb)}, ${compileExpression(
   textureDb,
 )}, 0.), getCoverage(d${
   roughnessMm ? ` + ${formatScalar(roughnessMm)} * noise.w` : ''
