@@ -121,3 +121,12 @@ test('an offer of a related measurement names that measurement', () => {
     getOfferLabels(getInput('bernoulli-gradient', 'velocity'), [action]),
   ).toEqual(['Use 3.10 m/s (TR peak velocity) from Probe Lab']);
 });
+
+test('a reading shared as a generic and as a named velocity is offered once, by name', () => {
+  const actions = ['velocity', 'trVelocity'].map(measurementId =>
+    createShareAction(measurementId, 3.1, 'Probe Lab'),
+  );
+  expect(
+    getOfferLabels(getInput('bernoulli-gradient', 'velocity'), actions),
+  ).toEqual(['Use 3.10 m/s (TR peak velocity) from Probe Lab']);
+});
