@@ -1,4 +1,5 @@
 import { reducePrecision, roundToDecimals } from './rounding';
+import { convertDecimals, convertUnit, getPreferredUnit } from './units';
 
 export const MINUS_SIGN = '−';
 const MAX_DECIMALS = 10;
@@ -12,7 +13,7 @@ export function formatNumber(value, decimals) {
 }
 
 /** Returns the number of decimals that shows `value` without rounding it. */
-export function countDecimals(value) {
+function countDecimals(value) {
   const reducedValue = reducePrecision(value);
   let decimals = 0;
   while (
@@ -32,4 +33,22 @@ export function formatExactNumber(value, minDecimals = 0) {
 /** Returns "2.0 cm", "55%" or, for a ratio, `text` unchanged. */
 export function appendUnit(text, unit) {
   return UNSPACED_UNITS.includes(unit) ? `${text}${unit}` : `${text} ${unit}`;
+}
+
+/**
+ * Formats `value` in `unit` in the unit that `unitSystem` prefers for `baseUnit`,
+ * with the precision that `decimals` gives in `unit`.
+ */
+export function formatQuantity(
+  { value, unit, decimals, quantity, baseUnit = unit },
+  unitSystem,
+) {
+  const displayUnit = getPreferredUnit({ baseUnit, quantity }, unitSystem);
+  return appendUnit(
+    formatNumber(
+      convertUnit(value, unit, displayUnit),
+      convertDecimals(decimals, unit, displayUnit),
+    ),
+    displayUnit,
+  );
 }

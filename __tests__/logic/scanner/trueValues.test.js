@@ -86,6 +86,20 @@ describe('a case’s true values', () => {
     }
   });
 
+  test.each(['metric', 'alternative'])(
+    'every value has the unit of its range in %s units',
+    unitSystem => {
+      const getUnit = text => text.match(/[^\d ]*$/)[0];
+      const rows = CASES.flatMap(({ id }) => listRows(id, unitSystem));
+      expect(
+        rows.filter(
+          ({ valueText, rangeText }) =>
+            getUnit(valueText) !== getUnit(rangeText),
+        ),
+      ).toEqual([]);
+    },
+  );
+
   test('a value and its range both follow the unit setting', () => {
     expect(findRow('normal', 'LVIDd', 'alternative')).toMatchObject({
       valueText: expect.stringMatching(/^\d\d mm$/),

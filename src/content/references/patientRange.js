@@ -2,6 +2,8 @@ import { isInBand } from '../../calculation/bands';
 import { convertUnit } from '../../calculation/units';
 import { getRangeRows } from './rangeText';
 
+export const FLAG_LABELS = { high: 'High', low: 'Low' };
+
 /** `ageGroup` reads "20–39" or "Over 60". */
 function isInAgeGroup(ageGroup, ageYears) {
   const [firstYears, lastYears] = ageGroup.match(/\d+/g).map(Number);

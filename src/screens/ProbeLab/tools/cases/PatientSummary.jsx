@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import tw from 'twrnc';
+import { formatQuantity } from '../../../../calculation/formatting';
 import { AppText } from '../../../../components/AppText';
 import { Badge } from '../../../../components/Badge';
 import { useTheme } from '../../../../context/ThemeContext';
 import { selectUnitSystem } from '../../../../redux/features/preferencesSlice';
-import { formatQuantity } from './trueValues';
 
 const SEX_NAMES = { female: 'Woman', male: 'Man' };
 

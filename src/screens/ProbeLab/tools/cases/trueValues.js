@@ -1,83 +1,62 @@
 import { findBand, formatBandRange } from '../../../../calculation/bands';
-import { appendUnit, formatNumber } from '../../../../calculation/formatting';
+import { appendUnit, formatQuantity } from '../../../../calculation/formatting';
 import { roundToDecimals } from '../../../../calculation/rounding';
-import {
-  convertDecimals,
-  convertUnit,
-  getPreferredUnit,
-} from '../../../../calculation/units';
+import { convertUnit } from '../../../../calculation/units';
 import { getCase } from '../../../../content/cases';
 import { getReference } from '../../../../content/references';
-import { compareWithReference } from '../../../../content/references/patientRange';
+import { getGradeBands } from '../../../../content/references/bands';
+import { getDisplayUnit } from '../../../../content/references/displayUnits';
+import {
+  compareWithReference,
+  FLAG_LABELS,
+} from '../../../../content/references/patientRange';
 import { TRUE_VALUE_GROUPS } from './trueValueGroups';
 
-const FLAG_LABELS = { high: 'High', low: 'Low' };
+const findParameter = ({ tableId, parameterName }) =>
+  getReference(tableId).parameters.find(({ name }) => name === parameterName);
 
-/** `value` in `unit`, as text in the unit that `unitSystem` prefers for `baseUnit`. */
-export function formatQuantity(
-  { value, unit, decimals, quantity, baseUnit = unit },
-  unitSystem,
-) {
-  const displayUnit = getPreferredUnit({ baseUnit, quantity }, unitSystem);
-  return appendUnit(
-    formatNumber(
-      convertUnit(value, unit, displayUnit),
-      convertDecimals(decimals, unit, displayUnit),
-    ),
-    displayUnit,
-  );
-}
-
-function gradeValue({ tableId, parameterName }, value, unit) {
-  const parameter = getReference(tableId).parameters.find(
-    ({ name }) => name === parameterName,
-  );
+function describeGrade(parameter, { value, unit, unitSystem }) {
+  const displayUnit = getDisplayUnit(parameter, unitSystem);
   const band = findBand(
-    parameter.bands,
-    convertUnit(value, unit, parameter.unit),
+    getGradeBands(parameter, unitSystem),
+    convertUnit(value, unit, displayUnit),
   );
-  return {
-    flagLabel: band?.label,
-    rangeText:
-      band &&
-      `${band.label} ${appendUnit(
-        formatBandRange(band, band.decimals),
-        parameter.unit,
-      )}`,
-  };
+  const limitsText =
+    band && appendUnit(formatBandRange(band, band.decimals), displayUnit);
+  return (
+    band && { flagLabel: band.label, rangeText: `${band.label} ${limitsText}` }
+  );
 }
 
-function createRow(definition, clinicalCase, unitSystem) {
+function describeRange(reference, reading) {
+  const comparison = compareWithReference(reference, reading);
+  return (
+    comparison && {
+      flagLabel: FLAG_LABELS[comparison.flag],
+      rangeText: comparison.rangeText,
+    }
+  );
+}
+
+function createRow(definition, patient, unitSystem) {
   const { name, unit, decimals, referenceId, grading } = definition;
-  const value = roundToDecimals(
-    definition.getTrueValue(clinicalCase.id),
-    decimals,
-  );
-  const reference = getReference(referenceId);
-  const valueText = formatQuantity(
-    {
-      value,
-      unit,
-      decimals,
-      quantity: reference?.quantity,
-      baseUnit: reference?.unit,
-    },
-    unitSystem,
-  );
-  if (grading) {
-    return { name, valueText, ...gradeValue(grading, value, unit) };
-  }
-  const comparison = compareWithReference(reference, {
-    value,
-    unit,
-    patient: clinicalCase,
-    unitSystem,
-  });
+  const value = roundToDecimals(definition.getTrueValue(patient.id), decimals);
+  const measure = grading ? findParameter(grading) : getReference(referenceId);
+  const describeLimits = grading ? describeGrade : describeRange;
   return {
     name,
-    valueText,
-    rangeText: comparison?.rangeText,
-    flagLabel: FLAG_LABELS[comparison?.flag],
+    // The value takes the unit of the limits beside it.
+    valueText: formatQuantity(
+      {
+        value,
+        unit,
+        decimals,
+        quantity: measure.quantity,
+        baseUnit: measure.unit,
+      },
+      unitSystem,
+    ),
+    ...describeLimits(measure, { value, unit, patient, unitSystem }),
   };
 }
 
