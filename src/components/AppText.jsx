@@ -1,4 +1,6 @@
+import { useContext } from 'react';
 import { Text } from 'react-native';
+import { FontScaleLimitContext } from '../context/FontScaleLimitContext';
 import { useTheme } from '../context/ThemeContext';
 import { TEXT_VARIANTS } from '../theme/typography';
 
@@ -17,12 +19,15 @@ export function AppText({
   variant = 'body',
   tone = 'default',
   isTabular = false,
+  maxFontSizeMultiplier = Infinity,
   style,
   ...textProps
 }) {
   const { colors } = useTheme();
+  const fontScaleLimit = useContext(FontScaleLimitContext);
   return (
     <Text
+      maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier, fontScaleLimit)}
       style={[
         TEXT_VARIANTS[variant],
         { color: colors[COLOR_NAMES[tone]] },

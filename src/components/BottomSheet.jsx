@@ -2,6 +2,10 @@ import X from 'lucide-react-native/icons/x';
 import { Animated, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import tw from 'twrnc';
+import {
+  FontScaleLimitContext,
+  MAX_FONT_SCALE,
+} from '../context/FontScaleLimitContext';
 import { useTheme } from '../context/ThemeContext';
 import { useSheetMotion } from '../hooks/useSheetMotion';
 import { AppText } from './AppText';
@@ -18,7 +22,12 @@ function SheetPanel({ title, onClose, backdrop, footer, children, testID }) {
     <View
       style={[
         tw`flex-1 items-center justify-end`,
-        { backgroundColor: colors.backdrop, paddingTop: insets.top + MIN_GAP },
+        {
+          backgroundColor: colors.backdrop,
+          paddingTop: insets.top + MIN_GAP,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
       ]}
     >
       <Pressable
@@ -96,7 +105,9 @@ export function BottomSheet({ isVisible, pageKey, ...panelProps }) {
       supportedOrientations={ORIENTATIONS}
       onRequestClose={() => panelProps.onClose?.()}
     >
-      <SheetPanel key={pageKey} {...panelProps} />
+      <FontScaleLimitContext value={MAX_FONT_SCALE}>
+        <SheetPanel key={pageKey} {...panelProps} />
+      </FontScaleLimitContext>
     </Modal>
   );
 }

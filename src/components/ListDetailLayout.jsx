@@ -1,4 +1,8 @@
 import { View } from 'react-native';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import tw from 'twrnc';
 import { useTheme } from '../context/ThemeContext';
 import { useWindowSize } from '../hooks/useWindowSize';
@@ -7,6 +11,8 @@ import { useWindowSize } from '../hooks/useWindowSize';
 export function ListDetailLayout({ list, detail }) {
   const { colors, styles } = useTheme();
   const { isWide } = useWindowSize();
+  // The tab bar already clears the bottom inset, and each pane touches only one side of the window.
+  const insets = { ...useSafeAreaInsets(), bottom: 0 };
   return (
     <View style={[styles.screen, tw`flex-row`]}>
       <View
@@ -19,9 +25,19 @@ export function ListDetailLayout({ list, detail }) {
             : tw`flex-1`
         }
       >
-        {list}
+        <SafeAreaInsetsContext
+          value={isWide ? { ...insets, right: 0 } : insets}
+        >
+          {list}
+        </SafeAreaInsetsContext>
       </View>
-      {isWide && <View style={tw`flex-1`}>{detail}</View>}
+      {isWide && (
+        <View style={tw`flex-1`}>
+          <SafeAreaInsetsContext value={{ ...insets, left: 0 }}>
+            {detail}
+          </SafeAreaInsetsContext>
+        </View>
+      )}
     </View>
   );
 }

@@ -28,17 +28,14 @@ export function ProgressRing({
       style={[tw`items-center justify-center`, { width: size, height: size }]}
       {...viewProps}
     >
-      <Svg
-        width={size}
-        height={size}
-        style={tw.style('absolute', { transform: [{ rotate: '-90deg' }] })}
-      >
+      <Svg width={size} height={size} style={tw`absolute`}>
         <Circle {...circleProps} stroke={colors.border} />
         {progress > 0 && (
           <Circle
             {...circleProps}
             stroke={color ?? colors.accent}
             strokeLinecap="round"
+            transform={`rotate(-90 ${center} ${center})`}
             strokeDasharray={[circumference * progress, circumference]}
           />
         )}

@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { TextInput, View } from 'react-native';
 import tw from 'twrnc';
+import { MAX_FONT_SCALE } from '../context/FontScaleLimitContext';
 import { useTheme } from '../context/ThemeContext';
 import { IconButton } from './IconButton';
 
@@ -26,6 +27,8 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        disableFullscreenUI
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[
           styles.input,
           tw`min-h-12 pl-10 pr-11`,

@@ -6,6 +6,9 @@ import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
 import { useTheme } from '../context/ThemeContext';
 
+// The title has two lines between the buttons.
+const MAX_TITLE_FONT_SCALE = 1.3;
+
 /** The flat, centred header of a stack screen. Takes the props of native-stack's `header` option. */
 export function ScreenHeader({ navigation, options, back }) {
   const { colors } = useTheme();
@@ -38,6 +41,7 @@ export function ScreenHeader({ navigation, options, back }) {
           variant="heading"
           accessibilityRole="header"
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           style={tw`flex-1 py-1 text-center`}
         >
           {options.title}

@@ -4,8 +4,13 @@ import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector, useStore } from 'react-redux';
 import tw from 'twrnc';
+import {
+  FontScaleLimitContext,
+  MAX_FONT_SCALE,
+} from '../../context/FontScaleLimitContext';
 import { ThemeProvider } from '../../context/ThemeContext';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { selectPreferences } from '../../redux/features/preferencesSlice';
 import { THEMES } from '../../theme/themes';
 import LabCanvas from './canvas/LabCanvas';
@@ -21,6 +26,9 @@ import { useHintUpdates } from './session/useHintUpdates';
 import { useMatchAnnouncements } from './session/useMatchAnnouncements';
 import { useViewports } from './session/useViewports';
 import { shareMeasurements } from './tools/measure/results/shareMeasurements';
+
+/** On a phone, larger controls would leave the image no room. The lab's sheets still scale fully. */
+const PHONE_FONT_SCALE_LIMIT = 1.3;
 
 function FocusedLab(slots) {
   const session = useLabSession();
@@ -69,6 +77,7 @@ function FocusedLab(slots) {
  */
 export function Lab({ session, hasTabBar = false, ...slots }) {
   const isFocused = useIsFocused();
+  const { isTablet } = useWindowSize();
   const insets = useSafeAreaInsets();
   const safeAreaStyle = {
     paddingTop: insets.top,
@@ -80,7 +89,11 @@ export function Lab({ session, hasTabBar = false, ...slots }) {
     <ThemeProvider colorScheme="dark">
       <LabSessionContext value={session}>
         <View style={[THEMES.dark.styles.screen, safeAreaStyle]}>
-          {isFocused && <FocusedLab {...slots} />}
+          <FontScaleLimitContext
+            value={isTablet ? MAX_FONT_SCALE : PHONE_FONT_SCALE_LIMIT}
+          >
+            {isFocused && <FocusedLab {...slots} />}
+          </FontScaleLimitContext>
         </View>
       </LabSessionContext>
     </ThemeProvider>

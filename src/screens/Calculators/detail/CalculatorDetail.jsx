@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import tw from 'twrnc';
 import { Card } from '../../../components/Card';
+import { FontScaleLimitContext } from '../../../context/FontScaleLimitContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { useContentInsets } from '../../../hooks/useContentInsets';
 import { useWindowSize } from '../../../hooks/useWindowSize';
@@ -14,6 +15,9 @@ import { InputField } from './InputField';
 import { KeyboardAwareScroll } from './KeyboardAwareScroll';
 import { ResultPanel } from './ResultPanel';
 import { useCalculatorForm } from './useCalculatorForm';
+
+/** The pinned result must leave a field visible above the keyboard. */
+const RESULT_FONT_SCALE_LIMIT = 1.4;
 
 /**
  * The result is pinned above the form, or beside it on a phone in landscape,
@@ -46,7 +50,9 @@ export function CalculatorDetail({ calculator, heading }) {
         ]}
       >
         {heading}
-        <ResultPanel calculator={calculator} form={form} bandSet={bandSet} />
+        <FontScaleLimitContext value={RESULT_FONT_SCALE_LIMIT}>
+          <ResultPanel calculator={calculator} form={form} bandSet={bandSet} />
+        </FontScaleLimitContext>
       </View>
       <KeyboardAwareScroll>
         <Card style={tw`gap-3.5 p-4`}>

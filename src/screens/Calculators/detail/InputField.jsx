@@ -10,13 +10,17 @@ import {
 } from '../../../calculation/fields';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
+import { MAX_FONT_SCALE } from '../../../context/FontScaleLimitContext';
 import { useTheme } from '../../../context/ThemeContext';
+import { useWindowSize } from '../../../hooks/useWindowSize';
 import { FONT_FAMILIES } from '../../../theme/typography';
 import { FieldSuggestions } from './FieldSuggestions';
 import { UnitPicker } from './UnitPicker';
 import { useIsSettled } from './useIsSettled';
 
 const NUMBER_STYLE = { fontFamily: FONT_FAMILIES.semibold, fontSize: 18 };
+/** In points at a font scale of 1. With less room than this, the unit picker moves under the field. */
+const MIN_FIELD_WIDTH = 80;
 const FOCUS_RING_STYLE = { outlineStyle: 'solid', outlineWidth: 1 };
 
 function getHint(input, { unit, isSimulated }) {
@@ -31,6 +35,7 @@ function getHint(input, { unit, isSimulated }) {
 /** `form` is the return value of `useCalculatorForm`. The last field has no `nextKey`. */
 export function InputField({ input, form, nextKey }) {
   const { colors, colorScheme, styles } = useTheme();
+  const { fontScale } = useWindowSize();
   const [isFocused, setIsFocused] = useState(false);
   const { key, label } = input;
   const { value: field, ref } = useController({
@@ -49,7 +54,7 @@ export function InputField({ input, form, nextKey }) {
   return (
     <View style={tw`gap-1.5`}>
       <AppText variant="label">{label}</AppText>
-      <View style={tw`flex-row items-center gap-2`}>
+      <View style={tw`flex-row flex-wrap items-center gap-2`}>
         {input.isMagnitude && (
           <IconButton
             icon={Diff}
@@ -77,9 +82,10 @@ export function InputField({ input, form, nextKey }) {
           autoComplete="off"
           autoCorrect={false}
           disableFullscreenUI
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[
             styles.input,
-            tw`min-w-0 flex-1`,
+            tw.style('min-w-0 grow', { width: MIN_FIELD_WIDTH * fontScale }),
             NUMBER_STYLE,
             { borderColor },
             isFocused && { ...FOCUS_RING_STYLE, outlineColor: borderColor },

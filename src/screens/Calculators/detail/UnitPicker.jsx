@@ -4,11 +4,16 @@ import { getUnitOptions } from '../../../calculation/units';
 import { AppText } from '../../../components/AppText';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useTheme } from '../../../context/ThemeContext';
+import { useWindowSize } from '../../../hooks/useWindowSize';
 
-const PICKER_STYLE = tw`min-w-33`;
+// In points; the second is at a font scale of 1. The width is explicit because Yoga, unlike CSS,
+// stretches a content-sized row of growing segments over all the available space.
+const PADDING_WIDTH = 48;
+const TEXT_WIDTH = 92;
 
 export function UnitPicker({ input, unit, onChange }) {
   const { styles } = useTheme();
+  const width = PADDING_WIDTH + TEXT_WIDTH * useWindowSize().fontScale;
   const options = getUnitOptions(input).map(option => ({
     value: option,
     label: option,
@@ -20,7 +25,7 @@ export function UnitPicker({ input, unit, onChange }) {
         testID={options[0].testID}
         style={[
           styles.well,
-          PICKER_STYLE,
+          { width },
           tw`min-h-11 items-center justify-center px-3`,
         ]}
       >
@@ -36,7 +41,7 @@ export function UnitPicker({ input, unit, onChange }) {
       options={options}
       value={unit}
       onChange={onChange}
-      style={PICKER_STYLE}
+      style={{ width }}
     />
   );
 }

@@ -10,7 +10,6 @@ import { useLabSelector, useLabSession } from '../session/LabSessionContext';
 import { getAdjustableProps } from './adjustableProps';
 import { StepButton } from './StepButton';
 
-const MAX_FONT_SCALE = 2;
 // Widths in points at a font scale of 1.
 const LABEL_WIDTH = 62;
 const VALUE_WIDTH = 88;
@@ -25,7 +24,7 @@ const MIN_INLINE_WIDTH = 322;
 export function StepSlider({ control }) {
   const { id, label, minimum, maximum, step } = control;
   const { colors } = useTheme();
-  const fontScale = Math.min(useWindowSize().fontScale, MAX_FONT_SCALE);
+  const { fontScale } = useWindowSize();
   const session = useLabSession();
   const value = useLabSelector(control.selectValue);
   const suggestedSign = useLabSelector(({ hint }) =>
@@ -65,7 +64,6 @@ export function StepSlider({ control }) {
       aria-hidden
       variant="label"
       isTabular
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={style}
     >
       {text}
@@ -75,12 +73,7 @@ export function StepSlider({ control }) {
   return (
     <View onLayout={handleLayout} style={tw`flex-row items-center`}>
       <View style={{ minWidth: LABEL_WIDTH * fontScale }}>
-        <AppText
-          aria-hidden
-          variant="label"
-          tone="muted"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <AppText aria-hidden variant="label" tone="muted">
           {label}
         </AppText>
         {!isInline && renderValue(control.formatValue(value))}

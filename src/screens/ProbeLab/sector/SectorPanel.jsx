@@ -97,7 +97,7 @@ export function SectorPanel({ viewportProps }) {
     <View
       testID="sector-image"
       {...viewportProps}
-      style={tw`min-h-25 flex-1 overflow-hidden`}
+      style={tw`flex-1 overflow-hidden`}
     >
       <View
         accessible

@@ -6,17 +6,25 @@ import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useTheme } from '../../../context/ThemeContext';
+import { useWindowSize } from '../../../hooks/useWindowSize';
 import { useLabelMap } from '../session/useLabelMap';
 import { trackVisibleStructures } from './trackVisibleStructures';
 
+/** Above this, "Interventricular" does not fit half of a phone's width. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
+
 const Landmark = memo(function LandmarkRow({ label, isVisible }) {
   const { colors } = useTheme();
+  const hasTwoColumns = useWindowSize().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
   const Icon = isVisible ? CircleCheck : Circle;
   return (
     <View
       accessible
       accessibilityLabel={`${label}: ${isVisible ? 'in' : 'not in'} the image`}
-      style={tw`w-1/2 flex-row gap-1.5 py-1 pr-1`}
+      style={tw.style(
+        'flex-row gap-1.5 py-1 pr-1',
+        hasTwoColumns ? 'w-1/2' : 'w-full',
+      )}
     >
       <Icon
         size={18}

@@ -16,7 +16,10 @@ export function ViewOption({ view, isSelected, columnCount, onPress }) {
       accessibilityLabel={view.name}
       aria-selected={isSelected}
       onPress={onPress}
-      style={tw.style('gap-1 p-1', { width: `${100 / columnCount}%` })}
+      // Rounded down, because Yoga wraps a row whose widths sum to a rounding error over 100%.
+      style={tw.style('gap-1 p-1', {
+        width: `${Math.floor(100 / columnCount)}%`,
+      })}
     >
       <View
         style={tw.style('overflow-hidden rounded-xl border-2 bg-black', {

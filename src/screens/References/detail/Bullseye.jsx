@@ -77,50 +77,53 @@ export function Bullseye({ segments, selectedSegment, onSelect }) {
       ? { fill: text, text: colors.surface }
       : { fill, text };
   };
+  // The limit is on a wrapper, because Yoga applies aspectRatio before maxWidth.
   return (
     <View
-      style={tw.style('aspect-square w-full self-center', {
+      style={tw.style('w-full self-center', {
         maxWidth: isLandscape && !isTablet ? LANDSCAPE_PHONE_WIDTH : MAX_WIDTH,
       })}
     >
-      <Svg
-        aria-hidden
-        width="100%"
-        height="100%"
-        viewBox={`${-HALF_SIZE} ${-HALF_SIZE} ${MAP_SIZE} ${MAP_SIZE}`}
-      >
+      <View style={tw`aspect-square`}>
+        <Svg
+          aria-hidden
+          width="100%"
+          height="100%"
+          viewBox={`${-HALF_SIZE} ${-HALF_SIZE} ${MAP_SIZE} ${MAP_SIZE}`}
+        >
+          {segments.map(segment => (
+            <Path
+              key={segment.number}
+              d={getSegmentShape(segment).path}
+              fill={getSegmentColors(segment).fill}
+              stroke={colors.surface}
+              strokeWidth={SEGMENT_GAP}
+            />
+          ))}
+          {WALL_LABELS.map(({ text, rotationDeg, baselineY }) => (
+            <SvgText
+              key={text}
+              y={baselineY}
+              transform={`rotate(${rotationDeg})`}
+              textAnchor="middle"
+              fontFamily={FONT_FAMILIES.medium}
+              fontSize={WALL_LABEL_FONT_SIZE}
+              fill={colors.textMuted}
+            >
+              {text}
+            </SvgText>
+          ))}
+        </Svg>
         {segments.map(segment => (
-          <Path
+          <SegmentButton
             key={segment.number}
-            d={getSegmentShape(segment).path}
-            fill={getSegmentColors(segment).fill}
-            stroke={colors.surface}
-            strokeWidth={SEGMENT_GAP}
+            segment={segment}
+            color={getSegmentColors(segment).text}
+            isSelected={segment === selectedSegment}
+            onSelect={onSelect}
           />
         ))}
-        {WALL_LABELS.map(({ text, rotationDeg, baselineY }) => (
-          <SvgText
-            key={text}
-            y={baselineY}
-            transform={`rotate(${rotationDeg})`}
-            textAnchor="middle"
-            fontFamily={FONT_FAMILIES.medium}
-            fontSize={WALL_LABEL_FONT_SIZE}
-            fill={colors.textMuted}
-          >
-            {text}
-          </SvgText>
-        ))}
-      </Svg>
-      {segments.map(segment => (
-        <SegmentButton
-          key={segment.number}
-          segment={segment}
-          color={getSegmentColors(segment).text}
-          isSelected={segment === selectedSegment}
-          onSelect={onSelect}
-        />
-      ))}
+      </View>
     </View>
   );
 }
