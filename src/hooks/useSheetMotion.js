@@ -4,7 +4,6 @@ import { useReducedMotion } from './useReducedMotion';
 
 const ENTRY_OFFSET = 120;
 const DURATION_MS = 200;
-const DRAG_START_DISTANCE = 6;
 const DISMISS_DISTANCE = 80;
 
 function animateToRest(translateY, durationMs) {
@@ -29,8 +28,8 @@ export function useSheetMotion(onClose) {
   const { panHandlers } = useMemo(
     () =>
       PanResponder.create({
-        onMoveShouldSetPanResponder: (_, { dy }) =>
-          Boolean(onClose) && dy > DRAG_START_DISTANCE,
+        // A native Modal claims every unclaimed touch at its start, and its children are not asked again.
+        onStartShouldSetPanResponder: () => Boolean(onClose),
         onPanResponderMove: (_, { dy }) => translateY.setValue(Math.max(dy, 0)),
         onPanResponderEnd: (_, { dy }) =>
           dy > DISMISS_DISTANCE

@@ -21,6 +21,8 @@ export function TabStack({ screens }) {
   const screenOptions = {
     header: headerProps => <ScreenHeader {...headerProps} />,
     animation: useReducedMotion() ? 'none' : 'default',
+    // From iOS 26 a swipe anywhere goes back, which would take the lesson pager's swipes.
+    fullScreenGestureEnabled: false,
     contentStyle: { backgroundColor: colors.background },
   };
   return (

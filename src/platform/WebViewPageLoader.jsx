@@ -1,8 +1,12 @@
+import { useState } from 'react';
 import { WebView } from 'react-native-webview';
 import { isWebUrl } from '../content/webUrl';
 
 // WebView hands a URL outside its whitelist to another app, so admit all and filter each request.
 const ALL_ORIGINS = ['*'];
+const CLEARTEXT_SCHEME = /^http:/i;
+// Publishers send their browser check with this status; the check then loads the article.
+const BROWSER_CHECK_STATUS = 403;
 
 /** Shows the web page at `url` with no cookies kept, file access, location or media capture. */
 export function WebViewPageLoader({
@@ -12,11 +16,26 @@ export function WebViewPageLoader({
   onLoad,
   onError,
 }) {
+  const [uri, setUri] = useState(url);
+
+  function filterRequest({ url: requestUrl, isTopFrame }) {
+    if (isTopFrame === false) {
+      // iOS also asks about iframes, which start as about:blank or about:srcdoc.
+      return isWebUrl(requestUrl) || requestUrl.startsWith('about:');
+    }
+    if (CLEARTEXT_SCHEME.test(requestUrl)) {
+      // Both platforms block cleartext traffic, and a DOI may redirect to an http address.
+      setUri(requestUrl.replace(CLEARTEXT_SCHEME, 'https:'));
+      return false;
+    }
+    return isWebUrl(requestUrl);
+  }
+
   return (
     <WebView
-      source={{ uri: url }}
+      source={{ uri }}
       originWhitelist={ALL_ORIGINS}
-      onShouldStartLoadWithRequest={request => isWebUrl(request.url)}
+      onShouldStartLoadWithRequest={filterRequest}
       incognito
       allowFileAccess={false}
       allowsLinkPreview={false}
@@ -30,7 +49,9 @@ export function WebViewPageLoader({
       }
       onLoad={onLoad}
       onError={onError}
-      onHttpError={onError}
+      onHttpError={({ nativeEvent }) =>
+        nativeEvent.statusCode !== BROWSER_CHECK_STATUS && onError()
+      }
       onContentProcessDidTerminate={onError}
       onRenderProcessGone={onError}
     />
