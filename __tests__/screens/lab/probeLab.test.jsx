@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 import { FakeCanvas } from '../../../dev/fakes/FakeCanvas';
 import { RETURNING_USER_PREFS } from '../../../scripts/support/openApp';
 import { openTab, pressTestId, renderApp } from '../../support/renderApp';
@@ -79,6 +79,16 @@ describe('Show me', () => {
     expect(getScore()).toBeLessThan(90);
   });
 
+  test('stops when the image is frozen', async () => {
+    await renderApp();
+    await pressTestId('show-target');
+    advanceTime(200);
+    await pressTestId('freeze-button');
+    advanceTime(2000);
+    await pressTestId('freeze-button');
+    expect(getScore()).toBeLessThan(90);
+  });
+
   test('jumps when motion is reduced', async () => {
     const isEnabled = AccessibilityInfo.isReduceMotionEnabled;
     isEnabled.mockResolvedValue(true);
@@ -140,6 +150,30 @@ describe('teaching aids', () => {
 });
 
 describe('life cycle', () => {
+  test('Orbit ends when a rotation of the phone removes its button', async () => {
+    const portrait = Dimensions.get('window');
+    const landscape = {
+      ...portrait,
+      width: portrait.height,
+      height: portrait.width,
+    };
+    const resizeWindow = size =>
+      act(() => Dimensions.set({ window: size, screen: size }));
+    await renderApp();
+    resizeWindow(landscape);
+    for (const testId of [
+      'mode-picker',
+      'mode-option-m-mode',
+      'see-inside-toggle',
+      'orbit-toggle',
+    ]) {
+      await pressTestId(testId);
+    }
+    resizeWindow(portrait);
+    resizeWindow(landscape);
+    expect(screen.getByTestId('orbit-toggle')).not.toBeSelected();
+  });
+
   test('another tab releases the canvas, and the pose is there on return', async () => {
     await renderApp();
     adjustValue('tilt-slider', 7);

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
@@ -12,9 +13,18 @@ import { useProbeGestures } from './useProbeGestures';
 
 /** The transparent touch surface over the 3D mannequin. A compact one has no room for buttons. */
 export function MannequinPanel({ viewportProps, isCompact }) {
-  const gestures = useProbeGestures(useLabSession());
+  const session = useLabSession();
+  const gestures = useProbeGestures(session);
   const { hasSeenGestureTip } = useSelector(selectPreferences);
   const compactStyle = useWindowSize().isTablet ? tw`h-48 w-72` : tw`w-28`;
+
+  // Without its button, Orbit could not be switched off.
+  useEffect(() => {
+    if (isCompact) {
+      session.setState({ isOrbiting: false });
+    }
+  }, [session, isCompact]);
+
   return (
     <View style={isCompact ? compactStyle : tw`min-h-25 flex-1`}>
       <View {...viewportProps} style={tw`flex-1`}>

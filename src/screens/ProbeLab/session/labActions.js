@@ -1,10 +1,11 @@
+import { MathUtils } from 'three';
 import { getViewTarget } from '../../../content/views';
 import { interpolatePose, updatePose } from '../../../simulator/probe/pose';
 import { LIVE_IMAGE_STATE } from '../tools/measure/measureState';
 import { getViewChangeState } from '../tools/modes/modeActions';
-import { selectTarget } from './labSelectors';
+import { selectIsFrozen, selectTarget } from './labSelectors';
 
-export const GLIDE_DURATION_MS = 1800;
+const GLIDE_DURATION_MS = 1800;
 
 /** `changes` holds absolute values for any of x, y, rotationDeg, tiltDeg and rockDeg. */
 export function changePose(session, changes) {
@@ -26,7 +27,7 @@ export function changeView(session, viewId) {
   });
 }
 
-/** Compare shows the live image, and its small mannequin has no button to leave Orbit. */
+/** Compare shows the live image, and a drag on its mannequin moves the probe. */
 export function openCompare(session) {
   session.setState({
     isComparing: true,
@@ -52,9 +53,7 @@ export function startSniff(session) {
   });
 }
 
-const computeSmoothStep = fraction => fraction * fraction * (3 - 2 * fraction);
-
-/** Moves the probe to the view's target. Any other change of pose or target cancels the glide. */
+/** Moves the probe to the view's target. Freeze, or any other change of pose or target, cancels the glide. */
 export function glideToTarget(session) {
   const initialState = session.getState();
   const target = selectTarget(initialState);
@@ -68,7 +67,11 @@ export function glideToTarget(session) {
 
   function advanceGlide() {
     const state = session.getState();
-    if (state.pose !== glidePose || selectTarget(state) !== target) {
+    if (
+      state.pose !== glidePose ||
+      selectTarget(state) !== target ||
+      selectIsFrozen(state)
+    ) {
       return;
     }
     const elapsedMs = (session.getTimeSeconds() - startTimeSeconds) * 1000;
@@ -79,7 +82,7 @@ export function glideToTarget(session) {
     glidePose = interpolatePose(
       initialState.pose,
       target.pose,
-      computeSmoothStep(elapsedMs / GLIDE_DURATION_MS),
+      MathUtils.smoothstep(elapsedMs, 0, GLIDE_DURATION_MS),
     );
     session.setState({ pose: glidePose });
     requestAnimationFrame(advanceGlide);
