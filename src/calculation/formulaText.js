@@ -1,7 +1,7 @@
+import { preventLineBreaks } from '../utils/text';
 import { formatExactNumber } from './formatting';
 import { roundToDecimals } from './rounding';
 
-const NO_BREAK_SPACE = '\u00a0';
 const PLACEHOLDER = /\{(\w+)\}/g;
 /** Shortens a value converted from pounds or kPa. The result uses every digit. */
 const MAX_OPERAND_DECIMALS = 4;
@@ -15,7 +15,7 @@ function fillTemplate({ formulaTemplate, inputs }, formatInput) {
 /** Returns "AVA = π × (LVOTd ÷ 2)² × LVOT VTI ÷ AV VTI". */
 export function formatFormula(calculator) {
   const expression = fillTemplate(calculator, input =>
-    input.symbol.replace(/ /g, NO_BREAK_SPACE),
+    preventLineBreaks(input.symbol),
   );
   return `${calculator.resultSymbol} = ${expression}`;
 }

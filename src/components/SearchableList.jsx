@@ -6,6 +6,7 @@ import { useTheme } from '../context/ThemeContext';
 import { useContentInsets } from '../hooks/useContentInsets';
 import { useWindowSize } from '../hooks/useWindowSize';
 import { createSearchIndex, search } from '../search/search';
+import { pluralize } from '../utils/text';
 import { Button } from './Button';
 import { Chip } from './Chip';
 import { EmptyState } from './EmptyState';
@@ -29,7 +30,7 @@ function getRows(groups, searchIndex, query) {
   }
   const matches = search(searchIndex, query);
   return createRows(
-    `${matches.length} ${matches.length === 1 ? 'match' : 'matches'}`,
+    `${matches.length} ${pluralize(matches.length, 'match', 'matches')}`,
     matches,
   );
 }

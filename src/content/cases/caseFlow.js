@@ -5,6 +5,7 @@ import { createHaemodynamics } from '../../simulator/physiology/haemodynamics';
 import { createHeartStreams } from '../../simulator/physiology/heartStreams';
 import { differentiateCurve } from '../../simulator/physiology/periodicCurve';
 import { createVesselStreams } from '../../simulator/physiology/vesselStreams';
+import { memoize } from '../../utils/memoize';
 import { getCase, getCaseCycle } from '.';
 
 /** The figures that the flow model takes from the anatomy. */
@@ -49,15 +50,8 @@ function createCaseFlow(caseId) {
   };
 }
 
-const flowsByCaseId = new Map();
-
 /** Everything that the Doppler modes need to know about a case, computed on first use. */
-export function getCaseFlow(caseId) {
-  if (!flowsByCaseId.has(caseId)) {
-    flowsByCaseId.set(caseId, createCaseFlow(caseId));
-  }
-  return flowsByCaseId.get(caseId);
-}
+export const getCaseFlow = memoize(createCaseFlow);
 
 /** The case's true Doppler values by measurement id; see computeDopplerGroundTruth for units. */
 export const getDopplerGroundTruth = caseId => getCaseFlow(caseId).groundTruth;

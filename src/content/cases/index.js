@@ -1,4 +1,5 @@
 import { createCardiacCycle } from '../../simulator/physiology/cardiacCycle';
+import { memoize } from '../../utils/memoize';
 import { AORTIC_VALVE_CASES } from './aorticValveCases';
 import { MITRAL_VALVE_CASES } from './mitralValveCases';
 import { MYOCARDIAL_CASES } from './myocardialCases';
@@ -19,12 +20,7 @@ export const CASES = [
 
 export const getCase = caseId => CASES.find(({ id }) => id === caseId);
 
-const cyclesByCaseId = new Map();
-
 /** The case's heartbeat, tabulated on first use. */
-export function getCaseCycle(caseId) {
-  if (!cyclesByCaseId.has(caseId)) {
-    cyclesByCaseId.set(caseId, createCardiacCycle(getCase(caseId).timing));
-  }
-  return cyclesByCaseId.get(caseId);
-}
+export const getCaseCycle = memoize(caseId =>
+  createCardiacCycle(getCase(caseId).timing),
+);

@@ -7,6 +7,7 @@ import {
   clearSharedValues,
   selectSharedValueCount,
 } from '../../redux/features/sharedValuesSlice';
+import { pluralize } from '../../utils/text';
 
 /** Counts the values on offer to the calculators, and clears them all. */
 export function SharedValuesNotice() {
@@ -15,12 +16,11 @@ export function SharedValuesNotice() {
   if (valueCount === 0) {
     return null;
   }
+  const subject = pluralize(valueCount, 'value is', 'values are');
   return (
     <View style={tw`flex-row items-center gap-2 pl-1 pt-1`}>
       <AppText variant="caption" tone="muted" style={tw`flex-1`}>
-        {`${valueCount} ${
-          valueCount === 1 ? 'value is' : 'values are'
-        } offered to other calculators. Nothing is saved.`}
+        {`${valueCount} ${subject} offered to other calculators. Nothing is saved.`}
       </AppText>
       <Button
         testID="clear-shared-values"

@@ -1,6 +1,7 @@
 import { findBand } from '../../../calculation/bands';
 import { formatResult } from '../../../calculation/evaluateCalculator';
 import { formatNumber } from '../../../calculation/formatting';
+import { pluralize } from '../../../utils/text';
 import { describeBand, getBandSetChoice } from './bandSetText';
 
 function describeIncomplete({ inputs }, readings) {
@@ -20,7 +21,7 @@ function describeIncomplete({ inputs }, readings) {
     blankCount === inputs.length ? blankCount : `${blankCount} more`;
   return {
     text: '—',
-    note: `Enter ${count} ${blankCount === 1 ? 'value' : 'values'}.`,
+    note: `Enter ${count} ${pluralize(blankCount, 'value')}.`,
   };
 }
 

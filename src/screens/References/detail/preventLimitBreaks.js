@@ -1,4 +1,4 @@
-const NO_BREAK_SPACE = '\u00a0';
+import { NO_BREAK_SPACE } from '../../../utils/text';
 
 /** Keeps a comparison sign on the same line as its number. */
 export function preventLimitBreaks(text) {

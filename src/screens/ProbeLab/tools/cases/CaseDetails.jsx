@@ -12,6 +12,7 @@ import { getMediaAsset } from '../../../../content/media';
 import { getView } from '../../../../content/views';
 import { usePlatform } from '../../../../context/PlatformContext';
 import { useToast } from '../../../../context/ToastContext';
+import { lowerFirstLetter } from '../../../../utils/text';
 import { listRealScans } from '../../compare/chooseReferenceMedia';
 import { useLabSelector, useLabSession } from '../../session/LabSessionContext';
 import { MODE_OPTIONS } from '../modes/modeOptions';
@@ -22,6 +23,8 @@ import { TrueValueList } from './TrueValueList';
 function AnswerResult({ clinicalCase, answeredCaseId }) {
   const isCorrect = answeredCaseId === clinicalCase.id;
   const { name, summary } = getCase(answeredCaseId);
+  const answerText = lowerFirstLetter(name);
+  const findingsText = lowerFirstLetter(summary);
   return (
     <Notice
       testID="case-result"
@@ -30,9 +33,7 @@ function AnswerResult({ clinicalCase, answeredCaseId }) {
       message={
         isCorrect
           ? 'Correct.'
-          : `Not this time. Your answer, ${name.toLowerCase()}, would show ${summary[0].toLowerCase()}${summary.slice(
-              1,
-            )}.`
+          : `Not this time. Your answer, ${answerText}, would show ${findingsText}.`
       }
       style={tw`mb-3`}
     />
