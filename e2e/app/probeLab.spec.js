@@ -1,3 +1,4 @@
+import { MathUtils } from 'three';
 import { getView, VIEWS } from '../../src/content/views';
 import { DEVICES } from '../../scripts/support/devices';
 import {
@@ -16,7 +17,7 @@ const FINGER_RADIUS = 45;
 /** Six frames of two fingers on opposite sides of a centre, turning clockwise and moving to the right. */
 function createTwoFingerFrames(center, { turnDeg = 0, shiftX = 0 }) {
   return [0, 0.2, 0.4, 0.6, 0.8, 1].map(fraction => {
-    const angleRad = (fraction * turnDeg * Math.PI) / 180;
+    const angleRad = MathUtils.degToRad(fraction * turnDeg);
     return [1, -1].map(side => ({
       x:
         center.x +

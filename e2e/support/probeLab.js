@@ -1,4 +1,5 @@
 // Drives the Probe Lab as a learner does: by touch, reading only what the screen and a screen reader show.
+import { MathUtils } from 'three';
 import { getViewTarget } from '../../src/content/views';
 import { FINE_MM_PER_POINT } from '../../src/screens/ProbeLab/probe/dragGain';
 import { MAX_TILT_DEG } from '../../src/simulator/probe/pose';
@@ -59,7 +60,7 @@ export async function dragProbeTo(page, target) {
     const points = errorMm / FINE_MM_PER_POINT;
     const stroke =
       Math.sign(points) * Math.min(Math.abs(points), MAX_STROKE_POINTS);
-    return Math.min(Math.max(origin + stroke, 1), limit - 1);
+    return MathUtils.clamp(origin + stroke, 1, limit - 1);
   };
 
   for (let strokeIndex = 0; strokeIndex < MAX_STROKE_COUNT; strokeIndex++) {

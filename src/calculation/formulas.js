@@ -1,8 +1,6 @@
 /** The physical and geometric relations that the calculators are built from. */
+import { CM_PER_M, ML_PER_L } from './units';
 
-export const CM_PER_M = 100;
-export const MS_PER_S = 1000;
-const ML_PER_L = 1000;
 const MYOCARDIAL_DENSITY_G_PER_ML = 1.04;
 const IVC_NORMAL_DIAMETER_CM = 2.1;
 const RIGHT_ATRIAL_PRESSURES_MMHG = { normal: 3, intermediate: 8, high: 15 };

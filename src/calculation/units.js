@@ -1,5 +1,10 @@
 import { reducePrecision } from './rounding';
 
+export const MM_PER_CM = 10;
+export const CM_PER_M = 100;
+export const MS_PER_S = 1000;
+export const ML_PER_L = 1000;
+
 /** The size of each unit in the smallest listed unit of its dimension. */
 const CONVERSION_TABLE = [
   { mm: 1, cm: 10, in: 25.4, m: 1000 },

@@ -1,5 +1,5 @@
-import { MS_PER_S } from '../../calculation/formulas';
 import { isGreater } from '../../calculation/rounding';
+import { MS_PER_S } from '../../calculation/units';
 import { getCursorSite } from '../../content/cases/cursorPlacement';
 import { getView } from '../../content/views';
 import { isGatedMode, isSpectralMode } from '../imaging/modes/modeSettings';

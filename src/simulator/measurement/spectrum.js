@@ -1,5 +1,6 @@
 // Points on a spectrum are { x: seconds, y: m/s }, positive towards the probe.
-import { CM_PER_M, getBernoulliGradient } from '../../calculation/formulas';
+import { getBernoulliGradient } from '../../calculation/formulas';
+import { CM_PER_M } from '../../calculation/units';
 import { getExtent, listSegments, sumValues } from './polyline';
 
 /** 1 if most of the points lie above the baseline, otherwise -1. */

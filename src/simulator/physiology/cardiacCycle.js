@@ -1,3 +1,4 @@
+import { MS_PER_S } from '../../calculation/units';
 import { NORMAL_TIMING, computeEventTimes } from './cycleEvents';
 import { computeEcg } from './ecg';
 import {
@@ -7,8 +8,6 @@ import {
   computeOutflowOpening,
 } from './motionCurves';
 import { createCurve, sampleCurve, wrapPhase } from './periodicCurve';
-
-const MILLISECONDS_PER_SECOND = 1000;
 
 /**
  * Tabulates one heartbeat for `timingOverrides` (see NORMAL_TIMING).
@@ -23,7 +22,7 @@ export function createCardiacCycle(timingOverrides = {}) {
   return {
     timing,
     eventTimesMs,
-    periodSeconds: cycleEnd / MILLISECONDS_PER_SECOND,
+    periodSeconds: cycleEnd / MS_PER_S,
     namedPhases: {
       endDiastole: 0,
       midSystole: (outflowOpening + outflowClosure) / 2 / cycleEnd,

@@ -1,8 +1,9 @@
 import { getBernoulliGradient } from '../../calculation/formulas';
-import { CENTIMETRES_PER_METRE, getVtiCm } from './flow';
+import { CM_PER_M, MM_PER_CM } from '../../calculation/units';
+import { LATERAL_EXCURSION_RATIO } from '../anatomy/parameters';
+import { getVtiCm } from './flow';
 import { getCurvePeak } from './periodicCurve';
 
-const MILLIMETRES_PER_CENTIMETRE = 10;
 // The septal hinge also swings anteriorly, so only this fraction of its excursion is towards the apex.
 const SEPTAL_APICAL_FRACTION = 0.97;
 
@@ -52,7 +53,7 @@ function getInflowValues(cycle, { mitralInflow }) {
   const { eToARatio, decelerationTimeMs } = cycle.timing;
   const { inflowOpening, atrialOnset } = cycle.eventTimesMs;
   const eVelocity =
-    CENTIMETRES_PER_METRE *
+    CM_PER_M *
     getCurvePeak(sliceCurve(velocityCurve, cycle, inflowOpening, atrialOnset));
   return {
     eVelocity,
@@ -87,7 +88,7 @@ function getRegurgitationValues({ haemodynamics }, { flows, volumes }) {
 /** The annulus moves in proportion to contraction, so its velocity is excursion × contraction rate. */
 function getAnnulusValues(cycle, contractionRates, { annularExcursionMm }) {
   const { outflowClosure, atrialOnset } = cycle.eventTimesMs;
-  const excursionCm = annularExcursionMm / MILLIMETRES_PER_CENTIMETRE;
+  const excursionCm = annularExcursionMm / MM_PER_CM;
   const earlyRates = sliceCurve(
     contractionRates,
     cycle,
@@ -97,7 +98,7 @@ function getAnnulusValues(cycle, contractionRates, { annularExcursionMm }) {
   const ePrime = -excursionCm * Math.min(...earlyRates);
   return {
     septalEPrime: SEPTAL_APICAL_FRACTION * ePrime,
-    lateralEPrime: ePrime,
+    lateralEPrime: LATERAL_EXCURSION_RATIO * ePrime,
     septalSPrime:
       SEPTAL_APICAL_FRACTION * excursionCm * getCurvePeak(contractionRates),
   };

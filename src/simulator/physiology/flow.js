@@ -1,20 +1,21 @@
 import { getBernoulliGradient } from '../../calculation/formulas';
+import { CM_PER_M, MM_PER_CM } from '../../calculation/units';
 import { createCurve, getCurveMean } from './periodicCurve';
 
 // A flow is { velocityCurve, areaCm2 }: its velocity in m/s over one beat where it crosses that area.
 
-export const CENTIMETRES_PER_METRE = 100;
 // Vessels vary in calibre, so their flows are given for this area and scaled along the vessel.
 const UNIT_AREA_CM2 = 1;
 
 export const convertGradientToVelocity = gradientMmHg =>
   Math.sqrt(gradientMmHg / getBernoulliGradient(1));
 
-export const getCircleAreaCm2 = radiusMm => Math.PI * (radiusMm / 10) ** 2;
+export const getCircleAreaCm2 = radiusMm =>
+  Math.PI * (radiusMm / MM_PER_CM) ** 2;
 
 /** Velocity-time integral in cm of a velocity curve over one beat of `cycle`. */
 export const getVtiCm = (velocityCurve, cycle) =>
-  getCurveMean(velocityCurve) * cycle.periodSeconds * CENTIMETRES_PER_METRE;
+  getCurveMean(velocityCurve) * cycle.periodSeconds * CM_PER_M;
 
 /** Tabulates `computeShape(timeMs, events, argument)` over one beat. */
 export const tabulateWaveform = ({ eventTimesMs }, computeShape, argument) =>

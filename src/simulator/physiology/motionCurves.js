@@ -1,3 +1,4 @@
+import { MathUtils } from 'three';
 import { computeEase, computePulse } from './periodicCurve';
 
 // Each function maps `timeMs` after the QRS onset to [0, 1], given the event times of cycleEvents.js.
@@ -18,7 +19,7 @@ const LEAFLET_DRIFT_TO_DECELERATION_RATIO = 0.85;
 
 /** The integral of a velocity x(1 - x)², which peaks (s′) a third of the way through systole. */
 function computeShortening(start, end, timeMs) {
-  const fraction = Math.min(Math.max((timeMs - start) / (end - start), 0), 1);
+  const fraction = MathUtils.clamp((timeMs - start) / (end - start), 0, 1);
   return 1 - (1 - fraction) ** 3 * (1 + 3 * fraction);
 }
 

@@ -1,3 +1,5 @@
+import { MathUtils } from 'three';
+
 /** Samples per cardiac cycle in a curve table; about 2 ms each at rest. */
 export const CURVE_SAMPLE_COUNT = 512;
 
@@ -39,7 +41,7 @@ export function differentiateCurve(curve, periodSeconds) {
 
 /** Rises from 0 at `start` to 1 at `end` along a half cosine, and is constant outside. */
 export function computeEase(start, end, value) {
-  const fraction = Math.min(Math.max((value - start) / (end - start), 0), 1);
+  const fraction = MathUtils.clamp((value - start) / (end - start), 0, 1);
   return 0.5 - 0.5 * Math.cos(Math.PI * fraction);
 }
 

@@ -1,4 +1,5 @@
-import { CM_PER_M, getCircleArea } from '../../../calculation/formulas';
+import { getCircleArea } from '../../../calculation/formulas';
+import { CM_PER_M } from '../../../calculation/units';
 import { BSA_INDEXING_LIMIT } from '../sharedText';
 
 export const AORTA_CALCULATORS = [

@@ -1,9 +1,9 @@
 import {
-  MS_PER_S,
   getBernoulliGradient,
   getPercentDecrease,
   getTeichholzVolume,
 } from '../../../calculation/formulas';
+import { MS_PER_S } from '../../../calculation/units';
 import { LV_DIAMETER_GUIDANCE, SAME_BEAT_GUIDANCE } from '../sharedText';
 
 const SYSTOLIC_DIAMETER_RULE = {

@@ -1,10 +1,10 @@
 import {
-  MS_PER_S,
   getCardiacOutput,
   getLvotStrokeVolume,
   getPercentDecrease,
   getStrokeVolume,
 } from '../../../calculation/formulas';
+import { MS_PER_S } from '../../../calculation/units';
 import {
   BSA_INDEXING_LIMIT,
   FORWARD_FLOW_LIMIT,

@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { useCallback } from 'react';
 import { View } from 'react-native';
+import { MathUtils } from 'three';
 import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
 import { useTheme } from '../../../context/ThemeContext';
@@ -39,7 +40,7 @@ export function StepSlider({ control }) {
         session,
         control.isCircular
           ? nextValue
-          : Math.min(Math.max(nextValue, minimum), maximum),
+          : MathUtils.clamp(nextValue, minimum, maximum),
       );
     },
     [control, session, minimum, maximum, step],

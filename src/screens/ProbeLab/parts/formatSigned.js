@@ -1,7 +1,6 @@
+import { formatExactNumber } from '../../../calculation/formatting';
+
 /** "+3", "0" or "−3", with a typographic minus. */
 export function formatSigned(value) {
-  if (value === 0) {
-    return '0';
-  }
-  return `${value > 0 ? '+' : '−'}${Math.abs(value)}`;
+  return `${value > 0 ? '+' : ''}${formatExactNumber(value)}`;
 }

@@ -1,3 +1,4 @@
+import { MM_PER_CM } from '../../../calculation/units';
 import { formatClockFace } from '../../../simulator/probe/clockFace';
 import { MAX_ROCK_DEG, MAX_TILT_DEG } from '../../../simulator/probe/pose';
 import { changePose } from '../session/labActions';
@@ -54,7 +55,7 @@ export const DEPTH_CONTROL = {
   step: 10,
   selectValue: ({ depthMm }) => depthMm,
   applyValue: (session, depthMm) => session.setState({ depthMm }),
-  formatValue: depthMm => `${depthMm / 10} cm`,
+  formatValue: depthMm => `${depthMm / MM_PER_CM} cm`,
 };
 
 export const GAIN_CONTROL = {

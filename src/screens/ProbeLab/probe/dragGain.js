@@ -1,3 +1,5 @@
+import { MathUtils } from 'three';
+
 /** A slow finger slides the probe this far per point, whatever the size of the mannequin on screen. */
 export const FINE_MM_PER_POINT = 0.3;
 const FINE_SPEED_POINTS_PER_SECOND = 60;
@@ -12,5 +14,5 @@ export function getDragGain(speedPointsPerSecond, mmPerPoint) {
   const speedFraction =
     (speedPointsPerSecond - FINE_SPEED_POINTS_PER_SECOND) /
     (FULL_SPEED_POINTS_PER_SECOND - FINE_SPEED_POINTS_PER_SECOND);
-  return fineGain + (1 - fineGain) * Math.min(Math.max(speedFraction, 0), 1);
+  return fineGain + (1 - fineGain) * MathUtils.clamp(speedFraction, 0, 1);
 }

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { Animated, Easing, View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 import tw from 'twrnc';
+import { MS_PER_S } from '../../../calculation/units';
 import { getCaseCycle } from '../../../content/cases';
 import { useTheme } from '../../../context/ThemeContext';
 import { useIsAppActive } from '../../../hooks/useIsAppActive';
@@ -42,7 +43,7 @@ function useAnimatedPhase(cycle) {
       if (frozenTimeSeconds === null && isAppActive) {
         Animated.timing(phase, {
           toValue: 1,
-          duration: (1 - startPhase) * cycle.periodSeconds * 1000,
+          duration: (1 - startPhase) * cycle.periodSeconds * MS_PER_S,
           easing: Easing.linear,
           isInteraction: false,
           useNativeDriver: true,

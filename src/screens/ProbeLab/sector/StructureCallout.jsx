@@ -1,6 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Svg from 'react-native-svg';
+import { MathUtils } from 'three';
 import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
 import { ANNOTATION_COLOR } from '../../../components/media/ImageLabel';
@@ -21,7 +22,7 @@ const RING_GAP = RING_RADIUS + 6;
 function getCalloutPosition({ x, y }, size, layout) {
   const topAbove = y - RING_GAP - size.height;
   return {
-    left: Math.max(Math.min(x - size.width / 2, layout.width - size.width), 0),
+    left: MathUtils.clamp(x - size.width / 2, 0, layout.width - size.width),
     top: topAbove >= 0 ? topAbove : y + RING_GAP,
   };
 }

@@ -1,10 +1,10 @@
+import { MM_PER_CM } from '../../../calculation/units';
 import {
   convertImageToViewport,
   convertPolarToImage,
   SECTOR_ANGLE_RAD,
 } from '../../../simulator/imaging/sectorGeometry';
 
-const MM_PER_TICK = 10;
 const TICKS_PER_NUMBER = 5;
 
 /** The viewport point `offsetPoints` outside the sector's right edge, at `rangeMm` from the apex. */
@@ -22,15 +22,12 @@ export function getEdgePoint(layout, rangeMm, offsetPoints) {
 
 /** One tick per centimetre; every fifth has a number. */
 export function getDepthTicks(depthMm) {
-  return Array.from(
-    { length: Math.floor(depthMm / MM_PER_TICK) },
-    (_, index) => {
-      const depthCm = index + 1;
-      return {
-        depthCm,
-        rangeMm: depthCm * MM_PER_TICK,
-        isNumbered: depthCm % TICKS_PER_NUMBER === 0,
-      };
-    },
-  );
+  return Array.from({ length: Math.floor(depthMm / MM_PER_CM) }, (_, index) => {
+    const depthCm = index + 1;
+    return {
+      depthCm,
+      rangeMm: depthCm * MM_PER_CM,
+      isNumbered: depthCm % TICKS_PER_NUMBER === 0,
+    };
+  });
 }

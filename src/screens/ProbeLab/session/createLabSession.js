@@ -1,3 +1,4 @@
+import { MS_PER_S } from '../../../calculation/units';
 import { createInitialLabState } from './labState';
 
 /**
@@ -13,7 +14,7 @@ export function createLabSession(overrides = {}) {
     getState: () => state,
 
     /** The live simulation clock, which the image and the ECG share. */
-    getTimeSeconds: () => (performance.now() - startTimeMs) / 1000,
+    getTimeSeconds: () => (performance.now() - startTimeMs) / MS_PER_S,
 
     /** Shallow-merges `changes` into a new state object and notifies the listeners synchronously. */
     setState(changes) {

@@ -1,4 +1,5 @@
 import { MathUtils } from 'three';
+import { MS_PER_S } from '../../../calculation/units';
 import { getViewTarget } from '../../../content/views';
 import { interpolatePose, updatePose } from '../../../simulator/probe/pose';
 import { LIVE_IMAGE_STATE } from '../tools/measure/measureState';
@@ -74,7 +75,7 @@ export function glideToTarget(session) {
     ) {
       return;
     }
-    const elapsedMs = (session.getTimeSeconds() - startTimeSeconds) * 1000;
+    const elapsedMs = (session.getTimeSeconds() - startTimeSeconds) * MS_PER_S;
     if (elapsedMs >= GLIDE_DURATION_MS) {
       session.setState({ pose: target.pose });
       return;

@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { MathUtils } from 'three';
 import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
@@ -23,8 +24,9 @@ const MAX_TITLE_FONT_SCALE = 1.5;
 function ViewGrid({ selectedViewId, onSelect }) {
   const { width, fontScale } = useWindowSize();
   const fittingCount = Math.floor(width / (MIN_OPTION_WIDTH * fontScale));
-  const columnCount = Math.min(
-    Math.max(fittingCount, MIN_COLUMN_COUNT),
+  const columnCount = MathUtils.clamp(
+    fittingCount,
+    MIN_COLUMN_COUNT,
     MAX_COLUMN_COUNT,
   );
   return WINDOWS.map(({ id, name }) => (

@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { MS_PER_S } from '../../../calculation/units';
 
 /** Counts time only while `isRunning`. Returns a function that reads the seconds counted and resets them to 0. */
 export function useStopwatch(isRunning) {
@@ -23,6 +24,6 @@ export function useStopwatch(isRunning) {
       stopwatch.countedMs + nowMs - (stopwatch.startTimeMs ?? nowMs);
     stopwatch.countedMs = 0;
     stopwatch.startTimeMs = isRunning ? nowMs : null;
-    return lapMs / 1000;
+    return lapMs / MS_PER_S;
   };
 }

@@ -1,7 +1,6 @@
 // Where callipers belong on a perfectly aligned spectrum: { x: seconds after the QRS onset, y: m/s }.
 // A wave is { siteId, events }, where `events` names the two cycle events between which it lies.
-import { MS_PER_S } from '../../../calculation/formulas';
-import { convertUnit } from '../../../calculation/units';
+import { MS_PER_S, convertUnit } from '../../../calculation/units';
 import {
   getCaseFlow,
   getDopplerGroundTruth,

@@ -1,4 +1,5 @@
 import { G, Path } from 'react-native-svg';
+import { MM_PER_CM } from '../../../../calculation/units';
 import { useTheme } from '../../../../context/ThemeContext';
 import {
   convertStripToPoint,
@@ -15,7 +16,6 @@ const SECOND_TICK_LENGTH = 7;
 const NUMBER_OFFSET = 8;
 
 const TIME_TICKS_PER_SECOND = 5;
-const MM_PER_CM = 10;
 
 /** The tick at zero carries the unit in place of its number. */
 function formatTick(mode, value) {

@@ -1,6 +1,7 @@
 import { formatNumber } from '../../../../calculation/formatting';
+import { CM_PER_M } from '../../../../calculation/units';
 
-const CENTIMETRES_PER_SECOND = { name: 'cm/s', factor: 100, decimals: 0 };
+const CENTIMETRES_PER_SECOND = { name: 'cm/s', factor: CM_PER_M, decimals: 0 };
 const METRES_PER_SECOND = { name: 'm/s', factor: 1, decimals: 1 };
 
 /** Jets and flows are read in m/s; colour scales and tissue velocities in cm/s. */
