@@ -53,7 +53,7 @@ export async function readProbePosition(page) {
 }
 
 /** Slides the probe to `target` with slow strokes, correcting after each one. */
-export async function dragProbeTo(page, target) {
+async function dragProbeTo(page, target) {
   const start = await getCenter(page.getByTestId('mannequin'));
   const { width, height } = page.viewportSize();
   const getStrokeEnd = (origin, errorMm, limit) => {
@@ -83,7 +83,7 @@ export async function dragProbeTo(page, target) {
 }
 
 /** Taps the slider's track near `angleDeg`, then steps to it. `controlId` is 'rotation' or 'tilt'. */
-export async function setProbeAngle(page, controlId, angleDeg) {
+async function setProbeAngle(page, controlId, angleDeg) {
   const { minimum, maximum } = SLIDER_RANGES[controlId];
   const targetDeg = Math.min(Math.round(angleDeg), maximum);
   const readErrorDeg = async () =>

@@ -1,7 +1,7 @@
 // Real touch input through the DevTools protocol; Playwright's own touchscreen can only tap.
 
 /** Far enough apart for the gesture recogniser to see a finger at rest, whatever the machine's speed. */
-export const SLOW_EVENT_INTERVAL_MS = 100;
+const SLOW_EVENT_INTERVAL_MS = 100;
 
 export async function getCenter(locator) {
   const { x, y, width, height } = await locator.boundingBox();

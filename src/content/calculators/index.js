@@ -35,13 +35,6 @@ export function getCalculator(id) {
   return calculatorsById.get(id);
 }
 
-/** Returns the calculators with an input of exactly this measurement. */
-export function findCalculatorsByMeasurement(measurementId) {
-  return calculators.filter(({ inputs }) =>
-    inputs.some(input => input.measurementId === measurementId),
-  );
-}
-
 /** The `getFields` argument of `createSearchIndex` for calculators. */
 export function getCalculatorSearchFields({
   name,

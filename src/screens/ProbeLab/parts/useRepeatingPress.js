@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 
 const REPEAT_DELAY_MS = 350;
-export const REPEAT_INTERVAL_MS = 70;
+const REPEAT_INTERVAL_MS = 70;
 
 /** Pressable props that call `onStep` once for a tap, and repeatedly while the button is held. */
 export function useRepeatingPress(onStep) {

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { selectMatchScore } from './labSelectors';
 
 /** Longer than the interval between repeated steps, so that a run of steps is announced once. */
-export const ANNOUNCEMENT_DELAY_MS = 700;
+const ANNOUNCEMENT_DELAY_MS = 700;
 
 /** Tells a screen reader the score and the hint each time the probe comes to rest. */
 export function useMatchAnnouncements(session, isEnabled) {

@@ -9,7 +9,7 @@ const REFERENCE_WIDTH_FRACTION = 0.34;
 // A viewport wider than this has the reference sector beside the strip instead of above it.
 const SIDE_BY_SIDE_ASPECT = 1.9;
 /** Width in points of the margin, right of the strip, that holds the scale's numbers. */
-export const STRIP_AXIS_WIDTH = 40;
+const STRIP_AXIS_WIDTH = 40;
 const STRIP_MARGIN = 8;
 // Both m/s and mm, in ascending order; ticks are at least MIN_TICK_SPACING points apart.
 const TICK_STEPS = [0.05, 0.1, 0.2, 0.5, 1, 2, 4, 10, 20, 50, 100];

@@ -11,10 +11,10 @@ import {
   SECTOR_ANGLE_DEG,
 } from '../../../../simulator/imaging/sectorGeometry';
 
-export const MAX_CURSOR_ANGLE_DEG = SECTOR_ANGLE_DEG / 2 - 1;
-export const MIN_GATE_DEPTH_MM = 10;
-export const MIN_BOX_WIDTH_DEG = 12;
-export const MIN_BOX_HEIGHT_MM = 25;
+const MAX_CURSOR_ANGLE_DEG = SECTOR_ANGLE_DEG / 2 - 1;
+const MIN_GATE_DEPTH_MM = 10;
+const MIN_BOX_WIDTH_DEG = 12;
+const MIN_BOX_HEIGHT_MM = 25;
 /** Nearer the apex than this, a sideways drag would swing the beam too fast to aim. */
 const MIN_LEVER_MM = 50;
 
@@ -40,7 +40,7 @@ export const selectGateDepthMm = ({ gateDepthMm, depthMm }) =>
   Math.min(gateDepthMm, depthMm);
 
 /** The range at which a sideways drag moves the cursor by the drag's own length. */
-export const selectLeverMm = state =>
+const selectLeverMm = state =>
   Math.max(
     isGatedMode(state.mode) ? selectGateDepthMm(state) : state.depthMm / 2,
     MIN_LEVER_MM,
