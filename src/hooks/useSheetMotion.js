@@ -35,6 +35,7 @@ export function useSheetMotion(onClose) {
           dy > DISMISS_DISTANCE
             ? onClose()
             : animateToRest(translateY, durationMs),
+        onPanResponderTerminate: () => animateToRest(translateY, durationMs),
       }),
     [onClose, translateY, durationMs],
   );

@@ -7,6 +7,7 @@ import {
   getMediaSource,
 } from '../../content/media';
 import { getClipOverlay } from '../../content/views/overlays';
+import { FontScaleLimitContext } from '../../context/FontScaleLimitContext';
 import { usePlatform } from '../../context/PlatformContext';
 import { ThemeProvider } from '../../context/ThemeContext';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
@@ -21,7 +22,7 @@ const DEFAULT_ASPECT_RATIO = 4 / 3;
 const HALF_SPEED_RATE = 0.5;
 /** A view wider than this has room for the controls beside the letterboxed frame. */
 const SIDE_CONTROLS_ASPECT_RATIO = 1.3;
-const MAX_CREDIT_FONT_SCALE = 1.3;
+const MAX_CAPTION_FONT_SCALE = 1.3;
 const INITIAL_SETTINGS = {
   isPaused: false,
   isHalfSpeed: false,
@@ -114,11 +115,13 @@ function MediaPlayer({
               />
             )}
           {asset && (
-            <Badge
-              label={getKindCaption(asset)}
-              tone={asset.appAuthored ? 'muted' : 'accent'}
-              style={tw`absolute left-2 top-2`}
-            />
+            <FontScaleLimitContext value={MAX_CAPTION_FONT_SCALE}>
+              <Badge
+                label={getKindCaption(asset)}
+                tone={asset.appAuthored ? 'muted' : 'accent'}
+                style={tw`absolute left-2 top-2`}
+              />
+            </FontScaleLimitContext>
           )}
         </View>
         <MediaControls
@@ -137,7 +140,7 @@ function MediaPlayer({
         <AppText
           testID="media-credit"
           tone="muted"
-          maxFontSizeMultiplier={isFilling ? MAX_CREDIT_FONT_SCALE : undefined}
+          maxFontSizeMultiplier={isFilling ? MAX_CAPTION_FONT_SCALE : undefined}
           style={tw`px-3 py-1 text-center text-xs`}
         >
           {[asset.caption, getCreditLine(asset)].filter(Boolean).join(' ')}
