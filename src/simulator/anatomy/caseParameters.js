@@ -19,7 +19,7 @@ export const CASE_PARAMETERS = {
   },
   'hypertrophic-cardiomyopathy': {
     lvDiastolicDiameterMm: 42,
-    lvSystolicDiameterMm: 23,
+    lvSystolicDiameterMm: 24.5,
     septalThicknessMm: 20,
     posteriorWallThicknessMm: 10.5,
     mitralAnnularExcursionMm: 10,
@@ -39,7 +39,7 @@ export const CASE_PARAMETERS = {
   },
   'regional-infarct': {
     lvDiastolicDiameterMm: 53,
-    lvSystolicDiameterMm: 34,
+    lvSystolicDiameterMm: 33.5,
     lvLengthMm: 89,
     infarctSeverity: 1,
     mitralAnnularExcursionMm: 10,

@@ -1,3 +1,6 @@
+/** The lateral mitral annulus descends this many times as far as the septal, in every heart. */
+export const LATERAL_EXCURSION_RATIO = 1.25;
+
 /** The normal adult heart at end-diastole. A case overrides some of these. */
 export const NORMAL_PARAMETERS = {
   lvDiastolicDiameterMm: 48,
@@ -5,6 +8,7 @@ export const NORMAL_PARAMETERS = {
   lvLengthMm: 85,
   septalThicknessMm: 9,
   posteriorWallThicknessMm: 8.5,
+  /** At the septum. */
   mitralAnnularExcursionMm: 13,
   lvotDiameterMm: 21,
   /** Added to each radius of the aortic root and ascending aorta. */

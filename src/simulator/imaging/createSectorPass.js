@@ -6,7 +6,7 @@ import {
   SECTOR_VERTEX_SHADER,
 } from './shaders/sectorShaders';
 
-const FAN_SEGMENT_COUNT = 32;
+const FAN_SEGMENT_COUNT = 18;
 
 /**
  * Draws a polar image as a sector in the current viewport. An overlay passes its

@@ -2,6 +2,7 @@
 // time to its end-diastolic position, so walls thicken and speckle moves with them.
 import { IVC_JUNCTION } from '../../anatomy/atria';
 import { SEPTAL_DIRECTION } from '../../anatomy/heartLayout';
+import { LATERAL_EXCURSION_RATIO } from '../../anatomy/parameters';
 import { compileExpression } from '../compiler/compileExpression';
 import {
   formatRotation,
@@ -32,6 +33,7 @@ const float WALL_ZONE = ${formatScalar(
 const float MITRAL_EXCURSION = ${formatScalar(
   parameters.mitralAnnularExcursionMm,
 )};
+const float LATERAL_EXCURSION_RATIO = ${formatScalar(LATERAL_EXCURSION_RATIO)};
 const float TRICUSPID_EXCURSION = ${formatScalar(
   parameters.tricuspidAnnularExcursionMm / Math.hypot(1, TRICUSPID_SLOPE),
 )};
@@ -55,7 +57,8 @@ vec3 invertLongitudinalMotion(vec3 p) {
   float rightWeight = computeRamp(-18., -52., p.x);
   // The aortic root descends as one piece; the pulmonary root, beyond it, descends less.
   float outflowWeight = computeRamp(38., 75., p.y + max(p.x, 0.));
-  float descent = contraction * mix(MITRAL_EXCURSION, TRICUSPID_EXCURSION, rightWeight) * (1. - .45 * outflowWeight);
+  float mitralExcursion = MITRAL_EXCURSION * mix(1., LATERAL_EXCURSION_RATIO, computeRamp(2., -16., dot(p.xy, SEPTAL_DIRECTION)));
+  float descent = contraction * mix(mitralExcursion, TRICUSPID_EXCURSION, rightWeight) * (1. - .45 * outflowWeight);
   float apex = LV_LENGTH + 4.;
   float ventricularWeight = (apex - p.z) / (apex - descent - TRICUSPID_LEVEL * rightWeight);
   float atrialWeight = (p.z - ATRIAL_ROOF) / (ANNULUS_LEVEL - ATRIAL_ROOF + descent);
@@ -72,7 +75,7 @@ vec3 invertLongitudinalMotion(vec3 p) {
 
 // The cavity scales uniformly and the wall conserves its volume, which thickens it.
 const RADIAL_GLSL = /* glsl */ `
-const float APICAL_TWIST_RAD = .13, OUTFLOW_DELAY_MM = 14.;
+const float APICAL_TWIST_RAD = .13, OUTFLOW_DELAY_MM = 12.;
 
 vec3 invertRadialMotion(vec3 p) {
   vec2 radial = p.xy - LV_CENTER.xy;

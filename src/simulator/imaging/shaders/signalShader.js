@@ -24,10 +24,12 @@ const FIELD_NAMES = [
 // Texture fetches dominate the cost, so each region skips the fields that cannot show there.
 const NEAR_HEART = 'pericardium < 4.';
 const FETCH_CONDITIONS = {
+  pericardium: 'isInsonated',
   leftVentricleAndAorta: NEAR_HEART,
   aorticRootWall: NEAR_HEART,
-  trunkCavity: 'pericardium > -3.',
-  liver: 'pericardium > -7.',
+  trunkCavity: 'isInsonated && pericardium > -3.',
+  liver: 'isInsonated && pericardium > -7.',
+  displacementX: 'isInsonated',
 };
 
 const compileAmplitude = levelDb =>
@@ -66,6 +68,7 @@ out vec4 outColor;
 
 const float FINE_TEXTURE_CELL_MM = 2.5, SPECULAR_TEXTURE_DB = 9., ENDOCARDIAL_LEVEL_DB = -21.;
 const float PULSE_BLUR_MM = .35, BLUR_PER_SAMPLE = .7;
+const float LEAST_VISIBLE_GAIN_DB = -40.;
 // Gives each complex pair unit power.
 const float SIGNAL_SCALE = 2.449;
 
@@ -81,12 +84,17 @@ vec4 computePixelHash() {
 void main() {
   vec2 polar = gl_FragCoord.xy / uImageSize;
   loadMotionState(polar.x);
+  vec3 gains = textureLod(uGainMap, convertToGridUv(polar, uFieldSize), 0.).rgb;
+  bool isInsonated = decodeGain(gains.r) > LEAST_VISIBLE_GAIN_DB;
   ${compileFieldReads(FIELD_NAMES, FETCH_CONDITIONS)}
   vec3 bodyPoint = getBodyPoint(polar);
   vec3 specklePoint = bodyPoint - vec3(displacementX, displacementY, displacementZ);
-  vec4 noise = sampleNoise(specklePoint / FINE_TEXTURE_CELL_MM);
+  float thinStructureEcho = computeSquare(texelFetch(uThinStructures, ivec2(gl_FragCoord.xy), 0).r);
+  bool isClearBlood = min(heartBlood, vessels) < -2. && muscleBands > 2. && thinStructureEcho == 0.;
+  vec4 noise = vec4(0.);
+  if (isInsonated && !isClearBlood) noise = sampleNoise(specklePoint / FINE_TEXTURE_CELL_MM);
   float fascia = 0.;
-  if (trunkCavity > -1. && pericardium > 0.) fascia = sampleNoise(vec3(bodyPoint.xy * .05, trunkCavity * .55)).w;
+  if (isInsonated && trunkCavity > -1. && pericardium > 0.) fascia = sampleNoise(vec3(bodyPoint.xy * .05, trunkCavity * .55)).w;
   float bloodEdgeLevel = vessels < heartBlood ? edgeLevel : ENDOCARDIAL_LEVEL_DB;
 
   // material is (diffuse amplitude, texture in dB, specular amplitude).
@@ -97,16 +105,16 @@ void main() {
   ${TISSUE_LAYERS.filter(layer => layer.levelDb)
     .map(compileLayer)
     .join('')}
-  material.z += computeSquare(texelFetch(uThinStructures, ivec2(gl_FragCoord.xy), 0).r) * computeRamp(2.8, 1.6, heartBlood);
+  material.z += thinStructureEcho * computeRamp(2.8, 1.6, heartBlood);
   float variation = .78 * (noise.y + coarseTexture);
   float amplitude = material.x * convertToAmplitude(material.y * variation) + material.z * convertToAmplitude(SPECULAR_TEXTURE_DB * variation);
 
   // Scatterers are noise with cells larger than a sample: white noise would alias and
   // decorrelate under motion. Flowing blood does decorrelate between frames.
   bool isFlowing = min(heartBlood, vessels) < -1. && amplitude < .004;
-  vec4 scatterers = .92 * sampleNoise(specklePoint * (.77 * uImageSize.y / uDepth) + (isFlowing ? uNoiseSeed * 3. : 0.));
+  vec4 scatterers = vec4(0.);
+  if (isInsonated) scatterers = .92 * sampleNoise(specklePoint * (.77 * uImageSize.y / uDepth) + (isFlowing ? uNoiseSeed * 3. : 0.));
 
-  vec3 gains = textureLod(uGainMap, fieldUv, 0.).rgb;
   vec4 hash = computePixelHash();
   vec4 receiverNoise = fract(hash.yzwx + uNoiseSeed * hash.zwxy) - .5;
   vec4 clutter = abs(fract(hash + 1.2 * contraction * polar.y) * 2. - 1.) - .5;
