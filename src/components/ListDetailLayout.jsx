@@ -7,8 +7,11 @@ import tw from 'twrnc';
 import { useTheme } from '../context/ThemeContext';
 import { useWindowSize } from '../hooks/useWindowSize';
 
-/** Shows `detail` beside `list` on a wide window, and `list` alone otherwise. */
-export function ListDetailLayout({ list, detail }) {
+/**
+ * Shows `detail` beside `list` on a wide window, and `list` alone otherwise.
+ * `isDetailRetained` keeps `detail` mounted while it is hidden, so that its input survives a rotation.
+ */
+export function ListDetailLayout({ list, detail, isDetailRetained = false }) {
   const { colors, styles } = useTheme();
   const { isWide } = useWindowSize();
   // The tab bar already clears the bottom inset, and each pane touches only one side of the window.
@@ -31,8 +34,8 @@ export function ListDetailLayout({ list, detail }) {
           {list}
         </SafeAreaInsetsContext>
       </View>
-      {isWide && (
-        <View style={tw`flex-1`}>
+      {(isWide || isDetailRetained) && (
+        <View style={isWide ? tw`flex-1` : tw`hidden`}>
           <SafeAreaInsetsContext value={{ ...insets, left: 0 }}>
             {detail}
           </SafeAreaInsetsContext>

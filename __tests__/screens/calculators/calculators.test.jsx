@@ -6,6 +6,7 @@ import {
 } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { openTab, pressTestId, renderApp } from '../../support/renderApp';
+import { resizeWindow } from '../../support/resizeWindow';
 import {
   enterValues,
   getField,
@@ -121,6 +122,14 @@ describe('detail', () => {
     expect(screen.queryByTestId('band-current')).toBeNull();
     fireEvent.press(screen.getByLabelText('Women'));
     expect(screen.getByText('Published range: Mild')).toBeOnTheScreen();
+  });
+
+  test('typed values survive a small tablet being turned upright and back', async () => {
+    resizeWindow(960, 600);
+    await renderCalculator(CONTINUITY_ID, CONTINUITY_VALUES);
+    resizeWindow(600, 960);
+    resizeWindow(960, 600);
+    expect(getField('avVti')).toHaveDisplayValue('80');
   });
 
   test('Reset clears the fields and the result', async () => {

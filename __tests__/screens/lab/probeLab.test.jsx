@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Dimensions } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { FakeCanvas } from '../../../dev/fakes/FakeCanvas';
 import { RETURNING_USER_PREFS } from '../../../scripts/support/openApp';
 import { openTab, pressTestId, renderApp } from '../../support/renderApp';
+import { resizeWindow } from '../../support/resizeWindow';
 import {
   adjustProbeToView,
   adjustValue,
@@ -151,16 +152,8 @@ describe('teaching aids', () => {
 
 describe('life cycle', () => {
   test('Orbit ends when a rotation of the phone removes its button', async () => {
-    const portrait = Dimensions.get('window');
-    const landscape = {
-      ...portrait,
-      width: portrait.height,
-      height: portrait.width,
-    };
-    const resizeWindow = size =>
-      act(() => Dimensions.set({ window: size, screen: size }));
     await renderApp();
-    resizeWindow(landscape);
+    resizeWindow(844, 390);
     for (const testId of [
       'mode-picker',
       'mode-option-m-mode',
@@ -169,8 +162,8 @@ describe('life cycle', () => {
     ]) {
       await pressTestId(testId);
     }
-    resizeWindow(portrait);
-    resizeWindow(landscape);
+    resizeWindow(390, 844);
+    resizeWindow(844, 390);
     expect(screen.getByTestId('orbit-toggle')).not.toBeSelected();
   });
 

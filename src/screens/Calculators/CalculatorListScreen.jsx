@@ -91,6 +91,7 @@ export function CalculatorListScreen({ navigation }) {
           }
         />
       }
+      isDetailRetained={selectedId !== null}
       detail={<DetailPane calculator={getCalculator(selectedId)} />}
     />
   );
