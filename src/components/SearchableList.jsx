@@ -75,8 +75,8 @@ export function SearchableList({
   const [groupId, setGroupId] = useState(ALL_GROUPS.id);
   const listRef = useRef(null);
   const { paddingLeft, paddingRight } = useContentInsets();
-  const { isLandscape, isTablet } = useWindowSize();
-  const isFilterInOneRow = isLandscape && !isTablet;
+  const { isPhoneLandscape } = useWindowSize();
+  const isFilterInOneRow = isPhoneLandscape;
   const isGroupChosen = groupId !== ALL_GROUPS.id;
   const visibleGroups = useMemo(
     () => groups.filter(({ id }) => !isGroupChosen || id === groupId),

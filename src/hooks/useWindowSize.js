@@ -9,13 +9,15 @@ const LIST_DETAIL_MIN_WIDTH = 740;
 export function useWindowSize() {
   const { width, height, fontScale } = useWindowDimensions();
   const fontScaleLimit = useContext(FontScaleLimitContext);
+  const isLandscape = width > height;
   const isTablet = Math.min(width, height) >= TABLET_MIN_SHORT_SIDE;
   return {
     width,
     height,
     fontScale: Math.min(fontScale, fontScaleLimit),
-    isLandscape: width > height,
+    isLandscape,
     isTablet,
+    isPhoneLandscape: isLandscape && !isTablet,
     isWide: isTablet && width >= LIST_DETAIL_MIN_WIDTH,
   };
 }

@@ -1,5 +1,4 @@
 import CalculatorIcon from 'lucide-react-native/icons/calculator';
-import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import tw from 'twrnc';
 import { AppText } from '../../components/AppText';
@@ -14,7 +13,7 @@ import {
   getCalculator,
   getCalculatorSearchFields,
 } from '../../content/calculators';
-import { useWindowSize } from '../../hooks/useWindowSize';
+import { useListSelection } from '../../hooks/useListSelection';
 import { CalculatorDetail } from './detail/CalculatorDetail';
 import { SharedValuesNotice } from './SharedValuesNotice';
 
@@ -52,21 +51,17 @@ function DetailPane({ calculator }) {
 }
 
 export function CalculatorListScreen({ navigation }) {
-  const { isWide } = useWindowSize();
-  const [selectedId, setSelectedId] = useState(null);
-  const openCalculator = useCallback(
-    calculatorId =>
-      isWide
-        ? setSelectedId(calculatorId)
-        : navigation.navigate('CalculatorDetail', { calculatorId }),
-    [isWide, navigation],
-  );
+  const {
+    selectedId,
+    highlightedId,
+    openItem: openCalculator,
+  } = useListSelection('CalculatorDetail', 'calculatorId');
   const openReference = referenceId =>
     navigation.navigate('ReferenceDetail', { referenceId });
   const renderRow = calculator => (
     <CalculatorRow
       calculator={calculator}
-      isSelected={isWide && calculator.id === selectedId}
+      isSelected={calculator.id === highlightedId}
       onPress={openCalculator}
     />
   );
@@ -86,7 +81,7 @@ export function CalculatorListScreen({ navigation }) {
                 onOpenCalculator={openCalculator}
                 onOpenReference={openReference}
               />
-              {!(isWide && selectedId) && <SharedValuesNotice />}
+              {!highlightedId && <SharedValuesNotice />}
             </>
           }
         />

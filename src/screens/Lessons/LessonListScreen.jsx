@@ -1,5 +1,5 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import tw from 'twrnc';
@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListDetailLayout } from '../../components/ListDetailLayout';
 import { getLesson, MODULES } from '../../content/lessons';
 import { useContentInsets } from '../../hooks/useContentInsets';
-import { useWindowSize } from '../../hooks/useWindowSize';
+import { useListSelection } from '../../hooks/useListSelection';
 import { selectProgressEntries } from '../../redux/features/progressSlice';
 import { CourseOverview } from './list/CourseOverview';
 import { ModuleCard } from './list/ModuleCard';
@@ -40,19 +40,16 @@ function DetailPane({ lesson, onOpenLesson }) {
   );
 }
 
-export function LessonListScreen({ navigation }) {
-  const { isWide } = useWindowSize();
+export function LessonListScreen() {
   const contentInsets = useContentInsets();
-  const [selectedId, setSelectedId] = useState(null);
+  const {
+    selectedId,
+    highlightedId,
+    setSelectedId,
+    openItem: openLesson,
+  } = useListSelection('LessonDetail', 'lessonId');
   const hasProgress = useSelector(
     state => selectProgressEntries(state).length > 0,
-  );
-  const openLesson = useCallback(
-    lessonId =>
-      isWide
-        ? setSelectedId(lessonId)
-        : navigation.navigate('LessonDetail', { lessonId }),
-    [isWide, navigation],
   );
 
   // An open lesson counts as started, so resetting progress closes it.
@@ -78,7 +75,7 @@ export function LessonListScreen({ navigation }) {
             <ModuleCard
               courseModule={item}
               moduleNumber={index + 1}
-              selectedLessonId={isWide ? selectedId : null}
+              selectedLessonId={highlightedId}
               onOpenLesson={openLesson}
             />
           )}

@@ -65,7 +65,7 @@ export function getLabLayout(
   windowSize,
   { hasGuidance, hasModeBar, ...options },
 ) {
-  const { isLandscape, isTablet, height } = windowSize;
+  const { isLandscape, isPhoneLandscape, height } = windowSize;
   const isImageEnlarged =
     options.isImageEnlarged ||
     Boolean(hasModeBar && !isLandscape && height < MIN_HEIGHT_FOR_MODE_BAR);
@@ -74,7 +74,7 @@ export function getLabLayout(
     hasGuidance,
   });
   const isSideBySide = isLandscape || guidePosition !== null;
-  const areImagesInRow = isLandscape && !isTablet;
+  const areImagesInRow = isPhoneLandscape;
   const getLayout = isSideBySide ? getSideBySideLayout : getStackedLayout;
   return {
     isSideBySide,

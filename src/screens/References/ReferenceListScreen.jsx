@@ -1,5 +1,4 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import tw from 'twrnc';
 import { AppText } from '../../components/AppText';
@@ -16,7 +15,7 @@ import {
   REFERENCE_GROUPS,
 } from '../../content/references';
 import { useTheme } from '../../context/ThemeContext';
-import { useWindowSize } from '../../hooks/useWindowSize';
+import { useListSelection } from '../../hooks/useListSelection';
 import { ReferenceDetail } from './detail/ReferenceDetail';
 
 function DetailPane({ reference }) {
@@ -49,21 +48,18 @@ function DetailPane({ reference }) {
 
 export function ReferenceListScreen({ navigation }) {
   const { styles } = useTheme();
-  const { isWide } = useWindowSize();
-  const [selectedId, setSelectedId] = useState(null);
-  const openReference = useCallback(
-    referenceId =>
-      isWide
-        ? setSelectedId(referenceId)
-        : navigation.navigate('ReferenceDetail', { referenceId }),
-    [isWide, navigation],
-  );
+
+  const {
+    selectedId,
+    highlightedId,
+    openItem: openReference,
+  } = useListSelection('ReferenceDetail', 'referenceId');
   const openCalculator = calculatorId =>
     navigation.navigate('CalculatorDetail', { calculatorId });
   const renderRow = reference => (
     <ReferenceRow
       reference={reference}
-      isSelected={isWide && reference.id === selectedId}
+      isSelected={reference.id === highlightedId}
       onPress={openReference}
     />
   );

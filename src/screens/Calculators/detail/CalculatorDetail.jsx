@@ -26,13 +26,13 @@ const RESULT_FONT_SCALE_LIMIT = 1.4;
 export function CalculatorDetail({ calculator, heading }) {
   const { inputs, bandSets } = calculator;
   const { colors, styles } = useTheme();
-  const { isLandscape, isTablet } = useWindowSize();
+  const { isPhoneLandscape } = useWindowSize();
   const { paddingLeft, paddingRight } = useContentInsets();
   const form = useCalculatorForm(calculator);
   const [bandSet, setBandSet] = useState(
     bandSets.find(candidate => !getBandSetLabel(candidate)),
   );
-  const isResultBeside = isLandscape && !isTablet;
+  const isResultBeside = isPhoneLandscape;
 
   return (
     <View style={[styles.screen, isResultBeside && tw`flex-row`]}>

@@ -13,9 +13,9 @@ const COLUMN_GAP = 20;
 
 /** Title, `picture`, body, then `children`. In a low window the picture stands beside the rest. */
 export function StepLayout({ step, overline, picture, children, scrollRef }) {
-  const { isLandscape, isTablet, height } = useWindowSize();
+  const { isPhoneLandscape, height } = useWindowSize();
   const { paddingLeft, paddingRight } = useContentInsets();
-  const isSideBySide = Boolean(picture) && isLandscape && !isTablet;
+  const isSideBySide = Boolean(picture) && isPhoneLandscape;
   const pictureWidth = Math.max(
     height * PICTURE_WIDTH_RATIO,
     MIN_PICTURE_WIDTH,

@@ -70,7 +70,7 @@ function SegmentButton({ segment, color, isSelected, onSelect }) {
 /** The 17-segment polar map. Each segment carries its number and artery, so colour is not the only signal. */
 export function Bullseye({ segments, selectedSegment, onSelect }) {
   const { colors, colorScheme } = useTheme();
-  const { isLandscape, isTablet } = useWindowSize();
+  const { isPhoneLandscape } = useWindowSize();
   const getSegmentColors = segment => {
     const { fill, text } = TERRITORY_COLORS[colorScheme][segment.territoryId];
     return segment === selectedSegment
@@ -81,7 +81,7 @@ export function Bullseye({ segments, selectedSegment, onSelect }) {
   return (
     <View
       style={tw.style('w-full self-center', {
-        maxWidth: isLandscape && !isTablet ? LANDSCAPE_PHONE_WIDTH : MAX_WIDTH,
+        maxWidth: isPhoneLandscape ? LANDSCAPE_PHONE_WIDTH : MAX_WIDTH,
       })}
     >
       <View style={tw`aspect-square`}>
