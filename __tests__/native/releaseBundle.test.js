@@ -1,11 +1,11 @@
 import { mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { RETURNING_USER_PREFS } from '../../dev/fixtures/storedPreferences';
 import { bootBundle } from '../../dev/nativeHost/bootBundle';
 import { buildReleaseBundle } from '../../scripts/support/buildReleaseBundle';
 import { compileBytecode } from '../../scripts/support/compileBytecode';
 import { listLibraries } from '../../scripts/support/listLibraries';
-import { RETURNING_USER_PREFS } from '../../scripts/support/openApp';
 import clinicalManifest from '../../src/content/media/clinicalManifest.json';
 import LIBRARIES from '../../src/content/libraries.json';
 

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import { createFakeStorage } from '../../dev/fakes/createFakeStorage';
-import { RETURNING_USER_PREFS } from '../../scripts/support/openApp';
+import { RETURNING_USER_PREFS } from '../../dev/fixtures/storedPreferences';
 
 /** Runs the pending promise callbacks and effects, such as storage reads and writes. */
 export function flushPromises() {

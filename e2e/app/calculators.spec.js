@@ -2,7 +2,7 @@ import {
   enterValues,
   openCalculator,
   searchCalculators,
-} from '../../scripts/support/calculatorActions';
+} from '../support/calculators';
 import { DEVICES } from '../../scripts/support/devices';
 import { expect, test } from '../support/test';
 

@@ -2,7 +2,7 @@ import {
   createCompletedEntry,
   createProgressStorage,
   createStorageAtStep,
-} from '../../__tests__/support/lessonProgress';
+} from '../../dev/fixtures/storedProgress';
 import { DEVICES } from '../../scripts/support/devices';
 import { getLesson } from '../../src/content/lessons';
 import { dragProbeToView } from '../support/probeLab';

@@ -1,4 +1,5 @@
-import { createProgressAtStep, openCurrentTask } from '../support/lessonTask';
+import { createStorageAtStep } from '../../dev/fixtures/storedProgress';
+import { openCurrentTask } from '../support/lessonTask';
 import { waitForLabReady } from '../support/probeLab';
 import { expect, test } from '../support/test';
 
@@ -27,7 +28,7 @@ test('no screen makes a request that leaves the app’s origin', async ({
   await openApp({
     storage: {
       prefs: null,
-      progress: createProgressAtStep('plax', 'fix-plax'),
+      ...createStorageAtStep('plax', 'fix-plax'),
     },
   });
   await tapInOrder(page, ['disclaimer-accept']);

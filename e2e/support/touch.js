@@ -52,3 +52,9 @@ export function dragFinger(
   ]);
   return performTouch(page, frames, options);
 }
+
+export async function tapTestIds(page, testIds) {
+  for (const testId of testIds) {
+    await page.getByTestId(testId).tap();
+  }
+}

@@ -1,8 +1,4 @@
-export const RETURNING_USER_PREFS = {
-  schemaVersion: 1,
-  disclaimerAccepted: true,
-  hasSeenGestureTip: true,
-};
+import { RETURNING_USER_PREFS } from '../../dev/fixtures/storedPreferences';
 
 /**
  * Opens the preview at `url` with `storage` (key to JSON value) as the stored data.

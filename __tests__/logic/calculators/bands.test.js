@@ -6,7 +6,7 @@ import {
 } from '../../../src/calculation/bands';
 import { calculators, getCalculator } from '../../../src/content/calculators';
 import { BAND_BOUNDARIES } from './fixtures/bandBoundaries';
-import { evaluateInOrder } from './fixtures/helpers';
+import { evaluateInOrder } from './fixtures/calculatorInputs';
 
 const BOUNDARY = / \[(\S+) \| (\S+)\] /;
 

@@ -12,7 +12,10 @@ import {
   getUnitOptions,
 } from '../../../src/calculation/units';
 import { MEASUREMENTS } from '../../../src/content/calculators/measurements';
-import { createValueArbitrary, PROPERTY_OPTIONS } from './fixtures/helpers';
+import {
+  createValueArbitrary,
+  PROPERTY_OPTIONS,
+} from './fixtures/calculatorInputs';
 
 const read = (id, text, unit = MEASUREMENTS[id].baseUnit) =>
   readField(MEASUREMENTS[id], { text, unit });

@@ -12,9 +12,9 @@ import { evaluateArithmetic } from './fixtures/evaluateArithmetic';
 import {
   createValuesArbitrary,
   evaluateInOrder,
-  keyValues,
+  mapValuesToKeys,
   PROPERTY_OPTIONS,
-} from './fixtures/helpers';
+} from './fixtures/calculatorInputs';
 import { IMPOSSIBLE_VALUES, KNOWN_RESULTS } from './fixtures/knownResults';
 
 describe('known results', () => {
@@ -135,7 +135,10 @@ describe('formula text', () => {
 
   test('shows every digit of the values', () => {
     expect(
-      formatWorkedFormula(continuity, keyValues(continuity, [2.15, 20, 80])),
+      formatWorkedFormula(
+        continuity,
+        mapValuesToKeys(continuity, [2.15, 20, 80]),
+      ),
     ).toBe('π × (2.15 ÷ 2)² × 20.0 ÷ 80.0');
   });
 
@@ -146,7 +149,10 @@ describe('formula text', () => {
     ),
   )('of %s with %j works out to the computed result', (id, values) => {
     const calculator = getCalculator(id);
-    const text = formatWorkedFormula(calculator, keyValues(calculator, values));
+    const text = formatWorkedFormula(
+      calculator,
+      mapValuesToKeys(calculator, values),
+    );
     expect(evaluateArithmetic(text)).toBeCloseTo(
       evaluateInOrder(id, values).unrounded,
       8,

@@ -6,7 +6,7 @@ import {
   shareValue,
   withdrawValue,
 } from '../../../src/redux/features/sharedValuesSlice';
-import { getInput } from './fixtures/helpers';
+import { getInput } from './fixtures/calculatorInputs';
 
 const LVOT_DIAMETER = getInput('cardiac-output', 'lvotDiameter');
 

@@ -11,7 +11,7 @@ import {
 import {
   createCompletedEntry,
   createProgressEntry,
-} from '../../support/lessonProgress';
+} from '../../../dev/fixtures/storedProgress';
 
 const LESSON = {
   steps: [

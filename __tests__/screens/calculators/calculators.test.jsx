@@ -5,6 +5,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { createStoredFavourites } from '../../../dev/fixtures/storedFavourites';
 import { openTab, pressTestId, renderApp } from '../../support/renderApp';
 import { resizeWindow } from '../../support/resizeWindow';
 import {
@@ -58,17 +59,12 @@ describe('list', () => {
   });
 
   test('Favourites shows calculators and references, and hides unknown ids', async () => {
-    const items = [
+    const favourites = createStoredFavourites(
       ['calculator', 'stroke-volume'],
       ['reference', 'stroke-volume'],
       ['calculator', 'removed'],
-    ].map(([itemType, itemId]) => ({
-      id: `${itemType}:${itemId}`,
-      itemType,
-      itemId,
-      createdAt: '2027-01-01T00:00:00.000Z',
-    }));
-    await renderList({ favourites: { schemaVersion: 1, items } });
+    );
+    await renderList({ favourites });
     expect(
       screen.getAllByTestId(/^favourite-row-/).map(row => row.props.testID),
     ).toEqual([

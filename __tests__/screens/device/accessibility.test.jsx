@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Pressable, View } from 'react-native';
-import { createStorageAtStep } from '../../support/lessonProgress';
+import { createStorageAtStep } from '../../../dev/fixtures/storedProgress';
 import {
   flushPromises,
   openTab,

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createProgressAtStep } from '../../../e2e/support/lessonTask';
+import { createStorageAtStep } from '../../../dev/fixtures/storedProgress';
 import { LESSONS } from '../../../src/content/lessons';
 import {
   flushPromises,
@@ -20,8 +20,8 @@ setUpLabTests();
 
 /** Returns a function that reads whether the step is stored as passed. */
 async function openTask(lessonId, stepId) {
-  const progress = createProgressAtStep(lessonId, stepId);
-  const { storage } = await renderApp({ storedValues: { progress } });
+  const storedValues = createStorageAtStep(lessonId, stepId);
+  const { storage } = await renderApp({ storedValues });
   await openTab('lessons');
   await pressTestId('lesson-continue');
   fireEvent.press(screen.getByLabelText('Open in Probe Lab'));
@@ -129,6 +129,7 @@ describe('the final check', () => {
     await pressTestId('check-retry');
     await handInView('apical-2-chamber');
     expect(screen.getByText('Check passed')).toBeOnTheScreen();
+    expect(getAnnouncements()).toContain('Check passed. 3 of 3 views found.');
     expect(await readIsPassed()).toBe(true);
   });
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { FakeCanvas } from '../../../dev/fakes/FakeCanvas';
-import { RETURNING_USER_PREFS } from '../../../scripts/support/openApp';
+import { RETURNING_USER_PREFS } from '../../../dev/fixtures/storedPreferences';
 import { openTab, pressTestId, renderApp } from '../../support/renderApp';
 import { resizeWindow } from '../../support/resizeWindow';
 import {

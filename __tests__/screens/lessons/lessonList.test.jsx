@@ -4,7 +4,7 @@ import {
   createCompletedEntry,
   createProgressEntry,
   createProgressStorage,
-} from '../../support/lessonProgress';
+} from '../../../dev/fixtures/storedProgress';
 import { openTab, pressTestId, renderApp } from '../../support/renderApp';
 
 async function openLessons(...entries) {

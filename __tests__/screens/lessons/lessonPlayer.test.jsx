@@ -8,7 +8,7 @@ import {
   createProgressEntry,
   createProgressStorage,
   createStorageAtStep,
-} from '../../support/lessonProgress';
+} from '../../../dev/fixtures/storedProgress';
 import { openTab, pressTestId, renderApp } from '../../support/renderApp';
 
 const LESSON_ID = 'how-the-image-forms';

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createProgressAtStep } from '../../../e2e/support/lessonTask';
+import { createStorageAtStep } from '../../../dev/fixtures/storedProgress';
 import { openTab, pressTestId, renderApp } from '../../support/renderApp';
 import { adjustValue, advanceTime, getValueText } from '../lab/labActions';
 
@@ -61,9 +61,7 @@ describe('Measure', () => {
 
 test('a measurement task prompts each step in its banner', async () => {
   await renderApp({
-    storedValues: {
-      progress: createProgressAtStep('lv-size', 'measure-lvids'),
-    },
+    storedValues: createStorageAtStep('lv-size', 'measure-lvids'),
   });
   await openTab('lessons');
   await pressTestId('lesson-continue');

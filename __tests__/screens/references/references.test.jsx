@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { RETURNING_USER_PREFS } from '../../../scripts/support/openApp';
+import { RETURNING_USER_PREFS } from '../../../dev/fixtures/storedPreferences';
 import { openTab, pressTestId, renderApp } from '../../support/renderApp';
 
 async function openList(unitSystem = 'metric') {

@@ -1,33 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import { createStoredFavourites } from '../../../dev/fixtures/storedFavourites';
+import {
+  createCompletedEntry,
+  createProgressStorage,
+} from '../../../dev/fixtures/storedProgress';
 import { version } from '../../../package.json';
 import { PALETTES } from '../../../src/theme/palette';
 import { openTab, pressTestId, renderApp } from '../../support/renderApp';
 
-const TIMESTAMP = '2027-01-10T09:00:00.000Z';
 const STORED_VALUES = {
-  progress: {
-    schemaVersion: 1,
-    lessons: [
-      {
-        lessonId: 'plax',
-        state: 'completed',
-        currentStep: 0,
-        passedStepIds: [],
-        updatedAt: TIMESTAMP,
-      },
-    ],
-  },
-  favourites: {
-    schemaVersion: 1,
-    items: [
-      {
-        id: 'reference:tapse',
-        itemType: 'reference',
-        itemId: 'tapse',
-        createdAt: TIMESTAMP,
-      },
-    ],
-  },
+  ...createProgressStorage(createCompletedEntry('plax')),
+  favourites: createStoredFavourites(['reference', 'tapse']),
 };
 
 let storage;

@@ -1,23 +1,16 @@
+import { createStoredFavourites } from '../../../dev/fixtures/storedFavourites';
 import {
   enterValues,
   openCalculator,
   searchCalculators,
-} from '../../support/calculatorActions';
+} from '../../../e2e/support/calculators';
 
 const CONTINUITY_VALUES = { lvotDiameter: '2.0', lvotVti: '20', avVti: '80' };
 
-const FAVOURITES = {
-  schemaVersion: 1,
-  items: [
-    ['calculator', 'aortic-valve-area-vti'],
-    ['reference', 'tapse'],
-  ].map(([itemType, itemId]) => ({
-    id: `${itemType}:${itemId}`,
-    itemType,
-    itemId,
-    createdAt: '2027-01-01T00:00:00.000Z',
-  })),
-};
+const FAVOURITES = createStoredFavourites(
+  ['calculator', 'aortic-valve-area-vti'],
+  ['reference', 'tapse'],
+);
 
 function createDetailScene(name, calculatorId, values, finish) {
   return {

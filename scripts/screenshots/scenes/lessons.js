@@ -3,7 +3,7 @@ import {
   createProgressEntry,
   createProgressStorage,
   createStorageAtStep,
-} from '../../../__tests__/support/lessonProgress';
+} from '../../../dev/fixtures/storedProgress';
 import {
   getLesson,
   getLessonStep,

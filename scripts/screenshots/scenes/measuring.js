@@ -1,19 +1,12 @@
-import {
-  createProgressAtStep,
-  openCurrentTask,
-} from '../../../e2e/support/lessonTask';
+import { createStorageAtStep } from '../../../dev/fixtures/storedProgress';
+import { openCurrentTask } from '../../../e2e/support/lessonTask';
 import {
   drawMeasurement,
   drawOverGuide,
   takeMeasurement,
 } from '../../../e2e/support/measuring';
 import { showView, waitForLabReady } from '../../../e2e/support/probeLab';
-
-async function tapAll(page, testIds) {
-  for (const testId of testIds) {
-    await page.getByTestId(testId).tap();
-  }
-}
+import { tapTestIds } from '../../../e2e/support/touch';
 
 const createPracticeScene = (name, viewId, performSteps) => ({
   name: `measure-${name}`,
@@ -26,7 +19,7 @@ const createPracticeScene = (name, viewId, performSteps) => ({
 
 const createTaskScene = (name, [lessonId, stepId], performSteps) => ({
   name: `measure-task-${name}`,
-  storage: { progress: createProgressAtStep(lessonId, stepId) },
+  storage: createStorageAtStep(lessonId, stepId),
   async prepare(page) {
     await openCurrentTask(page);
     await waitForLabReady(page);
@@ -35,44 +28,44 @@ const createTaskScene = (name, [lessonId, stepId], performSteps) => ({
 });
 
 async function measureLv(page) {
-  await tapAll(page, ['calliper-button']);
+  await tapTestIds(page, ['calliper-button']);
   await takeMeasurement(page, 'lvids');
   await takeMeasurement(page, 'septalThickness');
   await takeMeasurement(page, 'lvidd');
 }
 
 async function traceGuide(page) {
-  await tapAll(page, ['task-show-me']);
+  await tapTestIds(page, ['task-show-me']);
   await drawOverGuide(page);
 }
 
 export const MEASURING_SCENES = [
   createPracticeScene('frozen', 'plax', page =>
-    tapAll(page, ['freeze-button', 'cine-midSystole', 'zoom-in']),
+    tapTestIds(page, ['freeze-button', 'cine-midSystole', 'zoom-in']),
   ),
   createPracticeScene('empty', 'plax', page =>
-    tapAll(page, ['calliper-button']),
+    tapTestIds(page, ['calliper-button']),
   ),
   createPracticeScene('unnamed', 'plax', async page => {
-    await tapAll(page, ['calliper-button', 'cine-midSystole']);
+    await tapTestIds(page, ['calliper-button', 'cine-midSystole']);
     await drawMeasurement(page, 'lvotDiameter');
-    await tapAll(page, ['zoom-in', 'zoom-in']);
+    await tapTestIds(page, ['zoom-in', 'zoom-in']);
   }),
   createPracticeScene('named', 'plax', measureLv),
   createPracticeScene('report', 'plax', async page => {
     await measureLv(page);
-    await tapAll(page, ['report-button']);
+    await tapTestIds(page, ['report-button']);
   }),
   createPracticeScene('border', 'apical-4-chamber', async page => {
-    await tapAll(page, ['calliper-button']);
+    await tapTestIds(page, ['calliper-button']);
     await takeMeasurement(page, 'endDiastolicVolume');
   }),
   createTaskScene('start', ['lv-size', 'measure-lvidd']),
   createTaskScene('fault', ['lv-size', 'measure-lvidd'], page =>
-    tapAll(page, ['task-show-me', 'calliper-place', 'task-check']),
+    tapTestIds(page, ['task-show-me', 'calliper-place', 'task-check']),
   ),
   createTaskScene('m-mode', ['rv-size-and-tapse', 'measure-tapse'], page =>
-    tapAll(page, ['task-show-me', 'calliper-place']),
+    tapTestIds(page, ['task-show-me', 'calliper-place']),
   ),
   createTaskScene('envelope', ['stroke-volume', 'trace-lvot'], traceGuide),
   createTaskScene(
@@ -82,7 +75,7 @@ export const MEASURING_SCENES = [
   ),
   createTaskScene('passed', ['stroke-volume', 'trace-lvot'], async page => {
     await traceGuide(page);
-    await tapAll(page, ['task-check']);
+    await tapTestIds(page, ['task-check']);
     await page.getByTestId('task-passed').waitFor();
   }),
 ];

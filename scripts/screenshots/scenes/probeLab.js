@@ -1,13 +1,12 @@
-import {
-  createProgressAtStep,
-  openCurrentTask,
-} from '../../../e2e/support/lessonTask';
+import { RETURNING_USER_PREFS } from '../../../dev/fixtures/storedPreferences';
+import { createStorageAtStep } from '../../../dev/fixtures/storedProgress';
+import { openCurrentTask } from '../../../e2e/support/lessonTask';
 import {
   dragProbeToView,
   showView,
   waitForLabReady,
 } from '../../../e2e/support/probeLab';
-import { RETURNING_USER_PREFS } from '../../support/openApp';
+import { tapTestIds } from '../../../e2e/support/touch';
 
 /** A scene that shows `viewId` at its target, taps `testIds` in order and waits for `readyTestId`. */
 function createViewScene(name, { viewId = 'plax', testIds, readyTestId }) {
@@ -16,9 +15,7 @@ function createViewScene(name, { viewId = 'plax', testIds, readyTestId }) {
     async prepare(page) {
       await waitForLabReady(page);
       await showView(page, viewId);
-      for (const testId of testIds) {
-        await page.getByTestId(testId).tap();
-      }
+      await tapTestIds(page, testIds);
       await page.getByTestId(readyTestId).waitFor();
     },
   };
@@ -27,7 +24,7 @@ function createViewScene(name, { viewId = 'plax', testIds, readyTestId }) {
 function createTaskScene(name, [lessonId, stepId], performTask) {
   return {
     name,
-    storage: { progress: createProgressAtStep(lessonId, stepId) },
+    storage: createStorageAtStep(lessonId, stepId),
     async prepare(page) {
       await openCurrentTask(page);
       await waitForLabReady(page);

@@ -1,17 +1,10 @@
-import { RETURNING_USER_PREFS } from '../../support/openApp';
+import { createStoredFavourites } from '../../../dev/fixtures/storedFavourites';
+import { RETURNING_USER_PREFS } from '../../../dev/fixtures/storedPreferences';
 
-const FAVOURITES = {
-  schemaVersion: 1,
-  items: [
-    ['reference', 'tapse'],
-    ['calculator', 'aortic-valve-area-vti'],
-  ].map(([itemType, itemId]) => ({
-    id: `${itemType}:${itemId}`,
-    itemType,
-    itemId,
-    createdAt: '2027-01-01T00:00:00.000Z',
-  })),
-};
+const FAVOURITES = createStoredFavourites(
+  ['reference', 'tapse'],
+  ['calculator', 'aortic-valve-area-vti'],
+);
 
 function openList(page) {
   return page.getByTestId('tab-references').click();

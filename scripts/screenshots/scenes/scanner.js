@@ -4,15 +4,10 @@ import {
   selectMode,
   selectSite,
 } from '../../../e2e/support/scanner';
+import { tapTestIds } from '../../../e2e/support/touch';
 
 /** Long enough for a strip to sweep across once. */
 const SWEEP_DURATION_MS = 3200;
-
-async function tapAll(page, testIds) {
-  for (const testId of testIds) {
-    await page.getByTestId(testId).tap();
-  }
-}
 
 /** A scene that sets the scanner up, then taps `testIds` in order. */
 function createModeScene(name, { caseId, viewId, mode, siteId, testIds = [] }) {
@@ -28,7 +23,7 @@ function createModeScene(name, { caseId, viewId, mode, siteId, testIds = [] }) {
       if (siteId) {
         await selectSite(page, siteId);
       }
-      await tapAll(page, testIds);
+      await tapTestIds(page, testIds);
       await page.waitForTimeout(SWEEP_DURATION_MS);
     },
   };
@@ -40,7 +35,7 @@ function createSheetScene(name, testIds, lastText) {
     name: `scanner-${name}`,
     query: '?gl=off',
     async prepare(page) {
-      await tapAll(page, testIds);
+      await tapTestIds(page, testIds);
       if (lastText) {
         await page.getByText(lastText).scrollIntoViewIfNeeded();
       }
