@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { WebView } from 'react-native-webview';
-import { isWebUrl } from '../content/webUrl';
+import { isWebUrl } from '../utils/webUrl';
 
 // WebView hands a URL outside its whitelist to another app, so admit all and filter each request.
 const ALL_ORIGINS = ['*'];

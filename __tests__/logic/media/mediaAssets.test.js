@@ -1,7 +1,7 @@
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { MEDIA_ASSETS } from '../../../src/content/media';
-import { isWebUrl } from '../../../src/content/webUrl';
+import { isWebUrl } from '../../../src/utils/webUrl';
 
 const bundledPaths = readdirSync('assets', { recursive: true })
   .map(file => path.posix.join('assets', file))

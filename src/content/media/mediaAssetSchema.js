@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isWebUrl } from '../webUrl';
+import { isWebUrl } from '../../utils/webUrl';
 
 const webUrlSchema = z.string().refine(isWebUrl);
 

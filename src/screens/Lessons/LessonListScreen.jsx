@@ -57,7 +57,7 @@ export function LessonListScreen() {
     if (!hasProgress) {
       setSelectedId(null);
     }
-  }, [hasProgress]);
+  }, [hasProgress, setSelectedId]);
 
   return (
     <ListDetailLayout

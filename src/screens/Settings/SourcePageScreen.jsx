@@ -7,7 +7,7 @@ import tw from 'twrnc';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { getUrlHost } from '../../content/webUrl';
+import { getUrlHost } from '../../utils/webUrl';
 import { usePlatform } from '../../context/PlatformContext';
 import { useTheme } from '../../context/ThemeContext';
 import { usePageLoad } from './usePageLoad';

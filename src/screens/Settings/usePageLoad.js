@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import { isWebUrl } from '../../content/webUrl';
+import { isWebUrl } from '../../utils/webUrl';
 
 const PAGE_TIMEOUT_MS = 20_000;
 
