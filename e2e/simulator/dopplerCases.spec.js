@@ -54,6 +54,13 @@ const PEAK_MEASUREMENTS = [
     interval: EARLY_DIASTOLE,
     unitsPerMps: 100,
   },
+  {
+    id: 'lateralEPrime',
+    siteId: 'lateral-annulus',
+    direction: -1,
+    interval: EARLY_DIASTOLE,
+    unitsPerMps: 100,
+  },
 ];
 
 let harness;

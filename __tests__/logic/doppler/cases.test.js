@@ -20,6 +20,8 @@ function getValues(caseId) {
     ...doppler,
     ejectionFractionPercent,
     eToARatio: doppler.eVelocity / doppler.aVelocity,
+    eToEPrimeRatio:
+      (2 * doppler.eVelocity) / (doppler.septalEPrime + doppler.lateralEPrime),
     eVelocityMps: doppler.eVelocity / 100,
     aVelocityMps: doppler.aVelocity / 100,
     velocityRatio: doppler.lvotVti / doppler.avVti,
@@ -270,6 +272,25 @@ describe.each([
       );
     },
   );
+});
+
+test.each(CASE_IDS)('%s: lateral e′ is 25 to 35% above septal e′', caseId => {
+  const { septalEPrime, lateralEPrime } = getValues(caseId);
+  expect(lateralEPrime / septalEPrime).toBeGreaterThanOrEqual(1.25);
+  expect(lateralEPrime / septalEPrime).toBeLessThanOrEqual(1.35);
+});
+
+// An average E/e′ below 8 is normal, below 10 fits grade I, and above 14 means a raised LA pressure.
+test.each([
+  ['normal', 0, 8],
+  ['hypertensive-heart', 0, 10],
+  ['regional-infarct', 0, 10],
+  ['hypertrophic-cardiomyopathy', 14, Infinity],
+  ['dilated-cardiomyopathy', 14, Infinity],
+])('%s: average E/e′ is between %d and %d', (caseId, minimum, maximum) => {
+  const { eToEPrimeRatio } = getValues(caseId);
+  expect(eToEPrimeRatio).toBeGreaterThan(minimum);
+  expect(eToEPrimeRatio).toBeLessThan(maximum);
 });
 
 test('in mitral stenosis, 220 ÷ the pressure half-time is the valve area', () => {

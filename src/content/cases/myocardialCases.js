@@ -85,8 +85,8 @@ export const MYOCARDIAL_CASES = [
       isovolumicRelaxationMs: 95,
       decelerationTimeMs: 240,
       eToARatio: 0.95,
-      earlyRelaxationMs: 170,
-      earlyRelaxationFraction: 0.46,
+      earlyRelaxationMs: 175,
+      earlyRelaxationFraction: 0.42,
     },
     haemodynamics: {
       mitralValveAreaCm2: 3.4,
@@ -225,7 +225,7 @@ export const MYOCARDIAL_CASES = [
         mode: '2d',
       },
       {
-        text: 'Compare the anterior septum with the wall opposite.',
+        text: 'The anterior septum, at the top, thickens less than the wall opposite.',
         viewId: 'psax-papillary',
         mode: '2d',
       },
