@@ -21,8 +21,11 @@ async function chooseOption(page, pickerId, optionId) {
   await page.getByTestId(optionId).waitFor({ state: 'hidden' });
 }
 
-export const selectMode = (page, mode) =>
-  chooseOption(page, 'mode-picker', `mode-option-${mode}`);
+/** Waits until the mode has compiled. */
+export async function selectMode(page, mode) {
+  await chooseOption(page, 'mode-picker', `mode-option-${mode}`);
+  await page.getByTestId('lab-loading').waitFor({ state: 'hidden' });
+}
 
 /** Free practice only. It also brings the probe to the view if it is not there. */
 export const selectSite = (page, siteId) =>

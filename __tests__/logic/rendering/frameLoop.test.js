@@ -70,6 +70,45 @@ describe('status', () => {
   });
 });
 
+describe('isModeLoading', () => {
+  function changeMode({ session, runFrames }, mode) {
+    session.setState({ mode });
+    runFrames(1);
+    const { isModeLoading } = session.getState();
+    runFrames(2);
+    return isModeLoading;
+  }
+
+  test('is true for a frame before the first paint of a mode', () => {
+    const { session, painters, runFrames } = createLoop();
+    runFrames(1);
+    session.setState({ mode: 'colour' });
+    runFrames(1);
+    expect(session.getState().isModeLoading).toBe(true);
+    expect(painters[0].paintFrame).toHaveBeenCalledTimes(1);
+    runFrames(1);
+    expect(session.getState().isModeLoading).toBe(false);
+    expect(painters[0].paintFrame).toHaveBeenCalledTimes(2);
+  });
+
+  test('stays false for a mode whose programs are compiled', () => {
+    const loop = createLoop();
+    loop.runFrames(1);
+    expect(
+      ['pw', '2d', 'pw', 'cw', 'm-mode'].map(mode => changeMode(loop, mode)),
+    ).toEqual([true, false, false, false, true]);
+  });
+
+  test('is true again after a case change', () => {
+    const loop = createLoop();
+    loop.runFrames(1);
+    changeMode(loop, 'colour');
+    loop.session.setState({ caseId: 'mitral-stenosis', mode: '2d' });
+    loop.runFrames(2);
+    expect(changeMode(loop, 'colour')).toBe(true);
+  });
+});
+
 test('a case change disposes of the previous painter', () => {
   const { session, painters, runFrames } = createLoop();
   runFrames(1);

@@ -1,3 +1,4 @@
+import { isSpectralMode } from '../imaging/modes/modeSettings';
 import { createAdaptiveQuality } from './adaptiveQuality';
 
 const GPU_CHECK_INTERVAL_MS = 1000;
@@ -11,6 +12,7 @@ const REPAINT_COUNT = 3;
 /** State that does not affect the canvas, or that the loop writes itself. */
 const IGNORED_KEYS = [
   'status',
+  'isModeLoading',
   'qualityLevel',
   'labelMap',
   'isLabelMapNeeded',
@@ -25,6 +27,9 @@ const IGNORED_KEYS = [
 
 const isLive = state => state.frozenTimeSeconds === null;
 
+/** The three spectral modes share their programs. */
+const getProgramSetId = mode => (isSpectralMode(mode) ? 'spectral' : mode);
+
 const hasChanged = (state, previousState) =>
   state !== previousState &&
   Object.keys(state).some(
@@ -32,8 +37,8 @@ const hasChanged = (state, previousState) =>
   );
 
 /**
- * Decides what each frame callback does, and writes `status`, `qualityLevel`
- * and `labelMap` to the session. It makes no GL call itself:
+ * Decides what each frame callback does, and writes `status`, `isModeLoading`,
+ * `qualityLevel` and `labelMap` to the session. It makes no GL call itself:
  * `createPainter({ caseId, qualityLevel })` returns a lab painter,
  * `presentFrame` shows what was painted, and `getTimeMs` reads a monotonic clock.
  */
@@ -46,6 +51,7 @@ export function createFrameLoop({
 }) {
   const quality = createAdaptiveQuality(session.getState().qualityLevel);
   let painter = null;
+  let compiledProgramSetIds = null;
   let paintedState = null;
   let isSettling = false;
   let pendingRepaintCount = 0;
@@ -87,16 +93,22 @@ export function createFrameLoop({
     return gpuCheckTimeMs - startTimeMs;
   }
 
+  function compileAndPaint(state) {
+    paintState(state, getTimeMs());
+    // This wait includes shader compilation, so it says nothing about the GPU's speed.
+    measureGpuWaitMs();
+    presentFrame();
+    compiledProgramSetIds.add(getProgramSetId(state.mode));
+    session.setState({ status: 'ready', isModeLoading: false });
+  }
+
   function paintFirstImage(state) {
     painter = createPainter({
       caseId: state.caseId,
       qualityLevel: state.qualityLevel,
     });
-    paintState(state, getTimeMs());
-    // This wait includes shader compilation, so it says nothing about the GPU's speed.
-    measureGpuWaitMs();
-    presentFrame();
-    session.setState({ status: 'ready' });
+    compiledProgramSetIds = new Set(['2d']);
+    compileAndPaint(state);
   }
 
   function paintNextImage(state, timeMs) {
@@ -137,21 +149,40 @@ export function createFrameLoop({
     }
   }
 
-  /** Returns whether another frame callback is needed even if the state stays the same. */
-  function runFrame() {
-    const state = session.getState();
-    if (painter?.caseId === state.caseId) {
-      advanceImage(state, getTimeMs());
-      return isPaintNeeded(state) || isLabelReadNeeded(state);
-    }
+  // Compilation blocks JavaScript, so each loading state gets a frame before it.
+  function loadCase(state) {
     if (painter || state.status !== 'loading') {
-      // Compilation blocks JavaScript, so the loading state gets a frame first.
       disposePainter();
       session.setState({ status: 'loading', labelMap: null });
     } else {
       paintFirstImage(state);
     }
-    return true;
+  }
+
+  function loadMode(state) {
+    if (state.isModeLoading) {
+      compileAndPaint(state);
+    } else {
+      session.setState({ isModeLoading: true });
+    }
+  }
+
+  /** Returns whether another frame callback is needed even if the state stays the same. */
+  function runFrame() {
+    const state = session.getState();
+    if (painter?.caseId !== state.caseId) {
+      loadCase(state);
+      return true;
+    }
+    if (
+      state.isModeLoading ||
+      !compiledProgramSetIds.has(getProgramSetId(state.mode))
+    ) {
+      loadMode(state);
+      return true;
+    }
+    advanceImage(state, getTimeMs());
+    return isPaintNeeded(state) || isLabelReadNeeded(state);
   }
 
   return {

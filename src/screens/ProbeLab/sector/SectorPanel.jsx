@@ -12,6 +12,7 @@ import {
 } from '../session/labSelectors';
 import { useLabSelector } from '../session/LabSessionContext';
 import { FrozenLayer } from '../tools/measure/FrozenLayer';
+import { MODE_OPTIONS } from '../tools/modes/modeOptions';
 import { ModeOverlay } from '../tools/modes/ModeOverlay';
 import { SteeringLayer } from '../tools/modes/SteeringLayer';
 import { DepthScale } from './DepthScale';
@@ -23,10 +24,14 @@ import { useSectorLayout } from './useSectorLayout';
 
 const ECG_WIDTH_FRACTION = 0.24;
 
-const selectLoadingText = ({ caseId, isCaseHidden }) =>
-  caseId === DEFAULT_CASE_ID && !isCaseHidden
+function selectLoadingText(state) {
+  if (selectIsReady(state)) {
+    return `Starting ${MODE_OPTIONS[state.mode].name}`;
+  }
+  return state.caseId === DEFAULT_CASE_ID && !state.isCaseHidden
     ? 'Starting the scanner'
     : 'Loading the case';
+}
 
 function LoadingIndicator() {
   const text = useLabSelector(selectLoadingText);
@@ -93,6 +98,7 @@ function SectorLayers() {
 /** The transparent View over the live image. */
 export function SectorPanel({ viewportProps }) {
   const isReady = useLabSelector(selectIsReady);
+  const isModeLoading = useLabSelector(state => state.isModeLoading);
   return (
     <View
       testID="sector-image"
@@ -105,7 +111,8 @@ export function SectorPanel({ viewportProps }) {
         accessibilityLabel="Simulated ultrasound image. The view guide lists the landmarks that it shows."
         style={tw`absolute inset-0`}
       />
-      {isReady ? <SectorLayers /> : <LoadingIndicator />}
+      {isReady && <SectorLayers />}
+      {(!isReady || isModeLoading) && <LoadingIndicator />}
       <View pointerEvents="none">
         <ScannerReadouts />
       </View>

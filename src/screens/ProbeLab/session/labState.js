@@ -59,6 +59,8 @@ export function createInitialLabState() {
 
     // Written by the renderer.
     status: 'loading',
+    /** True while a mode compiles its programs, on its first use with a case. */
+    isModeLoading: false,
     qualityLevel: 'medium',
     labelMap: null,
   };
