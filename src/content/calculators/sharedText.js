@@ -4,7 +4,7 @@ export const LVOT_DIAMETER_GUIDANCE =
   'Measure the LVOT diameter on a zoomed parasternal long-axis view in mid-systole, from inner edge to inner edge, at the annulus or just below it.';
 
 export const LVOT_VTI_GUIDANCE =
-  'Place the pulsed-wave sample just on the ventricular side of the aortic valve, where flow is still laminar, and trace the brightest (modal) line for the LVOT VTI.';
+  'Place the pulsed-wave sample just on the ventricular side of the aortic valve, where flow is still laminar, and trace the outer edge of the brightest (modal) line for the LVOT VTI.';
 
 export const AORTIC_JET_GUIDANCE =
   'Record the aortic jet with continuous-wave Doppler from the apical, right parasternal and suprasternal windows, and use the fastest signal.';

@@ -113,7 +113,7 @@ export const MITRAL_VALVE_CASES = [
       },
     ],
     explanation:
-      'About half of each stroke volume goes back into the left atrium and returns as a tall E wave. The wide jet, large convergence zone and dilated left heart point to severe regurgitation. The ejection fraction flatters the ventricle, because it empties into a low-pressure chamber.',
+      'The posterior leaflet prolapses, so about half of each stroke volume goes back into the left atrium and returns as a tall E wave. In life this jet would lean forwards, away from that leaflet; here it is drawn straight. The wide jet, large convergence zone and dilated left heart point to severe regurgitation. The ejection fraction flatters the ventricle, because it empties into a low-pressure chamber.',
     clipIds: { plax: 'plax_flail_mitral_valve' },
   },
 ];

@@ -16,7 +16,7 @@ export const AORTIC_STENOSIS_LESSON = {
       kind: 'probeTask',
       title: 'Start with the long axis',
       paragraphs: [
-        'Your patient is breathless on hills and has a harsh systolic murmur. Begin as always with PLAX, and look at how the aortic cusps move.',
+        'Your patient is 79, has chest tightness and dizziness on stairs, and has a harsh systolic murmur. Begin as always with PLAX, and look at how the aortic cusps move.',
       ],
       targetViewId: 'plax',
       caseId: 'severe-aortic-stenosis',

@@ -46,9 +46,9 @@ export const WEAK_VENTRICLE_LESSON = {
     },
     createQuiz({
       id: 'stroke-volume',
-      title: 'Why is this patient comfortable at rest?',
+      title: 'Why are some patients comfortable at rest?',
       paragraphs: [
-        `End-diastolic volume is 240 mL and end-systolic volume 175 mL, an EF of ${formatExampleResult(
+        `In one, end-diastolic volume is 240 mL and end-systolic volume 175 mL, an EF of ${formatExampleResult(
           'lv-ejection-fraction',
           { endDiastolicVolume: 240, endSystolicVolume: 175 },
         )}.`,
@@ -86,7 +86,7 @@ export const WEAK_VENTRICLE_LESSON = {
       kind: 'probeTask',
       title: 'Compare the walls in short axis',
       paragraphs: [
-        'This patient had a heart attack last year. Get a round short axis, then cover all but one wall with your hand and ask whether it thickens. Work around the ring.',
+        'This patient had a heart attack two months ago. Get a round short axis, then cover all but one wall with your hand and ask whether it thickens. Work around the ring, and compare the top with the bottom.',
       ],
       targetViewId: 'psax-papillary',
       caseId: 'regional-infarct',
@@ -95,24 +95,25 @@ export const WEAK_VENTRICLE_LESSON = {
     createQuiz({
       id: 'artery',
       title: 'Which artery is the likely culprit?',
+      picture: { mediaId: 'case-regional-infarct' },
       paragraphs: [
-        'The inferior wall is thin and does not thicken. The other walls are normal.',
+        'In that patient the anterior septum hardly thickened. Here is end-systole from the apex: the base has contracted, but the apex has not.',
       ],
       answer: {
-        text: 'Right coronary',
+        text: 'Left anterior descending',
         explanation:
-          'In most people it supplies the inferior wall and the base of the inferior septum. Check the right ventricle too.',
+          'It supplies the anterior wall, the front of the septum and the apex. Look into a still apex for thrombus.',
       },
       distractors: [
         {
-          text: 'Left anterior descending',
+          text: 'Right coronary artery',
           explanation:
-            'That supplies the anterior wall, the front of the septum and the apex.',
+            'In most people that supplies the inferior wall, the base of the inferior septum and the right ventricle.',
         },
         {
-          text: 'Left main stem',
+          text: 'Left circumflex artery',
           explanation:
-            'That would damage the anterior and lateral walls together, and usually spare the inferior.',
+            'That runs round the side of the heart and supplies the lateral walls.',
         },
       ],
     }),

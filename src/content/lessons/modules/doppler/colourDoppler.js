@@ -76,7 +76,7 @@ export const COLOUR_DOPPLER_LESSON = {
       title: 'Box and gain',
       paragraphs: [
         'Each line of colour needs several pulses, so a wide box slows the frame rate. Keep it **as narrow as the question**, but long enough to cover the valve and the whole chamber behind it.',
-        'Raise the colour gain until speckles appear over still tissue, then lower it until they just go.',
+        'A real scanner has a separate colour gain. Raise it until speckles appear over still tissue, then lower it until they just go.',
         'Then **tilt through** the valve. A jet is three-dimensional, and may lie beside your plane.',
       ],
     },

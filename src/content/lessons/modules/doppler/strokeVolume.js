@@ -57,7 +57,7 @@ export const STROKE_VOLUME_LESSON = {
       kind: 'measurementTask',
       title: 'Trace the LVOT VTI',
       paragraphs: [
-        'Choose PW and put the gate just above the aortic valve on the screen. Freeze, and trace one systolic envelope from baseline to baseline.',
+        'Choose PW and put the gate in the outflow tract, just above the aortic valve on the screen. Freeze, and trace one systolic envelope from baseline to baseline.',
       ],
       measurementId: 'lvotVti',
       targetViewId: 'apical-5-chamber',

@@ -37,7 +37,7 @@ export const PROBE_MOVEMENTS_LESSON = {
       picture: { illustrationId: 'tail-and-beam' },
       paragraphs: [
         'The probe pivots on the skin like a see-saw. Lower the **tail**, the cable end, and the beam swings up towards the head.',
-        '“Tilt up” is therefore ambiguous. Sonographers say where to **aim**: at the right hip, at the left shoulder, anteriorly.',
+        '“Tilt up” is therefore ambiguous. Sonographers say where to **aim**: at the right hip, at the left shoulder, anteriorly. In this app, “tilt towards” always names where the **beam** goes.',
       ],
     },
     createQuiz({

@@ -90,7 +90,7 @@ export const EJECTION_FRACTION_LESSON = {
       id: 'poor-border',
       title: 'What is the best next step?',
       paragraphs: [
-        'Three segments of the wall cannot be seen in the apical views, whatever you try.',
+        'Three neighbouring segments of the wall cannot be seen in the apical views, whatever you try.',
       ],
       answer: {
         text: 'Use an ultrasound contrast agent',

@@ -28,7 +28,7 @@ export const LVOT_AND_ROOT_LESSON = {
       title: 'The outflow tract',
       picture: { mediaId: 'plax-root-mid-systole', lengthIds: ['lvot'] },
       paragraphs: [
-        'Zoom on the valve in PLAX, and tilt until the tract is at its widest. Measure from the septum to the base of the anterior mitral leaflet, parallel to the valve.',
+        'In PLAX, tilt until the tract is at its widest, then freeze and zoom on the valve. Measure from the septum to the base of the anterior mitral leaflet, parallel to the valve.',
         'Laboratories measure either at the cusp hinges or a few millimetres below. Follow yours, and keep to one level.',
       ],
       referenceIds: ['lvot-diameter'],

@@ -23,7 +23,7 @@ export const RV_SIZE_AND_TAPSE_LESSON = {
       kind: 'measurementTask',
       title: 'Measure the RV base',
       paragraphs: [
-        'Freeze at end-diastole and measure from inner edge to inner edge, just above the tricuspid valve.',
+        'Freeze at end-diastole and measure from inner edge to inner edge, about 1.5 cm on the ventricular side of the tricuspid hinges.',
       ],
       measurementId: 'rvBasalDiameter',
       targetViewId: 'apical-rv-focused',
