@@ -47,7 +47,7 @@ export function CalliperToolbar({ children }) {
       accessibilityRole="toolbar"
       style={tw`flex-row flex-wrap justify-between px-1.5 pt-1`}
     >
-      <View style={tw`grow flex-row`}>
+      <View style={tw`flex-row`}>
         {listToolIds(mode).map(toolId => (
           <ToolButton
             key={toolId}
@@ -56,7 +56,7 @@ export function CalliperToolbar({ children }) {
             label={TOOL_DESCRIPTIONS[toolId].label}
             isSelected={toolId === chosenToolId}
             onPress={() => chooseTool(session, toolId)}
-            style={tw`max-w-18 grow`}
+            style={tw`px-1.5`}
           />
         ))}
       </View>
