@@ -8,7 +8,7 @@ function createReversedStart(viewId) {
 
 /** Typical faults. Each is both the pose of a generated still and the start of the task that corrects it. */
 export const FAULTS = {
-  ribShadow: { viewId: 'apical-2-chamber', poseOffset: { y: 19 } },
+  ribShadow: { viewId: 'apical-2-chamber', poseOffset: { y: 18 } },
   lung: { viewId: 'plax', poseOffset: { x: 70, y: 30 } },
   foreshortened: {
     viewId: 'apical-4-chamber',

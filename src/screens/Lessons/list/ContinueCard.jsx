@@ -6,20 +6,29 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { getModule } from '../../../content/lessons';
+import { useWindowSize } from '../../../hooks/useWindowSize';
 import { selectLessonProgress } from '../../../redux/features/progressSlice';
 import { Thumbnail } from '../pictures/Thumbnail';
 import { describeProgress } from './describeProgress';
 
+// With less room than this, the text moves under the thumbnail.
+const MIN_TEXT_WIDTH = 150;
+
 export function ContinueCard({ lesson, isFirstVisit, onOpenLesson }) {
   const progress = useSelector(state => selectLessonProgress(state, lesson.id));
+  const { fontScale } = useWindowSize();
   const isStarted = progress.state === 'inProgress';
   const startLabel = isFirstVisit ? 'Start the course' : 'Start lesson';
   const label = isStarted ? 'Continue' : startLabel;
   return (
     <Card testID="continue-card" style={tw`gap-4 p-4`}>
-      <View style={tw`flex-row items-center gap-4`}>
+      <View style={tw`flex-row flex-wrap items-center gap-4`}>
         <Thumbnail picture={lesson.thumbnail} style={tw`w-28`} />
-        <View style={tw`flex-1 gap-1`}>
+        <View
+          style={tw.style('flex-1 gap-1', {
+            minWidth: MIN_TEXT_WIDTH * fontScale,
+          })}
+        >
           <AppText variant="overline" tone="accent">
             {getModule(lesson.moduleId).title}
           </AppText>

@@ -1,5 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
@@ -37,6 +38,10 @@ export function FinishPage({ lesson, onOpenLesson, onClose }) {
     courseModule.lessons.length -
     countCompletedLessons(courseModule.lessons, entries);
   const nextLesson = getNextLesson(lesson, entries);
+  const heading = nextLesson ? 'Lesson complete' : 'Course complete';
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(heading);
+  }, [heading]);
   return (
     <>
       <ScrollScreen testID="lesson-finish">
@@ -45,10 +50,9 @@ export function FinishPage({ lesson, onOpenLesson, onClose }) {
           <AppText
             variant="title"
             accessibilityRole="header"
-            aria-live="polite"
             style={tw`pt-2 text-center`}
           >
-            {nextLesson ? 'Lesson complete' : 'Course complete'}
+            {heading}
           </AppText>
           <AppText tone="muted" style={tw`text-center`}>
             {nextLesson

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import tw from 'twrnc';
 import {
@@ -36,6 +36,12 @@ export function StepPager({ lesson, onFinish }) {
   useEffect(() => {
     dispatch(openLessonStep({ lessonId: lesson.id, stepIndex: initialIndex }));
   }, [dispatch, initialIndex, lesson.id]);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(
+      `Step ${stepIndex + 1}. ${step.title}`,
+    );
+  }, [step, stepIndex]);
 
   function storePageIndex({ nativeEvent }) {
     dispatch(

@@ -13,7 +13,6 @@ export function StepProgress({ stepIndex, stepCount }) {
       accessible
       accessibilityRole="progressbar"
       accessibilityLabel={label}
-      aria-live="polite"
       aria-valuemin={1}
       aria-valuemax={stepCount}
       aria-valuenow={stepIndex + 1}

@@ -45,7 +45,7 @@ export const IVC_AND_RA_PRESSURE_LESSON = {
       kind: 'measurementTask',
       title: 'Measure the IVC in a sniff',
       paragraphs: [
-        'Press Sniff, freeze, and scroll back to the narrowest frame. Measure at the same level as before.',
+        'Open Adjust and press Sniff. Then freeze, and scroll back to the narrowest frame. Measure at the same level as before.',
       ],
       measurementId: 'ivcMinDiameter',
       targetViewId: 'subcostal-ivc',
