@@ -12,7 +12,7 @@ const UNIFORM_TYPES = {
   sampler2D: 0x8b5e,
   sampler3D: 0x8b5f,
 };
-const GENEROUS_LIMIT = 4096;
+const PARAMETER_LIMIT = 4096;
 
 /** Lists the variables that `source` declares with `qualifier`, as getActiveUniform would. */
 function findVariables(source, qualifier) {
@@ -71,7 +71,7 @@ export function createFakeGlContext(overrides) {
       }
       return [context.VIEWPORT, context.SCISSOR_BOX].includes(name)
         ? [0, 0, 1, 1]
-        : GENEROUS_LIMIT;
+        : PARAMETER_LIMIT;
     },
     shaderSource: (shader, source) => Object.assign(shader, { source }),
     attachShader: (program, shader) => program.shaders.push(shader),

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import tw from 'twrnc';
 
-const SWIPE_START_DISTANCE = 20;
-const SWIPE_PAGE_DISTANCE = 60;
+const SWIPE_START_DISTANCE_POINTS = 20;
+const SWIPE_PAGE_DISTANCE_POINTS = 60;
 
 /** Stands in for react-native-pager-view: one page at a time, changed by `ref` or by a swipe. */
 export function PreviewPagerView({
@@ -30,11 +30,14 @@ export function PreviewPagerView({
 
   const swipe = Gesture.Pan()
     .enabled(scrollEnabled)
-    .activeOffsetX([-SWIPE_START_DISTANCE, SWIPE_START_DISTANCE])
+    .activeOffsetX([-SWIPE_START_DISTANCE_POINTS, SWIPE_START_DISTANCE_POINTS])
     .runOnJS(true)
     .onEnd(({ translationX }) => {
       const position = pageIndex - Math.sign(translationX);
-      if (Math.abs(translationX) > SWIPE_PAGE_DISTANCE && pages[position]) {
+      if (
+        Math.abs(translationX) > SWIPE_PAGE_DISTANCE_POINTS &&
+        pages[position]
+      ) {
         setPage(position);
       }
     });

@@ -150,7 +150,7 @@ test.describe('spectral Doppler', () => {
     );
   });
 
-  test('a gate in the chest wall hears no inflow', async () => {
+  test('a gate in the chest wall detects no inflow', async () => {
     expect(
       await measurePeakMps(
         { ...inflowState, gateDepthMm: 8 },
@@ -290,7 +290,7 @@ test.describe('colour Doppler', () => {
     ).toEqual({ red: 0, blue: 0, green: 0 });
   });
 
-  test('only a leaking mitral valve puts a turbulent mosaic in the left atrium', async () => {
+  test('only mitral regurgitation puts a turbulent mosaic in the left atrium', async () => {
     function measureAtrialHues(caseId) {
       const { mitralCenter, lvApex } = getCaseAnatomy(caseId).landmarks;
       const atrialPoint = new Vector3().lerpVectors(

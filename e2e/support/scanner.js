@@ -11,8 +11,8 @@ const DEPTH_TOLERANCE_MM = 1;
 /** The drag begins once the finger has moved a few points, which move nothing. */
 const ACTIVATION_POINTS = 16;
 /** Without a gate, the first stroke assumes that the cursor swings about this range. */
-const NOMINAL_LEVER_MM = 70;
-/** Slow enough for the finest gearing even in a long stroke. */
+const NOMINAL_RADIUS_MM = 70;
+/** Slow enough for the lowest drag gain even in a long stroke. */
 const STROKE_INTERVAL_MS = 3000;
 
 async function chooseOption(page, pickerId, optionId) {
@@ -72,10 +72,10 @@ export async function steerCursor(page, { cursorAngleDeg, gateDepthMm }) {
   for (let strokeIndex = 0; strokeIndex < MAX_STROKE_COUNT; strokeIndex++) {
     const errorDeg =
       cursorAngleDeg - (await readAdjusterValue(page, 'cursor-angle'));
-    const leverMm = hasGate
+    const radiusMm = hasGate
       ? await readAdjusterValue(page, 'gate-depth')
-      : NOMINAL_LEVER_MM;
-    const errorMm = hasGate ? gateDepthMm - leverMm : 0;
+      : NOMINAL_RADIUS_MM;
+    const errorMm = hasGate ? gateDepthMm - radiusMm : 0;
     if (
       Math.abs(errorDeg) <= ANGLE_TOLERANCE_DEG &&
       Math.abs(errorMm) <= DEPTH_TOLERANCE_MM
@@ -84,7 +84,7 @@ export async function steerCursor(page, { cursorAngleDeg, gateDepthMm }) {
     }
     const touchDown = { x: start.x - ACTIVATION_POINTS, y: start.y };
     const end = {
-      x: start.x + convertToStroke(MathUtils.degToRad(errorDeg) * leverMm),
+      x: start.x + convertToStroke(MathUtils.degToRad(errorDeg) * radiusMm),
       y: start.y + convertToStroke(errorMm),
     };
     await performTouch(page, [[touchDown], [start], [end]], {

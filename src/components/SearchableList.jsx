@@ -5,7 +5,7 @@ import tw from 'twrnc';
 import { useTheme } from '../context/ThemeContext';
 import { useContentInsets } from '../hooks/useContentInsets';
 import { useWindowSize } from '../hooks/useWindowSize';
-import { createSearchIndex, search } from '../search/search';
+import { createSearchIndex, searchItems } from '../search/search';
 import { pluralize } from '../utils/text';
 import { Button } from './Button';
 import { Chip } from './Chip';
@@ -28,7 +28,7 @@ function getRows(groups, searchIndex, query) {
   if (query.trim() === '') {
     return groups.flatMap(group => createRows(group.title, group.items));
   }
-  const matches = search(searchIndex, query);
+  const matches = searchItems(searchIndex, query);
   return createRows(
     `${matches.length} ${pluralize(matches.length, 'match', 'matches')}`,
     matches,

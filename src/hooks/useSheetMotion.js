@@ -2,9 +2,9 @@ import { useEffect, useMemo, useState } from 'react';
 import { Animated, Easing, PanResponder } from 'react-native';
 import { useReducedMotion } from './useReducedMotion';
 
-const ENTRY_OFFSET = 120;
+const ENTRY_OFFSET_POINTS = 120;
 const DURATION_MS = 200;
-const DISMISS_DISTANCE = 80;
+const DISMISS_DISTANCE_POINTS = 80;
 
 function animateToRest(translateY, durationMs) {
   Animated.timing(translateY, {
@@ -18,7 +18,7 @@ function animateToRest(translateY, durationMs) {
 /** Slides a sheet in, and calls `onClose` when its header is dragged down. */
 export function useSheetMotion(onClose) {
   const durationMs = useReducedMotion() ? 0 : DURATION_MS;
-  const [translateY] = useState(() => new Animated.Value(ENTRY_OFFSET));
+  const [translateY] = useState(() => new Animated.Value(ENTRY_OFFSET_POINTS));
 
   useEffect(
     () => animateToRest(translateY, durationMs),
@@ -32,7 +32,7 @@ export function useSheetMotion(onClose) {
         onStartShouldSetPanResponder: () => Boolean(onClose),
         onPanResponderMove: (_, { dy }) => translateY.setValue(Math.max(dy, 0)),
         onPanResponderEnd: (_, { dy }) =>
-          dy > DISMISS_DISTANCE
+          dy > DISMISS_DISTANCE_POINTS
             ? onClose()
             : animateToRest(translateY, durationMs),
         onPanResponderTerminate: () => animateToRest(translateY, durationMs),

@@ -1,5 +1,5 @@
 import { SYNONYM_GROUPS } from './synonyms';
-import { tokenize } from './tokenize';
+import { tokenizeText } from './tokenize';
 
 const PHRASE_SCORES = { exact: 1000, namePrefix: 3, prefix: 2 };
 /** For a whole word in each field. A word prefix scores half as much. */
@@ -11,7 +11,7 @@ const MIN_TYPO_WORD_LENGTH = 5;
 const joinWords = words => ` ${words.join(' ')} `;
 
 const synonymGroups = SYNONYM_GROUPS.map(group =>
-  group.map(term => joinWords(tokenize(term))),
+  group.map(term => joinWords(tokenizeText(term))),
 );
 
 function joinWithSynonyms(words) {
@@ -23,20 +23,20 @@ function joinWithSynonyms(words) {
 }
 
 /**
- * @param items the items that `search` returns
+ * @param items the items that `searchItems` returns
  * @param getFields maps an item to `{ name, aliases?, keywords? }`: a string
  *   and two lists of strings, in descending order of weight
  */
 export function createSearchIndex(items, getFields) {
   return items.map(item => {
     const { name, aliases = [], keywords = [] } = getFields(item);
-    const phrases = [name, ...aliases].map(tokenize);
+    const phrases = [name, ...aliases].map(tokenizeText);
     return {
       item,
       phrases: joinWords(phrases.map(words => words.join(''))),
       name: joinWithSynonyms(phrases[0]),
       aliases: joinWithSynonyms(phrases.slice(1).flat()),
-      keywords: joinWords(tokenize(keywords.join(' '))),
+      keywords: joinWords(tokenizeText(keywords.join(' '))),
     };
   });
 }
@@ -125,11 +125,11 @@ function rankItems(searchIndex, words, createScorer) {
  * A blank query returns every item. Typos are tolerated only when nothing
  * matches as typed.
  */
-export function search(searchIndex, query) {
+export function searchItems(searchIndex, query) {
   if (query.trim() === '') {
     return searchIndex.map(({ item }) => item);
   }
-  const words = tokenize(query);
+  const words = tokenizeText(query);
   if (words.length === 0) {
     return [];
   }

@@ -12,7 +12,7 @@ const REPLACEMENTS = [
 ];
 
 /** Splits `text` into lowercase words without accents or spelling variants. */
-export function tokenize(text) {
+export function tokenizeText(text) {
   const normalizedText = REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     text.toLowerCase().normalize('NFD'),

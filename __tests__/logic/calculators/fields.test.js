@@ -17,7 +17,7 @@ import {
   PROPERTY_OPTIONS,
 } from './fixtures/calculatorInputs';
 
-const read = (id, text, unit = MEASUREMENTS[id].baseUnit) =>
+const readText = (id, text, unit = MEASUREMENTS[id].baseUnit) =>
   readField(MEASUREMENTS[id], { text, unit });
 
 describe('units', () => {
@@ -52,7 +52,7 @@ describe('units', () => {
 
 describe('readField', () => {
   test('a blank field has neither a value nor an error', () => {
-    expect(read('weight', ' ')).toEqual({});
+    expect(readText('weight', ' ')).toEqual({});
   });
 
   test.each([
@@ -62,7 +62,7 @@ describe('readField', () => {
     ['baselineStrain', '-21', '%', -21],
     ['mobilityScore', '2.0', 'points', 2],
   ])('accepts %s of %j %s', (id, text, unit, value) => {
-    expect(read(id, text, unit)).toEqual({ value });
+    expect(readText(id, text, unit)).toEqual({ value });
   });
 
   test.each([
@@ -84,12 +84,12 @@ describe('readField', () => {
       'This comma could mean 1.234 or 1234. For a decimal, use a point or add a final 0.',
     ],
   ])('rejects %s of %j %s and names the cause', (id, text, unit, error) => {
-    const reading = read(id, text, unit);
+    const reading = readText(id, text, unit);
     expect([reading.value, reading.error]).toEqual([undefined, error]);
   });
 
   test('suggests the unit in which an out-of-range number is plausible', () => {
-    expect(read('height', '1.8').suggestedUnit).toBe('m');
+    expect(readText('height', '1.8').suggestedUnit).toBe('m');
   });
 
   test('both limits that an error names are valid, in every unit', () => {
@@ -97,7 +97,7 @@ describe('readField', () => {
       getUnitOptions(input).flatMap(unit =>
         formatInputRange(input, unit)
           .match(/[\d.]+/g)
-          .filter(text => read(id, text, unit).error),
+          .filter(text => readText(id, text, unit).error),
       ),
     );
     expect(rejectedLimits).toEqual([]);

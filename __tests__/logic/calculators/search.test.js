@@ -2,10 +2,10 @@ import {
   calculators,
   getCalculatorSearchFields,
 } from '../../../src/content/calculators';
-import { createSearchIndex, search } from '../../../src/search/search';
+import { createSearchIndex, searchItems } from '../../../src/search/search';
 
 const searchIndex = createSearchIndex(calculators, getCalculatorSearchFields);
-const findIds = query => search(searchIndex, query).map(({ id }) => id);
+const findIds = query => searchItems(searchIndex, query).map(({ id }) => id);
 
 test.each([
   ['ava', 'aortic-valve-area-vti'],

@@ -206,7 +206,7 @@ const STENOSIS_VALUE_NAMES = {
   'Valve area': 'valveArea',
   'Velocity ratio': 'velocityRatio',
 };
-const getLeakValueNames = prefix => ({
+const getRegurgitationValueNames = prefix => ({
   'Effective regurgitant orifice': `${prefix}OrificeArea`,
   'Regurgitant volume': `${prefix}Volume`,
   'Regurgitant fraction': 'regurgitantPercent',
@@ -230,13 +230,13 @@ describe.each([
     'aortic-regurgitation',
     'aortic-regurgitation',
     /^Severe/,
-    getLeakValueNames('ar'),
+    getRegurgitationValueNames('ar'),
   ],
   [
     'mitral-regurgitation',
     'mitral-regurgitation',
     /^Severe/,
-    getLeakValueNames('mr'),
+    getRegurgitationValueNames('mr'),
   ],
   [
     'mitral-stenosis',

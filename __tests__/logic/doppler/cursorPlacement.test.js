@@ -38,7 +38,7 @@ describe.each(CASES.map(({ id }) => id))('in %s', caseId => {
   });
 });
 
-test('a leak has a site only in a case that has the leak', () => {
+test('a regurgitation has a site only in a case that has it', () => {
   const listSiteIds = caseId =>
     listCursorSites(caseId, 'apical-5-chamber', 'cw').map(({ id }) => id);
   expect(listSiteIds('normal')).toEqual(['aortic-valve']);

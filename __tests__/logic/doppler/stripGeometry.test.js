@@ -1,7 +1,7 @@
 import {
   DEFAULT_MODE_SETTINGS,
   getColourBoxBounds,
-  getListeningRange,
+  getSampledRange,
   getVelocityRange,
 } from '../../../src/simulator/imaging/modes/modeSettings';
 import {
@@ -97,7 +97,7 @@ describe('after the depth is reduced', () => {
 
   test('the gate moves to the end of the cursor', () => {
     expect(
-      getListeningRange({ mode: 'pw', gateDepthMm: 140, depthMm: 100 }),
+      getSampledRange({ mode: 'pw', gateDepthMm: 140, depthMm: 100 }),
     ).toEqual({ startMm: 96, endMm: 100 });
   });
 });

@@ -27,49 +27,58 @@ const VALVE = {
 const OPTIONS = { pointsPerMm: 2 };
 
 const getIds = labels => labels.map(({ structureId }) => structureId);
-const placeOn = (rectangles, options) =>
+const placeLabelsOn = (rectangles, options) =>
   placeLabels(createLabelMap(rectangles), { ...OPTIONS, ...options });
 
 describe('live labels', () => {
   test('a chamber is labelled at its centre', () => {
-    expect(placeOn([VENTRICLE])).toMatchObject([{ text: 'LV', x: -21, y: 61 }]);
+    expect(placeLabelsOn([VENTRICLE])).toMatchObject([
+      { text: 'LV', x: -21, y: 61 },
+    ]);
   });
 
   test('a shadowed structure has no label', () => {
-    expect(placeOn([{ ...VENTRICLE, isShadowed: true }])).toEqual([]);
+    expect(placeLabelsOn([{ ...VENTRICLE, isShadowed: true }])).toEqual([]);
   });
 
   test('a sliver of a chamber has no label', () => {
-    expect(placeOn([{ ...VENTRICLE, width: 6, height: 10 }])).toEqual([]);
+    expect(placeLabelsOn([{ ...VENTRICLE, width: 6, height: 10 }])).toEqual([]);
   });
 
   test('lung and fat have no labels', () => {
     const lung = { ...VENTRICLE, structureId: 'lung' };
     const fat = { ...VENTRICLE, structureId: 'fat', x: 40 };
-    expect(placeOn([lung, fat])).toEqual([]);
+    expect(placeLabelsOn([lung, fat])).toEqual([]);
   });
 
   test('a label stays still while its chamber contracts around it', () => {
-    const previousLabels = placeOn([VENTRICLE]);
+    const previousLabels = placeLabelsOn([VENTRICLE]);
     const contracted = { ...VENTRICLE, x: -25, width: 30, height: 30 };
-    expect(placeOn([contracted], { previousLabels })).toEqual(previousLabels);
+    expect(placeLabelsOn([contracted], { previousLabels })).toEqual(
+      previousLabels,
+    );
   });
 
   test('a label follows its chamber when the probe moves', () => {
-    const previousLabels = placeOn([VENTRICLE]);
+    const previousLabels = placeLabelsOn([VENTRICLE]);
     expect(
-      placeOn([{ ...VENTRICLE, x: 31 }], { previousLabels }),
+      placeLabelsOn([{ ...VENTRICLE, x: 31 }], { previousLabels }),
     ).toMatchObject([{ x: 31, y: 61 }]);
   });
 
   test('a leaflet that drops out for one map keeps its label while the probe is still', () => {
-    const previousLabels = placeOn([VALVE]);
-    const labels = placeOn([], { previousLabels, isPlaneUnchanged: true });
+    const previousLabels = placeLabelsOn([VALVE]);
+    const labels = placeLabelsOn([], {
+      previousLabels,
+      isPlaneUnchanged: true,
+    });
     expect(getIds(labels)).toEqual(['mitral-valve']);
   });
 
   test('a leaflet that leaves the plane with the probe loses its label at once', () => {
-    expect(placeOn([], { previousLabels: placeOn([VALVE]) })).toEqual([]);
+    expect(
+      placeLabelsOn([], { previousLabels: placeLabelsOn([VALVE]) }),
+    ).toEqual([]);
   });
 
   test('new labels lie on their own unshadowed structures and never overlap', () => {

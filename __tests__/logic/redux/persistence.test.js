@@ -42,7 +42,7 @@ const STORED_ENTRIES = {
   }),
 };
 
-const starReference = toggleFavourite({
+const referenceToggle = toggleFavourite({
   itemType: 'reference',
   itemId: 'tapse',
 });
@@ -143,7 +143,7 @@ describe('writing', () => {
 
   test('a corrupt key is overwritten by its next change', async () => {
     const storage = createFakeStorage({ favourites: 'not JSON' });
-    await dispatchAndWrite(await loadStore(storage), starReference);
+    await dispatchAndWrite(await loadStore(storage), referenceToggle);
     expect(JSON.parse(storage.entries.get('favourites'))).toMatchObject({
       schemaVersion: 1,
       items: [{ itemId: 'tapse' }],
@@ -153,7 +153,7 @@ describe('writing', () => {
   test('data from a later schemaVersion is never overwritten', async () => {
     const favourites = JSON.stringify({ schemaVersion: 2, groups: [] });
     const storage = createFakeStorage({ favourites });
-    await dispatchAndWrite(await loadStore(storage), starReference);
+    await dispatchAndWrite(await loadStore(storage), referenceToggle);
     expect(storage.entries.get('favourites')).toBe(favourites);
   });
 });
@@ -177,7 +177,7 @@ describe('after a failed read', () => {
   });
 
   test('a change leaves the stored data alone', async () => {
-    await dispatchAndWrite(store, starReference);
+    await dispatchAndWrite(store, referenceToggle);
     expect(Object.fromEntries(storage.entries)).toEqual(STORED_ENTRIES);
   });
 });
@@ -190,7 +190,7 @@ describe('after a failed write', () => {
     storage = createFakeStorage(STORED_ENTRIES);
     store = await loadStore(storage);
     storage.isWriteFailing = true;
-    await dispatchAndWrite(store, starReference);
+    await dispatchAndWrite(store, referenceToggle);
     storage.isWriteFailing = false;
   });
 

@@ -14,7 +14,7 @@ import {
 import { loadStore } from '../../../src/redux/store';
 
 const lessonId = 'plax';
-const starCalculator = toggleFavourite({
+const calculatorToggle = toggleFavourite({
   itemType: 'calculator',
   itemId: 'stroke-volume',
 });
@@ -27,14 +27,14 @@ async function reduceActions(...actions) {
 
 test('starring an item again removes it', async () => {
   expect(
-    selectFavourites(await reduceActions(starCalculator, starCalculator)),
+    selectFavourites(await reduceActions(calculatorToggle, calculatorToggle)),
   ).toEqual([]);
 });
 
 test('starring a calculator does not star the reference with the same id', async () => {
   expect(
     selectIsFavourite(
-      await reduceActions(starCalculator),
+      await reduceActions(calculatorToggle),
       'reference',
       'stroke-volume',
     ),

@@ -6,7 +6,7 @@ function getClockHour(segmentName) {
   const segment = getReference('lv-segments').segments.find(
     ({ name }) => name === segmentName,
   );
-  const { x, y } = getSegmentShape(segment).centre;
+  const { x, y } = getSegmentShape(segment).center;
   return Math.round((Math.atan2(x, -y) * 6) / Math.PI + 12) % 12 || 12;
 }
 

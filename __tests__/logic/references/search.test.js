@@ -2,11 +2,11 @@ import {
   getReferenceSearchFields,
   REFERENCES,
 } from '../../../src/content/references';
-import { createSearchIndex, search } from '../../../src/search/search';
+import { createSearchIndex, searchItems } from '../../../src/search/search';
 
 const searchIndex = createSearchIndex(REFERENCES, getReferenceSearchFields);
 const findIds = query =>
-  search(searchIndex, query).map(reference => reference.id);
+  searchItems(searchIndex, query).map(reference => reference.id);
 
 test.each([
   ['tapse', 'tapse'],

@@ -68,7 +68,7 @@ describe('changeMode', () => {
   });
 });
 
-test('going to a site brings a lost probe to the view', () => {
+test('going to a site brings an off-target probe to the view', () => {
   const session = createLabSession({ mode: 'm-mode' });
   moveToSite(session, 'mitral-m-mode');
   expect(selectMatchScore(session.getState())).toBe(100);
@@ -91,7 +91,7 @@ describe('changeView', () => {
   });
 });
 
-test('a leak has a named site only once the case is revealed', () => {
+test('a regurgitation has a named site only once the case is revealed', () => {
   const state = { caseId: 'mitral-regurgitation', viewId: A4C, mode: 'cw' };
   const listNames = isCaseHidden =>
     listSites({ ...state, isCaseHidden }).map(({ name }) => name);

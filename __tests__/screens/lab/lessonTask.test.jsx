@@ -94,7 +94,7 @@ describe('a probe task', () => {
 });
 
 describe('the final check', () => {
-  async function handInView(viewId) {
+  async function submitView(viewId) {
     adjustProbeToView(viewId);
     advanceTime(2000);
     await pressTestId('check-done');
@@ -117,9 +117,9 @@ describe('the final check', () => {
 
   test('debriefs a miss, and passes once that view is found on a retry', async () => {
     const readIsPassed = await openTask('final-check', 'apical-round');
-    await handInView('apical-4-chamber');
-    await handInView('apical-4-chamber');
-    await handInView('apical-3-chamber');
+    await submitView('apical-4-chamber');
+    await submitView('apical-4-chamber');
+    await submitView('apical-3-chamber');
     expect(screen.getByLabelText('Views found: 2 of 3')).toBeOnTheScreen();
     expect(
       screen.getByTestId('check-result-apical-2-chamber'),
@@ -127,7 +127,7 @@ describe('the final check', () => {
     expect(await readIsPassed()).toBe(false);
 
     await pressTestId('check-retry');
-    await handInView('apical-2-chamber');
+    await submitView('apical-2-chamber');
     expect(screen.getByText('Check passed')).toBeOnTheScreen();
     expect(getAnnouncements()).toContain('Check passed. 3 of 3 views found.');
     expect(await readIsPassed()).toBe(true);

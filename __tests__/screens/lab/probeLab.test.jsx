@@ -57,7 +57,7 @@ describe('probe controls', () => {
 });
 
 describe('Show me', () => {
-  test('glides to the chosen view', async () => {
+  test('moves gradually to the chosen view', async () => {
     await renderApp();
     await pressTestId('view-picker');
     await pressTestId('view-option-apical-4-chamber');

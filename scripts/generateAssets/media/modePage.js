@@ -4,7 +4,7 @@ import { reducePrecision } from '../../../src/calculation/rounding';
 import { COLOUR_MAP_STOPS } from '../../../src/simulator/imaging/modes/colourMap';
 import {
   getColourBoxBounds,
-  getListeningRange,
+  getSampledRange,
   getVelocityRange,
   isGatedMode,
 } from '../../../src/simulator/imaging/modes/modeSettings';
@@ -51,7 +51,7 @@ function drawCursor(state, layout) {
   };
   drawLine(getPoint(0), getPoint(state.depthMm), [2, 4]);
   if (isGatedMode(state.mode)) {
-    for (const { x, y } of Object.values(getListeningRange(state)).map(
+    for (const { x, y } of Object.values(getSampledRange(state)).map(
       getPoint,
     )) {
       drawLine(

@@ -13,16 +13,12 @@ import { getCurvePeak } from '../../simulator/physiology/periodicCurve';
 import { getProbeFrame } from '../../simulator/probe/probeFrame';
 import { getViewTarget } from '../views';
 import { getCaseFlow } from './caseFlow';
+import { placeColourBox } from './colourBoxPlacement';
 import { CURSOR_SITES } from './cursorSites';
 
 const BASELINE_SHIFT = 0.6;
 // The peak should fill no more than this fraction of its side of the baseline.
 const MAX_PEAK_FRACTION = 0.84;
-// Shallow sites are seen side on and deep ones end on, so the box goes from wide to tall with depth.
-const COLOUR_BOX_WIDTH_MM = 68;
-const COLOUR_BOX_MAX_WIDTH_DEG = 56;
-const COLOUR_BOX_HEIGHT_TO_DEPTH_RATIO = 1.1;
-const COLOUR_BOX_MAX_HEIGHT_MM = 120;
 const METRES_PER_MM = 0.001;
 const DEPTH_STEP_MM = 10;
 const RIGHT_UPPER_VEIN_INDEX = 2;
@@ -30,28 +26,43 @@ const RIGHT_UPPER_VEIN_INDEX = 2;
 export const getCursorSite = siteId =>
   CURSOR_SITES.find(({ id }) => id === siteId);
 
-/** False if the site is for a leak or an obstruction that the case lacks. */
+/** False if the site is for a regurgitation or an obstruction that the case lacks. */
 export const hasCursorSite = (caseId, { flowId }) =>
   getCaseFlow(caseId).flows[flowId] !== null;
 
-function getSitePoint(site, { anatomy, streams }) {
+/** What a site's point functions take. */
+function createSiteContext({ anatomy, streams }) {
   const veins = streams.filter(({ flowId }) => flowId === 'pulmonaryVeins');
   const [origin, mouth] = veins[RIGHT_UPPER_VEIN_INDEX].nodes;
-  return site.getPoint({
+  return {
     ...anatomy,
     ...getFlowGeometry(anatomy),
     rightUpperPulmonaryVein: origin.point.clone().lerp(mouth.point, 0.5),
-  });
+  };
+}
+
+/** The `{ angleDeg, rangeMm }` of `bodyPoint`, with its angle clamped to the sector. */
+function projectPoint(probeFrame, bodyPoint) {
+  const { angleRad, rangeMm } = convertImageToPolar(
+    convertBodyToImage(probeFrame, bodyPoint),
+  );
+  const angleDeg = MathUtils.clamp(
+    MathUtils.radToDeg(angleRad),
+    -SECTOR_ANGLE_DEG / 2,
+    SECTOR_ANGLE_DEG / 2,
+  );
+  return { angleDeg, rangeMm };
 }
 
 /** The peak speed that the site's spectrum must hold; undefined for a site with a fixed scale. */
 function getSitePeakMps(
-  { flowId, excursionName },
+  { flowId, excursionName, excursionRatio = 1 },
   { flows, anatomy, contractionRates },
 ) {
   if (excursionName) {
     return (
       METRES_PER_MM *
+      excursionRatio *
       anatomy.parameters[excursionName] *
       getCurvePeak(contractionRates.map(Math.abs))
     );
@@ -95,32 +106,18 @@ export function getSiteSettings(siteId, caseId, pose) {
   const probeFrame = getProbeFrame(
     pose ?? getViewTarget(site.viewIds[0], caseId).pose,
   );
-  const { angleRad, rangeMm } = convertImageToPolar(
-    convertBodyToImage(probeFrame, getSitePoint(site, caseFlow)),
-  );
-  const angleDeg = MathUtils.clamp(
-    MathUtils.radToDeg(angleRad),
-    -SECTOR_ANGLE_DEG / 2,
-    SECTOR_ANGLE_DEG / 2,
+  const context = createSiteContext(caseFlow);
+  const sitePoint = projectPoint(probeFrame, site.getPoint(context));
+  const jetEnds = (site.getJetEnds?.(context) ?? []).map(bodyPoint =>
+    projectPoint(probeFrame, bodyPoint),
   );
   const { mode } = site;
   const settings = {
     ...DEFAULT_MODE_SETTINGS,
     mode,
-    cursorAngleDeg: angleDeg,
-    gateDepthMm: rangeMm,
-    colourBox: {
-      widthDeg: Math.min(
-        MathUtils.radToDeg(COLOUR_BOX_WIDTH_MM / rangeMm),
-        COLOUR_BOX_MAX_WIDTH_DEG,
-      ),
-      heightMm: Math.min(
-        COLOUR_BOX_HEIGHT_TO_DEPTH_RATIO * rangeMm,
-        COLOUR_BOX_MAX_HEIGHT_MM,
-      ),
-      centerAngleDeg: angleDeg,
-      centerDepthMm: rangeMm,
-    },
+    cursorAngleDeg: sitePoint.angleDeg,
+    gateDepthMm: sitePoint.rangeMm,
+    colourBox: placeColourBox(sitePoint, jetEnds),
   };
   if (mode === 'm-mode') {
     return settings;

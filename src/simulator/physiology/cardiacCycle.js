@@ -17,7 +17,7 @@ export function createCardiacCycle(timingOverrides = {}) {
   const timing = { ...NORMAL_TIMING, ...timingOverrides };
   const eventTimesMs = computeEventTimes(timing);
   const { outflowOpening, outflowClosure, cycleEnd } = eventTimesMs;
-  const tabulate = computeValue =>
+  const tabulateCurve = computeValue =>
     createCurve(phase => computeValue(phase * cycleEnd, eventTimesMs, timing));
   return {
     timing,
@@ -30,11 +30,11 @@ export function createCardiacCycle(timingOverrides = {}) {
       earlyDiastole: eventTimesMs.ePeak / cycleEnd,
     },
     curves: {
-      contraction: tabulate(computeContraction),
-      atrialFilling: tabulate(computeAtrialFilling),
-      inflowOpening: tabulate(computeInflowOpening),
-      outflowOpening: tabulate(computeOutflowOpening),
-      ecg: tabulate(computeEcg),
+      contraction: tabulateCurve(computeContraction),
+      atrialFilling: tabulateCurve(computeAtrialFilling),
+      inflowOpening: tabulateCurve(computeInflowOpening),
+      outflowOpening: tabulateCurve(computeOutflowOpening),
+      ecg: tabulateCurve(computeEcg),
     },
   };
 }

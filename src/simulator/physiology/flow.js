@@ -29,8 +29,8 @@ export function createFlow(cycle, shape, volumeMl, areaCm2 = UNIT_AREA_CM2) {
   return { velocityCurve: shape.map(value => value * scale), areaCm2 };
 }
 
-/** A leak: its gradient sets its velocity, and its volume then sets its orifice. Null for no leak. */
-export function createLeak(cycle, shape, volumeMl, gradientMmHg) {
+/** `gradientMmHg` sets the velocity, and `volumeMl` then sets the orifice area. Null if `volumeMl` is 0. */
+export function createRegurgitantFlow(cycle, shape, volumeMl, gradientMmHg) {
   if (volumeMl === 0) {
     return null;
   }

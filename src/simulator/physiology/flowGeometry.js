@@ -3,7 +3,7 @@ import { getDirection, movePoint } from './streamShapes';
 
 // Outflow runs between the axis of the aortic root (0) and the line from the apex (1).
 const OUTFLOW_APICAL_WEIGHT = 0.75;
-// A prolapsing posterior leaflet moves the leak forwards.
+// A prolapsing posterior leaflet moves the regurgitant orifice anteriorly.
 const PROLAPSE_SHIFT_MM_PER_DEG = 0.06;
 // Likewise, RV outflow runs between its valve's axis (0) and the line from the parasternal window (1).
 const PULMONARY_PARASTERNAL_WEIGHT = 0.45;

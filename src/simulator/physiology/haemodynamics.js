@@ -1,7 +1,7 @@
 import {
   convertGradientToVelocity,
   createFlow,
-  createLeak,
+  createRegurgitantFlow,
   getCircleAreaCm2,
   getVtiCm,
   tabulateWaveform,
@@ -17,7 +17,7 @@ import {
 } from './flowWaveforms';
 
 const TRICUSPID_VALVE_AREA_CM2 = 6.5;
-// The tricuspid valve is never stenosed in our cases, whatever the mitral valve does.
+// The tricuspid valve is never stenosed in any case, whatever the mitral valve does.
 const TRICUSPID_MAX_DECELERATION_MS = 210;
 const TRICUSPID_MAX_E_TO_A_RATIO = 1.5;
 // Aortic pressure at valve closure, as a fraction of the pulse pressure above diastolic.
@@ -43,7 +43,7 @@ function createObstruction(cycle, lvot, gradientMmHg) {
   return { velocityCurve, areaCm2: volumeMl / getVtiCm(velocityCurve, cycle) };
 }
 
-/** Ejection into an artery, less the share of the aortic leak that runs back through it. */
+/** Ejection into an artery, less the retrograde flow of aortic regurgitation. */
 function createArterialFlow(cycle, pulse, volumes, aorticRegurgitation) {
   const flow = createFlow(
     cycle,
@@ -80,7 +80,7 @@ function createLeftHeartFlows(clinicalCase, cycle, volumes, lvotDiameterMm) {
   const createEjection = areaCm2 =>
     createFlow(cycle, ejection, volumes.ejectedMl, areaCm2);
   const lvot = createEjection(getCircleAreaCm2(lvotDiameterMm / 2));
-  const aorticRegurgitation = createLeak(
+  const aorticRegurgitation = createRegurgitantFlow(
     cycle,
     tabulateWaveform(
       cycle,
@@ -109,7 +109,7 @@ function createLeftHeartFlows(clinicalCase, cycle, volumes, lvotDiameterMm) {
       volumes.mitralInflowMl,
       parameters.mitralValveAreaCm2,
     ),
-    mitralRegurgitation: createLeak(
+    mitralRegurgitation: createRegurgitantFlow(
       cycle,
       tabulateWaveform(cycle, computeSystolicRegurgitation),
       volumes.mitralRegurgitantMl,
@@ -125,7 +125,7 @@ function createRightHeartFlows(
   rvotDiameterMm,
 ) {
   const { timing, eventTimesMs } = cycle;
-  const { tricuspidRegurgitantVolumeMl: leakMl } = parameters;
+  const { tricuspidRegurgitantVolumeMl: regurgitantMl } = parameters;
   const inflowTiming = {
     eToARatio: Math.min(timing.eToARatio, TRICUSPID_MAX_E_TO_A_RATIO),
     decelerationTimeMs: Math.min(
@@ -139,13 +139,13 @@ function createRightHeartFlows(
     tricuspidInflow: createFlow(
       cycle,
       tabulateWaveform(cycle, computeInflow, inflowTiming),
-      volumes.forwardMl + leakMl,
+      volumes.forwardMl + regurgitantMl,
       TRICUSPID_VALVE_AREA_CM2,
     ),
-    tricuspidRegurgitation: createLeak(
+    tricuspidRegurgitation: createRegurgitantFlow(
       cycle,
       tabulateWaveform(cycle, computeSystolicRegurgitation),
-      leakMl,
+      regurgitantMl,
       parameters.rvSystolicPressureMmHg - parameters.rightAtrialPressureMmHg,
     ),
     rvOutflow: createFlow(

@@ -14,8 +14,8 @@ import {
 const STENOTIC_AORTIC_VELOCITY_MPS = 2;
 const STENOTIC_MITRAL_VELOCITY_MPS = 1.7;
 // A regurgitant jet reaches further with the square root of its volume.
-const LEAK_BASE_LENGTH_MM = 9;
-const LEAK_LENGTH_MM_PER_ROOT_ML = 6;
+const JET_BASE_LENGTH_MM = 9;
+const JET_LENGTH_MM_PER_ROOT_ML = 6;
 
 /** Laminar filling: it gathers in the atrium, is fastest at the leaflet tips and fades towards the apex. */
 function createInflowNodes(flow, annulusCenter, direction, ventricleLengthMm) {
@@ -73,13 +73,13 @@ function createAorticOutflow(geometry, flow) {
   };
 }
 
-const createLeakJet = (flow, volumeMl, origin, forwardDirection) =>
+const createRegurgitantJet = (flow, volumeMl, origin, forwardDirection) =>
   flow &&
   createJet(flow, {
     origin,
     direction: forwardDirection.clone().negate(),
     lengthMm:
-      LEAK_BASE_LENGTH_MM + LEAK_LENGTH_MM_PER_ROOT_ML * Math.sqrt(volumeMl),
+      JET_BASE_LENGTH_MM + JET_LENGTH_MM_PER_ROOT_ML * Math.sqrt(volumeMl),
   });
 
 function createLeftHeartShapes(anatomy, geometry, { flows, volumes }) {
@@ -94,13 +94,13 @@ function createLeftHeartShapes(anatomy, geometry, { flows, volumes }) {
         direction: geometry.outflowDirection,
         lengthMm: 60,
       }),
-    mitralRegurgitation: createLeakJet(
+    mitralRegurgitation: createRegurgitantJet(
       flows.mitralRegurgitation,
       volumes.mitralRegurgitantMl,
       geometry.mitralCoaptation,
       geometry.mitralDirection,
     ),
-    aorticRegurgitation: createLeakJet(
+    aorticRegurgitation: createRegurgitantJet(
       flows.aorticRegurgitation,
       volumes.aorticRegurgitantMl,
       geometry.aorticOrifice,
@@ -120,7 +120,7 @@ function createRightHeartShapes({ landmarks }, geometry, { flows, volumes }) {
         new Vector3().copy(tricuspidCenter).distanceTo(rvApex),
       ),
     },
-    tricuspidRegurgitation: createLeakJet(
+    tricuspidRegurgitation: createRegurgitantJet(
       flows.tricuspidRegurgitation,
       volumes.tricuspidRegurgitantMl,
       geometry.tricuspidCoaptation,

@@ -23,7 +23,7 @@ const NUMBER_STYLE = { fontFamily: FONT_FAMILIES.semibold, fontSize: 18 };
 const MIN_FIELD_WIDTH = 80;
 const FOCUS_RING_STYLE = { outlineStyle: 'solid', outlineWidth: 1 };
 
-function getHint(input, { unit, isSimulated }) {
+function describeInput(input, { unit, isSimulated }) {
   const notes = [
     formatInputRange(input, unit),
     input.isMagnitude && 'either sign',
@@ -46,7 +46,7 @@ export function InputField({ input, form, nextKey }) {
   // Without this delay, typing "175" would flash an error at "1" and at "17".
   const isTyping = isFocused && !isSettled && isPartialEntry(input, field);
   const { error, suggestedUnit } = isTyping ? {} : form.readings[key];
-  const message = error ?? getHint(input, field);
+  const message = error ?? describeInput(input, field);
   const validBorderColor = isFocused ? colors.accent : colors.borderStrong;
   const borderColor = error ? colors.error : validBorderColor;
   const enterText = text => form.enterText(input, text, field.unit);

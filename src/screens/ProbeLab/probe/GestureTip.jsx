@@ -18,7 +18,7 @@ const GESTURES = [
   { Icon: MoveVertical, text: 'Two fingers to tilt' },
 ];
 const MAX_FONT_SCALE = 1.3;
-/** The tip has done its job once the probe has been slid this far. */
+/** The tip is dismissed once the probe has moved this far. */
 const DISMISS_DISTANCE_MM = 15;
 
 /** Explains the gestures on first use. Touches pass through it to the mannequin. */

@@ -6,7 +6,7 @@ import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import tw from 'twrnc';
 import { ToolButton } from '../../../components/ToolButton';
 import {
-  glideToTarget,
+  animateToTarget,
   resetPose,
   toggleSeeInside,
 } from '../session/labActions';
@@ -45,7 +45,7 @@ export function MannequinButtons() {
           icon={Crosshair}
           label="Show me"
           accessibilityHint="Moves the probe to this view"
-          onPress={() => glideToTarget(session)}
+          onPress={() => animateToTarget(session)}
           style={getCornerStyle('right-1 top-1')}
         />
       )}

@@ -4,14 +4,14 @@ import { MathUtils } from 'three';
 import { createProbeGesture } from './createProbeGesture';
 
 /** Small, because the last correction of a drag is only a few points. */
-const ACTIVATION_DISTANCE = 2;
+const ACTIVATION_DISTANCE_POINTS = 2;
 
 function createGestures(session) {
   let probeGesture = null;
 
   const pan = Gesture.Pan()
     .runOnJS(true)
-    .minDistance(ACTIVATION_DISTANCE)
+    .minDistance(ACTIVATION_DISTANCE_POINTS)
     .averageTouches(true)
     .onBegin(() => {
       probeGesture = createProbeGesture(session);

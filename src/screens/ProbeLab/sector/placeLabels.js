@@ -36,7 +36,7 @@ const isLabelled = ({ id, kind }) =>
     ? LABELLED_OTHER_IDS.includes(id)
     : !UNLABELLED_WALL_IDS.includes(id);
 
-// The LVOT is a chamber, but its label must not crowd out the two valves on either side of it.
+// The LVOT is a chamber, but its label must not displace the two valves on either side of it.
 const getRule = structureId =>
   LABEL_RULES[structureId === 'lvot' ? 'wall' : getStructure(structureId).kind];
 

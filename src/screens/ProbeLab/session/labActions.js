@@ -6,7 +6,7 @@ import { LIVE_IMAGE_STATE } from '../tools/measure/measureState';
 import { getViewChangeState } from '../tools/modes/modeActions';
 import { selectIsFrozen, selectTarget } from './labSelectors';
 
-const GLIDE_DURATION_MS = 1800;
+const ANIMATION_DURATION_MS = 1800;
 
 /** `changes` holds absolute values for any of x, y, rotationDeg, tiltDeg and rockDeg. */
 export function changePose(session, changes) {
@@ -54,8 +54,8 @@ export function startSniff(session) {
   });
 }
 
-/** Moves the probe to the view's target. Freeze, or any other change of pose or target, cancels the glide. */
-export function glideToTarget(session) {
+/** Moves the probe to the view's target. Freeze, or any other change of pose or target, cancels the animation. */
+export function animateToTarget(session) {
   const initialState = session.getState();
   const target = selectTarget(initialState);
   if (initialState.isReducedMotion) {
@@ -64,29 +64,29 @@ export function glideToTarget(session) {
   }
 
   const startTimeSeconds = session.getTimeSeconds();
-  let glidePose = initialState.pose;
+  let animatedPose = initialState.pose;
 
-  function advanceGlide() {
+  function advanceAnimation() {
     const state = session.getState();
     if (
-      state.pose !== glidePose ||
+      state.pose !== animatedPose ||
       selectTarget(state) !== target ||
       selectIsFrozen(state)
     ) {
       return;
     }
     const elapsedMs = (session.getTimeSeconds() - startTimeSeconds) * MS_PER_S;
-    if (elapsedMs >= GLIDE_DURATION_MS) {
+    if (elapsedMs >= ANIMATION_DURATION_MS) {
       session.setState({ pose: target.pose });
       return;
     }
-    glidePose = interpolatePose(
+    animatedPose = interpolatePose(
       initialState.pose,
       target.pose,
-      MathUtils.smoothstep(elapsedMs, 0, GLIDE_DURATION_MS),
+      MathUtils.smoothstep(elapsedMs, 0, ANIMATION_DURATION_MS),
     );
-    session.setState({ pose: glidePose });
-    requestAnimationFrame(advanceGlide);
+    session.setState({ pose: animatedPose });
+    requestAnimationFrame(advanceAnimation);
   }
-  advanceGlide();
+  advanceAnimation();
 }

@@ -29,6 +29,6 @@ export const selectHasGuidance = state => state.activity !== 'finalCheck';
 export const selectIsImageEnlarged = state =>
   state.isComparing || isStripMode(state.mode) || selectIsFrozen(state);
 
-/** A pinned checklist gives way to anything that enlarges the image. */
+/** A pinned checklist is hidden while the image is enlarged. */
 export const selectIsChecklistShown = state =>
   state.isChecklistPinned && !selectIsImageEnlarged(state);

@@ -7,7 +7,7 @@ import tw from 'twrnc';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { ToolButton } from '../../../components/ToolButton';
-import { glideToTarget } from '../session/labActions';
+import { animateToTarget } from '../session/labActions';
 import {
   selectIsFreePractice,
   selectIsImageEnlarged,
@@ -30,7 +30,7 @@ export function GuideButton() {
 
   function showTarget() {
     setIsOpen(false);
-    glideToTarget(session);
+    animateToTarget(session);
   }
 
   return (

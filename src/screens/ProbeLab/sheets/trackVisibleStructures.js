@@ -1,6 +1,6 @@
 import { summariseLabelMap } from '../../../simulator/imaging/labelMap';
 
-/** Less than this is a sliver at the edge of the plane, not something that a learner could recognise. */
+/** A smaller cross-section, at the edge of the plane, is not recognisable. */
 const MINIMUM_VISIBLE_AREA_MM2 = 12;
 /** Thin leaflets drop out for part of each beat: about two seconds of label maps. */
 const MAXIMUM_MISSED_MAP_COUNT = 8;

@@ -13,7 +13,7 @@ import { TaskBanner } from './TaskBanner';
 import { useIsTaskOnScreen } from './useIsTaskOnScreen';
 import { useStopwatch } from './useStopwatch';
 
-/** Disabled until the probe moves, so that a double tap cannot hand in the next view unseen. */
+/** Disabled until the probe moves, so that a double tap cannot also submit the next round. */
 function DoneRow({ onDone }) {
   const hasMoved = useLabSelector(state => state.pose !== state.startPose);
   return (
@@ -47,9 +47,9 @@ export function FinalCheck({ step, onPass }) {
   const [results, setResults] = useState(() => rounds.map(() => null));
   const roundIndex = results.indexOf(null);
   const isFinished = roundIndex === -1;
-  const takeLapSeconds = useStopwatch(useIsTaskOnScreen() && !isFinished);
+  const takeElapsedSeconds = useStopwatch(useIsTaskOnScreen() && !isFinished);
 
-  function advanceWith(nextResults) {
+  function applyResults(nextResults) {
     const nextRound = rounds[nextResults.indexOf(null)];
     setResults(nextResults);
     if (nextRound) {
@@ -63,14 +63,14 @@ export function FinalCheck({ step, onPass }) {
   }
 
   function finishRound() {
-    const result = gradeRound(session.getState(), takeLapSeconds());
-    advanceWith(
+    const result = gradeRound(session.getState(), takeElapsedSeconds());
+    applyResults(
       results.map((other, index) => (index === roundIndex ? result : other)),
     );
   }
 
   const retryMissedRounds = () =>
-    advanceWith(results.map(result => (result.isPassed ? result : null)));
+    applyResults(results.map(result => (result.isPassed ? result : null)));
 
   return (
     <Lab

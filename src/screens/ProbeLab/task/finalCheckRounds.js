@@ -9,7 +9,7 @@ import { createTaskState } from './createTaskState';
 
 /** The largest random change to each part of a round's start pose, in mm and degrees. */
 const START_VARIATION = { x: 10, y: 10, rotationDeg: 20, tiltDeg: 8 };
-/** Smaller errors are not worth a line in the debrief. */
+/** The debrief omits smaller errors. */
 const NOTABLE_DISTANCE_MM = 3;
 const NOTABLE_ANGLE_DEG = 3;
 
@@ -43,7 +43,7 @@ function describeErrors({ distanceMm, rotationDeg, tiltDeg }) {
   ].filter(Boolean);
 }
 
-/** Marks the pose in `state` for the debrief. */
+/** Grades the pose in `state` for the debrief. */
 export function gradeRound(state, durationSeconds) {
   const target = selectTarget(state);
   const score = selectMatchScore(state);

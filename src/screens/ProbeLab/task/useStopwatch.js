@@ -17,13 +17,13 @@ export function useStopwatch(isRunning) {
     };
   }, [isRunning]);
 
-  return function takeLapSeconds() {
+  return function takeElapsedSeconds() {
     const stopwatch = stopwatchRef.current;
     const nowMs = performance.now();
-    const lapMs =
+    const elapsedMs =
       stopwatch.countedMs + nowMs - (stopwatch.startTimeMs ?? nowMs);
     stopwatch.countedMs = 0;
     stopwatch.startTimeMs = isRunning ? nowMs : null;
-    return lapMs / MS_PER_S;
+    return elapsedMs / MS_PER_S;
   };
 }

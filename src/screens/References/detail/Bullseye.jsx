@@ -33,7 +33,7 @@ function formatPosition(coordinate) {
 
 function SegmentButton({ segment, color, isSelected, onSelect }) {
   const { number, name, territoryId } = segment;
-  const { centre } = getSegmentShape(segment);
+  const { center } = getSegmentShape(segment);
   const textProps = { maxFontSizeMultiplier: MAX_LABEL_FONT_SCALE };
   return (
     <Touchable
@@ -44,8 +44,8 @@ function SegmentButton({ segment, color, isSelected, onSelect }) {
       style={tw.style(
         'absolute -ml-5.5 -mt-5.5 h-11 w-11 items-center justify-center',
         {
-          left: formatPosition(centre.x),
-          top: formatPosition(centre.y),
+          left: formatPosition(center.x),
+          top: formatPosition(center.y),
         },
       )}
     >

@@ -37,7 +37,7 @@ function formatArc(radius, endAngleRad, isClockwise) {
 }
 
 const APEX_SHAPE = {
-  centre: { x: 0, y: 0 },
+  center: { x: 0, y: 0 },
   path: [
     `M ${formatPoint(APEX_RADIUS, 0)}`,
     formatArc(APEX_RADIUS, Math.PI, false),
@@ -46,18 +46,18 @@ const APEX_SHAPE = {
   ].join(' '),
 };
 
-/** Returns the SVG `path` and the `centre` of a segment, in map units. */
+/** Returns the SVG `path` and the `center` of a segment, in map units. */
 export function getSegmentShape({ level, number }) {
   if (level === 'apex') {
     return APEX_SHAPE;
   }
   const { firstNumber, segmentCount, innerRadius, outerRadius } = RINGS[level];
   const sweepRad = (2 * Math.PI) / segmentCount;
-  const centreRad = (number - firstNumber) * sweepRad;
-  const startRad = centreRad - sweepRad / 2;
-  const endRad = centreRad + sweepRad / 2;
+  const centerRad = (number - firstNumber) * sweepRad;
+  const startRad = centerRad - sweepRad / 2;
+  const endRad = centerRad + sweepRad / 2;
   return {
-    centre: getPoint((innerRadius + outerRadius) / 2, centreRad),
+    center: getPoint((innerRadius + outerRadius) / 2, centerRad),
     path: [
       `M ${formatPoint(outerRadius, startRad)}`,
       formatArc(outerRadius, endRad, false),

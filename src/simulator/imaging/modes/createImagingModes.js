@@ -12,8 +12,8 @@ import { getModeLayout } from './stripGeometry';
 export function createImagingModes(renderer, { imager, caseId }) {
   let colourMode = null;
   let stripMode = null;
-  let placedMode = null;
-  let placedViewport = null;
+  let layoutMode = null;
+  let layoutViewport = null;
   let layout = null;
   const sectorDisplay = { width: 0, height: 0, zoom: 1, zoomCenter: null };
 
@@ -35,18 +35,21 @@ export function createImagingModes(renderer, { imager, caseId }) {
   }
 
   function updateLayout(mode, viewport) {
-    if (mode === placedMode && viewport === placedViewport) {
+    if (mode === layoutMode && viewport === layoutViewport) {
       return;
     }
     const { sector, strip } = getModeLayout(mode, viewport);
-    const translate = rectangle => ({
+    const translateRectangle = rectangle => ({
       ...rectangle,
       x: viewport.x + rectangle.x,
       y: viewport.y + rectangle.y,
     });
-    layout = { sector: translate(sector), strip: strip && translate(strip) };
-    placedMode = mode;
-    placedViewport = viewport;
+    layout = {
+      sector: translateRectangle(sector),
+      strip: strip && translateRectangle(strip),
+    };
+    layoutMode = mode;
+    layoutViewport = viewport;
   }
 
   /** Draws on the canvas, inside `viewport` ({ x, y, width, height } in points from its top left). */

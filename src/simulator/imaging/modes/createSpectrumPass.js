@@ -1,6 +1,6 @@
 import { NearestFilter, Vector2 } from 'three';
 import { createFullScreenPass, createTarget, createUniforms } from '../passes';
-import { getListeningRange, getVelocityRange } from './modeSettings';
+import { getSampledRange, getVelocityRange } from './modeSettings';
 import {
   SPECTRUM_SHADER,
   createLineSampleShader,
@@ -52,7 +52,7 @@ export function createSpectrumPass(
     ...createUniforms({
       ...UNIFORMS_BY_MODE.pw,
       uLineSamples: samples.texture,
-      uListeningRange: new Vector2(),
+      uSampledRange: new Vector2(),
       uVelocityRange: new Vector2(),
       uWallFilter: 0,
     }),
@@ -70,12 +70,12 @@ export function createSpectrumPass(
 
   function render(state) {
     const { mode } = state;
-    const { startMm, endMm } = getListeningRange(state);
+    const { startMm, endMm } = getSampledRange(state);
     const { minMps, maxMps } = getVelocityRange(state);
     for (const [name, value] of Object.entries(UNIFORMS_BY_MODE[mode])) {
       uniforms[name].value = value;
     }
-    uniforms.uListeningRange.value.set(startMm, endMm);
+    uniforms.uSampledRange.value.set(startMm, endMm);
     uniforms.uVelocityRange.value.set(minMps, maxMps);
     uniforms.uWallFilter.value =
       WALL_FILTER_FRACTIONS[mode] * state.scalesMps[mode];

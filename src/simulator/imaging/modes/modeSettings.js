@@ -9,7 +9,7 @@ export const isSpectralMode = mode => SPECTRAL_MODE_IDS.includes(mode);
 /** Whether `mode` has a cursor, and a strip beside a small reference sector. */
 export const isStripMode = mode => mode === 'm-mode' || isSpectralMode(mode);
 
-/** Whether `mode` listens at one depth only. */
+/** Whether `mode` samples at one depth only. */
 export const isGatedMode = mode => mode === 'pw' || mode === 'tdi';
 
 const GATE_LENGTH_MM = { pw: 4, tdi: 6 };
@@ -79,8 +79,8 @@ export function getColourBoxBounds({ colourBox, depthMm }) {
   return { minAngleDeg, maxAngleDeg, minDepthMm, maxDepthMm };
 }
 
-/** The ranges along the cursor that the current mode listens to: its gate, or else the whole line. */
-export function getListeningRange({ mode, gateDepthMm, depthMm }) {
+/** The ranges along the cursor that the current mode samples: its gate, or else the whole line. */
+export function getSampledRange({ mode, gateDepthMm, depthMm }) {
   const [startMm, endMm] = isGatedMode(mode)
     ? fitInterval(gateDepthMm, GATE_LENGTH_MM[mode], 0, depthMm)
     : [0, depthMm];

@@ -2,13 +2,13 @@
 import { Line3, MathUtils, Vector3 } from 'three';
 import { getCardiacPhase } from '../../physiology/cardiacCycle';
 import { convertImageToBody, convertPolarToImage } from '../sectorGeometry';
-import { getListeningRange } from './modeSettings';
+import { getSampledRange } from './modeSettings';
 
 const CLICK_HALF_WIDTH_MS = 5;
 const FULL_STRENGTH_DISTANCE_MM = 5;
-const SILENT_DISTANCE_MM = 16;
+const ZERO_STRENGTH_DISTANCE_MM = 16;
 
-// Closing is louder than opening.
+// A closing click is stronger than an opening click.
 const OUTFLOW_CLICKS = { outflowOpening: 0.3, outflowClosure: 1 };
 const INFLOW_CLICKS = { inflowOpening: 0.2, cycleEnd: 0.6 };
 const CLICKS_BY_LANDMARK = {
@@ -20,7 +20,7 @@ const CLICKS_BY_LANDMARK = {
 
 /** The clicks, as { timeMs, strength }, of the valves near the gate or the cursor's line. */
 export function listValveClicks({ anatomy, cycle }, state, probeFrame) {
-  const { startMm, endMm } = getListeningRange(state);
+  const { startMm, endMm } = getSampledRange(state);
   const angleRad = MathUtils.degToRad(state.cursorAngleDeg);
   const getCursorPoint = rangeMm =>
     new Vector3().copy(
@@ -40,7 +40,7 @@ export function listValveClicks({ anatomy, cycle }, state, probeFrame) {
       MathUtils.smoothstep(
         distanceMm,
         FULL_STRENGTH_DISTANCE_MM,
-        SILENT_DISTANCE_MM,
+        ZERO_STRENGTH_DISTANCE_MM,
       );
     return Object.entries(proximity > 0 ? clicks : {}).map(
       ([eventName, strength]) => ({
@@ -51,16 +51,16 @@ export function listValveClicks({ anatomy, cycle }, state, probeFrame) {
   });
 }
 
-/** Strength from 0 to 1 of the loudest of `clicks` at `timeSeconds`. */
+/** Strength from 0 to 1 of the strongest of `clicks` at `timeSeconds`. */
 export function getClickStrength(clicks, cycle, timeSeconds) {
   const { cycleEnd } = cycle.eventTimesMs;
   const beatTimeMs = getCardiacPhase(cycle, timeSeconds) * cycleEnd;
-  let loudest = 0;
+  let maxStrength = 0;
   for (const { timeMs, strength } of clicks) {
     const gapMs = Math.abs(beatTimeMs - timeMs);
     if (Math.min(gapMs, cycleEnd - gapMs) < CLICK_HALF_WIDTH_MS) {
-      loudest = Math.max(loudest, strength);
+      maxStrength = Math.max(maxStrength, strength);
     }
   }
-  return loudest;
+  return maxStrength;
 }

@@ -29,7 +29,7 @@ const defineFlowValue = (key, name, unit, details) => ({
   ...details,
 });
 
-const defineLeak = (key, name, tableId) =>
+const defineRegurgitantVolume = (key, name, tableId) =>
   defineFlowValue(key, name, 'mL', {
     grading: { tableId, parameterName: 'Regurgitant volume' },
     isRelevant: caseId => getDopplerGroundTruth(caseId)[key] > 0,
@@ -79,7 +79,7 @@ const OUTFLOW = [
     grading: { tableId: 'aortic-stenosis', parameterName: 'Valve area' },
     isRelevant: hasAorticStenosis,
   }),
-  defineLeak('arVolume', 'AR volume', 'aortic-regurgitation'),
+  defineRegurgitantVolume('arVolume', 'AR volume', 'aortic-regurgitation'),
   defineLength('aorticDiameter'),
   defineLength('abdominalAortaDiameter'),
 ];
@@ -99,7 +99,7 @@ const INFLOW = [
       isRelevant: hasMitralStenosis,
     }),
   ),
-  defineLeak('mrVolume', 'MR volume', 'mitral-regurgitation'),
+  defineRegurgitantVolume('mrVolume', 'MR volume', 'mitral-regurgitation'),
 ];
 
 const RIGHT_HEART = [

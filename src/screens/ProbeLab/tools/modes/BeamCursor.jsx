@@ -1,6 +1,6 @@
 import { G } from 'react-native-svg';
 import {
-  getListeningRange,
+  getSampledRange,
   isGatedMode,
 } from '../../../../simulator/imaging/modes/modeSettings';
 import { useLabSelector } from '../../session/LabSessionContext';
@@ -22,7 +22,7 @@ export function BeamCursor({ layout }) {
   const cursorAngleDeg = useLabSelector(state => state.cursorAngleDeg);
   const gateDepthMm = useLabSelector(state => state.gateDepthMm);
 
-  const { startMm, endMm } = getListeningRange({ mode, gateDepthMm, depthMm });
+  const { startMm, endMm } = getSampledRange({ mode, gateDepthMm, depthMm });
   const gateY = (pointsPerMm * (startMm + endMm)) / 2;
   const halfLength = Math.max(
     (pointsPerMm * (endMm - startMm)) / 2,

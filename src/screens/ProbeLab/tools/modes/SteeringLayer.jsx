@@ -38,7 +38,7 @@ function SteeringAdjuster({ adjustment }) {
   );
 }
 
-/** It covers part of the image, so it leaves by itself. */
+/** It covers part of the image, so it hides after TIP_DURATION_MS. */
 function SteeringTip({ text }) {
   const [isExpired, setIsExpired] = useState(false);
   useEffect(() => {

@@ -20,7 +20,7 @@ const MIN_SITE_SCORE = 70;
 /** A new mode keeps to a site that lies within this angle of the previous mode's cursor or box. */
 const NEARBY_SITE_DEG = 6;
 
-/** The sites of the current view and mode. A hidden case lists a normal heart's, because a leak's site names the leak. */
+/** The sites of the current view and mode. A hidden case lists a normal heart's, because a regurgitation site would reveal the diagnosis. */
 export const listSites = ({ caseId, isCaseHidden, viewId, mode }) =>
   mode === '2d'
     ? []

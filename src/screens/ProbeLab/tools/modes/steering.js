@@ -16,7 +16,7 @@ const MIN_GATE_DEPTH_MM = 10;
 const MIN_BOX_WIDTH_DEG = 12;
 const MIN_BOX_HEIGHT_MM = 25;
 /** Nearer the apex than this, a sideways drag would swing the beam too fast to aim. */
-const MIN_LEVER_MM = 50;
+const MIN_STEERING_RADIUS_MM = 50;
 
 const getImagePoint = (angleDeg, rangeMm) =>
   convertPolarToImage({ angleRad: MathUtils.degToRad(angleDeg), rangeMm });
@@ -40,10 +40,10 @@ export const selectGateDepthMm = ({ gateDepthMm, depthMm }) =>
   Math.min(gateDepthMm, depthMm);
 
 /** The range at which a sideways drag moves the cursor by the drag's own length. */
-const selectLeverMm = state =>
+const selectSteeringRadiusMm = state =>
   Math.max(
     isGatedMode(state.mode) ? selectGateDepthMm(state) : state.depthMm / 2,
-    MIN_LEVER_MM,
+    MIN_STEERING_RADIUS_MM,
   );
 
 export function placeCursor(
@@ -66,7 +66,7 @@ export function moveCursor(state, offsetMm) {
   return placeCursor(state, {
     angleDeg:
       state.cursorAngleDeg +
-      MathUtils.radToDeg(offsetMm.x / selectLeverMm(state)),
+      MathUtils.radToDeg(offsetMm.x / selectSteeringRadiusMm(state)),
     rangeMm: isGatedMode(state.mode)
       ? selectGateDepthMm(state) + offsetMm.y
       : state.gateDepthMm,

@@ -17,8 +17,8 @@ import {
 } from './steering';
 
 /** In points. Small, because the last correction of a drag is short, but enough to tell a drag from a tap. */
-const ACTIVATION_DISTANCE = 4;
-const GRIP_TOUCH_RADIUS = 28;
+const ACTIVATION_DISTANCE_POINTS = 4;
+const GRIP_TOUCH_RADIUS_POINTS = 28;
 
 function chooseDragAction(state, layout, touch) {
   if (isStripMode(state.mode)) {
@@ -26,10 +26,10 @@ function chooseDragAction(state, layout, touch) {
   }
   const grip = getGripPoint(layout, state);
   const distance = Math.hypot(touch.x - grip.x, touch.y - grip.y);
-  return distance <= GRIP_TOUCH_RADIUS ? resizeColourBox : moveColourBox;
+  return distance <= GRIP_TOUCH_RADIUS_POINTS ? resizeColourBox : moveColourBox;
 }
 
-/** The box follows the finger exactly. The cursor needs millimetres on a small sector, so a slow drag is geared down. */
+/** The box follows the finger exactly. The cursor needs millimetres on a small sector, so a slow drag has a lower gain. */
 function getMmPerPoint(state, layout, { velocityX, velocityY }) {
   const mmPerPoint = 1 / layout.pointsPerMm;
   return isStripMode(state.mode)
@@ -41,7 +41,7 @@ function createGesture(session, layout, hasStrip) {
   let applyDrag = null;
   const pan = Gesture.Pan()
     .runOnJS(true)
-    .minDistance(ACTIVATION_DISTANCE)
+    .minDistance(ACTIVATION_DISTANCE_POINTS)
     .onBegin(event => {
       applyDrag = chooseDragAction(session.getState(), layout, event);
     })

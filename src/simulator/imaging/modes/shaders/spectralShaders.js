@@ -14,14 +14,14 @@ import { SIGNAL_GLSL } from './signalGlsl';
 import { STRIP_WRITE_GLSL } from './stripShaders';
 
 /**
- * Samples the cursor's line: x is the sweep's column, and y runs over the listening range.
+ * Samples the cursor's line: x is the sweep's column, and y runs over the sampled range.
  * Output: (velocity towards the probe in two bytes, square root of power, turbulence).
  */
 export const createLineSampleShader = caseFlow => /* glsl */ `
 ${COMMON_GLSL}${SCAN_GLSL}${FIELD_SAMPLERS_GLSL}${SIGNAL_GLSL}${compileMotion(
   caseFlow.anatomy,
 )}${compileFlow(caseFlow)}
-uniform vec2 uListeningRange;
+uniform vec2 uSampledRange;
 uniform int uSampleCount;
 uniform float uBeamRadius;
 uniform bool uIsPulsed, uIsTissueMode;
@@ -48,7 +48,7 @@ vec3 getTissueVelocity(vec2 polar, int column) {
 
 void main() {
   int column = int(gl_FragCoord.x);
-  float range = mix(uListeningRange.x, uListeningRange.y, gl_FragCoord.y / float(uSampleCount));
+  float range = mix(uSampledRange.x, uSampledRange.y, gl_FragCoord.y / float(uSampleCount));
   vec2 polar = vec2(gl_FragCoord.x / uImageSize.x, range / uDepth);
   loadMotionState(polar.x);
   Flow flow = sampleFlow(polar, column, uBeamRadius, vec3(0.), 1.);
