@@ -7,6 +7,7 @@ import { listCalculatorOffers } from '../../../src/screens/ProbeLab/tools/measur
 import {
   compareResult,
   formatError,
+  formatResultValue,
 } from '../../../src/screens/ProbeLab/tools/measure/results/resultText';
 import { shareMeasurements } from '../../../src/screens/ProbeLab/tools/measure/results/shareMeasurements';
 import { getMeasurementDefinition } from '../../../src/simulator/measurement/catalogue';
@@ -78,6 +79,14 @@ describe('results', () => {
     expect(formatError(result, 'alternative')).toBe(
       'True value 47.5 mm · 1.5 mm under',
     );
+  });
+
+  test('read mitral E in m/s, as its normal range does', () => {
+    const result = {
+      definition: getMeasurementDefinition('eVelocity'),
+      value: 78,
+    };
+    expect(formatResultValue(result, 'metric')).toBe('0.78 m/s');
   });
 
   test.each([

@@ -4,7 +4,7 @@ import tw from 'twrnc';
 import { AppText } from '../../../../../components/AppText';
 import { selectUnitSystem } from '../../../../../redux/features/preferencesSlice';
 import { measureCalliper } from '../../../../../simulator/measurement/tools';
-import { formatOtherQuantities, formatQuantity } from './resultText';
+import { formatOtherQuantities, formatCalliperQuantity } from './resultText';
 
 /** An unnamed calliper's main quantity, or that of `quantityId`, with its others beneath. */
 export function ReadingText({ calliper, quantityId }) {
@@ -16,7 +16,7 @@ export function ReadingText({ calliper, quantityId }) {
     <View accessible style={tw`flex-1`}>
       <AppText testID="calliper-reading" variant="heading" isTabular>
         {quantities[mainId].label}{' '}
-        {formatQuantity(quantities[mainId], unitSystem)}
+        {formatCalliperQuantity(quantities[mainId], unitSystem)}
       </AppText>
       {otherText !== '' && (
         <AppText variant="caption" tone="muted" isTabular>

@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import { AppText } from '../../../../../components/AppText';
+import { FLAG_LABELS } from '../../../../../content/references/patientRange';
 import { selectUnitSystem } from '../../../../../redux/features/preferencesSlice';
 import { isAccurate } from '../../../../../simulator/measurement/grading';
 import { useLabSelector } from '../../../session/LabSessionContext';
@@ -28,8 +29,6 @@ export function ErrorLine({ result }) {
     </AppText>
   );
 }
-
-const FLAG_LABELS = { high: 'High', low: 'Low' };
 
 /** The patient's reference range, flagged if the result is outside it. */
 export function RangeLine({ result }) {

@@ -1,46 +1,32 @@
-import {
-  appendUnit,
-  formatNumber,
-} from '../../../../../calculation/formatting';
-import {
-  convertDecimals,
-  convertUnit,
-  getPreferredUnit,
-} from '../../../../../calculation/units';
+import { formatQuantity } from '../../../../../calculation/formatting';
 import { getCase } from '../../../../../content/cases';
 import { getReference } from '../../../../../content/references';
 import { compareWithReference } from '../../../../../content/references/patientRange';
 import { createResult } from '../../../../../simulator/measurement/report';
 import { measureCalliper } from '../../../../../simulator/measurement/tools';
+import { preventLineBreaks } from '../../../../../utils/text';
 
-const NO_BREAK_SPACE = '\u00a0';
 const NO_VALUE = '–';
 
-/** The first argument is a quantity, or a definition with a `value`. */
-export function formatQuantity(
-  { value, unit, decimals, quantity },
-  unitSystem,
-) {
-  if (value === null) {
-    return NO_VALUE;
-  }
-  const shownUnit = getPreferredUnit({ baseUnit: unit, quantity }, unitSystem);
-  return appendUnit(
-    formatNumber(
-      convertUnit(value, unit, shownUnit),
-      convertDecimals(decimals, unit, shownUnit),
-    ),
-    shownUnit,
-  );
-}
+/** `quantity` is one of a calliper's quantities, whose `value` may be null. */
+export const formatCalliperQuantity = (quantity, unitSystem) =>
+  quantity.value === null ? NO_VALUE : formatQuantity(quantity, unitSystem);
 
+/** A result takes the unit of the reference range that is shown beside it. */
 export const formatResultValue = ({ definition, value }, unitSystem) =>
-  formatQuantity({ ...definition, value }, unitSystem);
+  formatCalliperQuantity(
+    {
+      ...definition,
+      value,
+      baseUnit: getReference(definition.referenceId)?.unit,
+    },
+    unitSystem,
+  );
 
 /** "LVIDd 4.77 cm" for a named calliper, otherwise its main quantity. */
 export function formatReading(calliper, unitSystem) {
   if (!calliper.measurementId) {
-    return formatQuantity(
+    return formatCalliperQuantity(
       Object.values(measureCalliper(calliper))[0],
       unitSystem,
     );
@@ -54,9 +40,8 @@ export const formatOtherQuantities = (calliper, mainQuantityId, unitSystem) =>
   Object.entries(measureCalliper(calliper))
     .filter(([id]) => id !== mainQuantityId)
     .map(([, quantity]) =>
-      `${quantity.label} ${formatQuantity(quantity, unitSystem)}`.replace(
-        / /g,
-        NO_BREAK_SPACE,
+      preventLineBreaks(
+        `${quantity.label} ${formatCalliperQuantity(quantity, unitSystem)}`,
       ),
     )
     .join(' · ');
@@ -64,7 +49,7 @@ export const formatOtherQuantities = (calliper, mainQuantityId, unitSystem) =>
 /** "True value 4.77 cm · 0.05 cm over" */
 export function formatError({ definition, value, trueValue }, unitSystem) {
   const formatValue = amount =>
-    formatQuantity({ ...definition, value: amount }, unitSystem);
+    formatResultValue({ definition, value: amount }, unitSystem);
   const trueText = `True value ${formatValue(trueValue)}`;
   if (value === null) {
     return trueText;
