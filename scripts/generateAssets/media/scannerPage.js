@@ -10,10 +10,10 @@ import {
   getCardiacPhase,
   getEcgValue,
 } from '../../../src/simulator/physiology/cardiacCycle';
+import { MARKER_COLOR } from '../../../src/simulator/scene/sceneColors';
 import { drawRequest, renderer } from '../../simulatorHarness/page/context';
 
 const SCALE_COLOR = '#9ca3af';
-const MARKER_COLOR = '#60a5fa';
 const ECG_COLOR = '#34d399';
 const FONT_FAMILY = 'Inter';
 const TICK_SPACING_MM = 10;

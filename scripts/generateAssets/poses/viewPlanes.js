@@ -6,8 +6,11 @@
 //   rotationDeg  the textbook marker position, towards which the fit is drawn
 //   depthMm      the default depth for the normal heart
 import { Vector3 } from 'three';
+import { NORMAL_PARAMETERS } from '../../../src/simulator/anatomy/parameters';
 
 const DEPTH_STEP_MM = 10;
+// A dilation adds to the radius, so twice to the length, and a margin is added to that.
+const ATRIAL_LENGTH_PER_DILATION = 2.6;
 
 const mixPoints = (from, to, fraction) =>
   new Vector3().lerpVectors(from, to, fraction);
@@ -172,10 +175,9 @@ function getVesselPlanes({ landmarks }) {
   };
 }
 
-/** An enlarged heart reaches further from the probe, so its views need more depth. */
-function deepenPlanes(planes, { layout }) {
-  const extraDepthMm =
-    DEPTH_STEP_MM * Math.round(layout.posteriorDisplacementMm / DEPTH_STEP_MM);
+/** An enlarged heart reaches `growthMm` further from the probe, so its views need more depth. */
+function deepenPlanes(planes, growthMm) {
+  const extraDepthMm = DEPTH_STEP_MM * Math.round(growthMm / DEPTH_STEP_MM);
   return Object.fromEntries(
     Object.entries(planes).map(([viewId, plane]) => [
       viewId,
@@ -184,12 +186,32 @@ function deepenPlanes(planes, { layout }) {
   );
 }
 
+/** How much further the atrial roofs lie from the apex, with room for them to fill in systole. */
+function getLengthGrowthMm({
+  lvLengthMm,
+  leftAtrialDilationMm,
+  rightAtrialDilationMm,
+}) {
+  const atrialGrowthMm =
+    ATRIAL_LENGTH_PER_DILATION *
+    Math.max(leftAtrialDilationMm, rightAtrialDilationMm);
+  return lvLengthMm - NORMAL_PARAMETERS.lvLengthMm + atrialGrowthMm;
+}
+
 /** The plane definitions for one anatomy, by view id. */
 export function getViewPlanes(anatomy) {
-  const heartPlanes = {
-    ...getParasternalPlanes(anatomy),
-    ...getApicalPlanes(anatomy),
-    'subcostal-4-chamber': getSubcostalPlane(anatomy),
+  const { posteriorDisplacementMm } = anatomy.layout;
+  const lengthGrowthMm = getLengthGrowthMm(anatomy.parameters);
+  return {
+    ...deepenPlanes(getParasternalPlanes(anatomy), posteriorDisplacementMm),
+    ...deepenPlanes(
+      getApicalPlanes(anatomy),
+      Math.max(posteriorDisplacementMm, lengthGrowthMm),
+    ),
+    ...deepenPlanes(
+      { 'subcostal-4-chamber': getSubcostalPlane(anatomy) },
+      posteriorDisplacementMm,
+    ),
+    ...getVesselPlanes(anatomy),
   };
-  return { ...deepenPlanes(heartPlanes, anatomy), ...getVesselPlanes(anatomy) };
 }
