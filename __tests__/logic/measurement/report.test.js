@@ -1,6 +1,9 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { CASES, getCase } from '../../../src/content/cases';
-import { sharedValuesSlice } from '../../../src/redux/features/sharedValuesSlice';
+import {
+  sharedValuesSlice,
+  shareValue,
+} from '../../../src/redux/features/sharedValuesSlice';
 import { changeCase } from '../../../src/screens/ProbeLab/tools/cases/caseActions';
 import { clearShownCallipers } from '../../../src/screens/ProbeLab/tools/measure/callipers/calliperActions';
 import { listCalculatorOffers } from '../../../src/screens/ProbeLab/tools/measure/results/calculatorOffers';
@@ -156,6 +159,24 @@ describe('the calculators', () => {
     const { session, store } = performStudy(['lvidd']);
     changeCase(session, 'mitral-stenosis');
     expect(store.getState().sharedValues).toEqual({});
+  });
+
+  test.each([
+    ['lose a result calculated from simulated values', true, undefined],
+    ['keep a result calculated from typed values', false, 63],
+  ])('%s when the case changes', (_, isSimulated, expectedValue) => {
+    const { session, store } = performStudy(['lvotDiameter']);
+    const origin = { id: 'stroke-volume', name: 'Stroke volume' };
+    store.dispatch(
+      shareValue({
+        measurementId: 'strokeVolume',
+        value: 63,
+        origin,
+        isSimulated,
+      }),
+    );
+    changeCase(session, 'mitral-stenosis');
+    expect(getOffer(store, 'strokeVolume')?.value).toBe(expectedValue);
   });
 
   test('keep the values of an earlier task on the same patient only', () => {

@@ -1,6 +1,7 @@
 import {
   selectSharedValues,
   shareValue,
+  withdrawSimulatedValues,
   withdrawValue,
 } from '../../../../../redux/features/sharedValuesSlice';
 import {
@@ -10,6 +11,31 @@ import {
 
 const ORIGIN = { id: 'probe-lab', name: 'Probe Lab' };
 
+const isFromLab = ({ origin }) => origin.id === ORIGIN.id;
+
+const hasValuesOfOtherCase = (store, caseId) =>
+  Object.values(selectSharedValues(store.getState()))
+    .flat()
+    .some(entry => isFromLab(entry) && entry.caseId !== caseId);
+
+/** An unchanged value is not shared again, which would make it the newest offer. */
+function shareChangedValues(store, values, caseId) {
+  const sharedValues = selectSharedValues(store.getState());
+  Object.entries(values).forEach(([measurementId, value]) => {
+    if (sharedValues[measurementId]?.find(isFromLab)?.value !== value) {
+      store.dispatch(
+        shareValue({
+          measurementId,
+          value,
+          caseId,
+          origin: ORIGIN,
+          isSimulated: true,
+        }),
+      );
+    }
+  });
+}
+
 /**
  * Keeps the calculators' shared values in step with the session's named callipers, until the returned function
  * is called. Values from other sessions stay while they are of the same case, so that the tasks of one lesson
@@ -17,46 +43,30 @@ const ORIGIN = { id: 'probe-lab', name: 'Probe Lab' };
  */
 export function shareMeasurements(session, store) {
   let previousCallipers = null;
+  let previousCaseId = session.getState().caseId;
   let previousValues = {};
 
   function updateSharedValues() {
     const { callipers, caseId } = session.getState();
-    if (callipers === previousCallipers) {
+    if (callipers === previousCallipers && caseId === previousCaseId) {
       return;
     }
-    const values = getCalculatorValues(listResults(callipers));
-    const hasValues = Object.keys(values).length > 0;
-    const labEntries = new Map(
-      Object.entries(selectSharedValues(store.getState())).map(
-        ([measurementId, entries]) => [
-          measurementId,
-          entries.find(({ origin }) => origin.id === ORIGIN.id),
-        ],
-      ),
-    );
-    labEntries.forEach((entry, measurementId) => {
-      const isStale =
-        measurementId in previousValues ||
-        (hasValues && entry?.caseId !== caseId);
-      if (entry && isStale && !(measurementId in values)) {
-        store.dispatch(withdrawValue({ measurementId, originId: ORIGIN.id }));
-      }
-    });
-    Object.entries(values).forEach(([measurementId, value]) => {
-      const entry = labEntries.get(measurementId);
-      if (entry?.value !== value || entry.caseId !== caseId) {
-        store.dispatch(
-          shareValue({
-            measurementId,
-            value,
-            caseId,
-            origin: ORIGIN,
-            isSimulated: true,
-          }),
-        );
-      }
-    });
+    const results = listResults(callipers);
+    const values = getCalculatorValues(results);
+    if (
+      caseId !== previousCaseId ||
+      (results.length > 0 && hasValuesOfOtherCase(store, caseId))
+    ) {
+      store.dispatch(withdrawSimulatedValues());
+    }
+    Object.keys(previousValues)
+      .filter(measurementId => !(measurementId in values))
+      .forEach(measurementId =>
+        store.dispatch(withdrawValue({ measurementId, originId: ORIGIN.id })),
+      );
+    shareChangedValues(store, values, caseId);
     previousCallipers = callipers;
+    previousCaseId = caseId;
     previousValues = values;
   }
 
