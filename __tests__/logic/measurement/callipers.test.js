@@ -2,7 +2,7 @@ import { getCaseCycle } from '../../../src/content/cases';
 import {
   chooseTool,
   clearShownCallipers,
-  nudgePoint,
+  offsetActivePoint,
   placeCalliper,
   undoCalliperChange,
 } from '../../../src/screens/ProbeLab/tools/measure/callipers/calliperActions';
@@ -102,7 +102,7 @@ describe('a calliper', () => {
     );
   });
 
-  test('keeps its grip on the picture at the edge', () => {
+  test('keeps its grip on the image at the edge', () => {
     const session = createMeasuringSession();
     dragThrough(session, [TOP, { x: 180, y: 230 }]);
     expect(getHandles(session)[1].grip.y).toBeLessThanOrEqual(237);
@@ -110,7 +110,7 @@ describe('a calliper', () => {
 
   test('moves by the steps of a screen reader', () => {
     const session = createSessionWithLine();
-    nudgePoint(session, 0, { x: 0, y: -2 });
+    offsetActivePoint(session, 0, { x: 0, y: -2 });
     expect(readDistanceCm(session)).toBeCloseTo(4.1);
   });
 
@@ -206,7 +206,7 @@ describe('zoom', () => {
     },
   );
 
-  test('moves the picture with a pan', () => {
+  test('moves the image with a pan', () => {
     const session = createSessionWithLine();
     scaleSector(session, 1.5, MIDDLE);
     panSector(session, { x: 12, y: 0 });

@@ -33,7 +33,7 @@ import {
   createPhoneSession,
   drawOver,
   drawReference,
-  freezePicture,
+  freezeIdealImage,
 } from './measuringSession';
 
 const TASK_STEPS = LESSONS.flatMap(lesson =>
@@ -53,7 +53,7 @@ function drawCalliper(
   { caseId = 'normal', overrides, timeOffsetSeconds = 0, transformPoint } = {},
 ) {
   const session = createPhoneSession({ caseId });
-  freezePicture(session, measurementId, overrides);
+  freezeIdealImage(session, measurementId, overrides);
   seekCine(session, session.getState().frozenTimeSeconds + timeOffsetSeconds);
   return drawReference(session, measurementId, transformPoint);
 }
@@ -96,7 +96,7 @@ describe('the catalogue', () => {
     },
   );
 
-  test('suggests every name of the normal heart in its own picture', () => {
+  test('suggests every name of the normal heart in its own image', () => {
     const unsuggestedIds = MEASUREMENT_DEFINITIONS.filter(
       ({ getTrueValue }) => getTrueValue('normal') !== null,
     )
@@ -231,7 +231,7 @@ describe('a measurement task', () => {
     );
   });
 
-  test('keeps the learner’s calliper beside the guide when the picture is good', () => {
+  test('keeps the learner’s calliper beside the guide when the image is good', () => {
     const session = createTaskSession(findTaskStep('lvidd'));
     showSolution(session);
     placeCalliper(session);

@@ -35,7 +35,7 @@ export function dragThrough(session, [start, ...touches]) {
   drag.finish();
 }
 
-/** Draws over `points`, in the picture's own coordinates; a single point is approached from beside it. */
+/** Draws over `points`, in the image's own coordinates; a single point is approached from beside it. */
 export function drawOver(session, { toolId, points }) {
   const touches = (toolId === 'border' ? sampleSpline(points) : points).map(
     createProjection(session.getState()).project,
@@ -48,8 +48,8 @@ export function drawOver(session, { toolId, points }) {
   );
 }
 
-/** Freezes the picture in which `measurementId` is made, with `overrides` applied to the ideal lab state. */
-export function freezePicture(session, measurementId, overrides) {
+/** Freezes the image in which `measurementId` is made, with `overrides` applied to the ideal lab state. */
+export function freezeIdealImage(session, measurementId, overrides) {
   const definition = getMeasurementDefinition(measurementId);
   const { caseId } = session.getState();
   const {
@@ -94,7 +94,7 @@ export function drawReference(
 }
 
 export function takeMeasurement(session, measurementId, transformPoint) {
-  freezePicture(session, measurementId);
+  freezeIdealImage(session, measurementId);
   drawReference(session, measurementId, transformPoint);
   nameActiveCalliper(session, measurementId);
 }

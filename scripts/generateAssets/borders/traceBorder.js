@@ -4,11 +4,9 @@ import {
   convertBodyToImage,
   convertImageToBody,
 } from '../../../src/simulator/imaging/sectorGeometry';
-import {
-  findMinimum,
-  resampleEvenly,
-} from '../../../src/simulator/measurement/polyline';
+import { resampleEvenly } from '../../../src/simulator/measurement/polyline';
 import { TRACE_POINT_COUNT } from '../../../src/simulator/measurement/tools';
+import { findMinimum } from '../../../src/utils/arrays';
 import { LA_EXPRESSION, RA_EXPRESSION } from '../groundTruth/measureCase';
 import { convertToArray } from '../groundTruth/measurementLines';
 import { createFrameRequest } from '../media/createFrameRequest';

@@ -1,13 +1,13 @@
 // The cine loop is the CINE_DURATION_SECONDS of lab time before Freeze was pressed.
 // A moment is 'endDiastole', 'midSystole', 'endSystole', 'rest' (not sniffing) or 'sniff'.
 import { getCaseCycle } from '../../content/cases';
+import { sumValues, findMinimum } from '../../utils/arrays';
 import {
   SNIFF_PEAK_SECONDS,
   getInspiration,
   getSniff,
 } from '../physiology/breathing';
 import { getPreviousTimeAtPhase } from '../physiology/cardiacCycle';
-import { findMinimum, sumValues } from './polyline';
 
 /** Longer than a breath, with time to spare for reaching Freeze after a sniff. */
 export const CINE_DURATION_SECONDS = 8;
@@ -26,8 +26,12 @@ const PHASE_TOLERANCE_SECONDS = 0.05;
 const MIN_PEAK_SNIFF = 0.9;
 const MAX_RESTING_SNIFF = 0.1;
 
-/** The start of the loop's stillest beat: at end-expiration, where guidelines measure, and clear of a sniff. */
-function findQuietBeatStart({ caseId, cineEndTimeSeconds, sniffTimeSeconds }) {
+/** The start of the loop's beat with the least breathing motion: at end-expiration, where guidelines measure, and clear of a sniff. */
+function findEndExpiratoryBeatStart({
+  caseId,
+  cineEndTimeSeconds,
+  sniffTimeSeconds,
+}) {
   const cycle = getCaseCycle(caseId);
   const { periodSeconds, namedPhases } = cycle;
   const lastStart = getPreviousTimeAtPhase(
@@ -63,11 +67,11 @@ export function findMomentTime(moment, cine) {
   }
   const { namedPhases, periodSeconds } = getCaseCycle(caseId);
   const phase = moment === 'rest' ? 0 : namedPhases[moment];
-  return findQuietBeatStart(cine) + phase * periodSeconds;
+  return findEndExpiratoryBeatStart(cine) + phase * periodSeconds;
 }
 
 /** `seconds` less the nearest whole number of the case's beats. */
-export function wrapToNearestBeat(caseId, seconds) {
+function wrapToNearestBeat(caseId, seconds) {
   const { periodSeconds } = getCaseCycle(caseId);
   return seconds - Math.round(seconds / periodSeconds) * periodSeconds;
 }

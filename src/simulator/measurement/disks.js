@@ -1,12 +1,11 @@
 // The method of disks. A border is a polyline in mm from one valve hinge, round the chamber, to the other.
 import { getPercentDecrease } from '../../calculation/formulas';
+import { sumValues, findMinimum } from '../../utils/arrays';
 import {
   closePolyline,
-  findMinimum,
   getDistance,
   interpolatePoint,
   listSegments,
-  sumValues,
 } from './polyline';
 
 export const DISK_COUNT = 20;

@@ -1,5 +1,6 @@
 // Plane geometry on arrays of { x, y }. Results are in the unit of the points.
 import { CatmullRomCurve3, MathUtils, Vector3 } from 'three';
+import { sumValues, findMinimum } from '../../utils/arrays';
 
 const SPLINE_SAMPLES_PER_SEGMENT = 6;
 
@@ -11,20 +12,13 @@ export const interpolatePoint = (from, to, fraction) => ({
   y: MathUtils.lerp(from.y, to.y, fraction),
 });
 
-export const sumValues = values =>
-  values.reduce((sum, value) => sum + value, 0);
-
-/** The first item with the lowest `getScore(item)`, or undefined if there are no items. */
-export function findMinimum(items, getScore) {
-  const scores = items.map(getScore);
-  return items[scores.indexOf(Math.min(...scores))];
-}
-
 /** Consecutive pairs of points. */
 export const listSegments = points =>
   points.slice(1).map((point, index) => [points[index], point]);
 
 export const closePolyline = points => [...points, points[0]];
+
+export const getEndPoints = points => [points[0], points[points.length - 1]];
 
 /** `{ minimum, maximum, middle, size }` of the coordinate `axis`, which is 'x' or 'y'. */
 export function getExtent(points, axis) {
@@ -34,6 +28,12 @@ export function getExtent(points, axis) {
   const size = maximum - minimum;
   return { minimum, maximum, size, middle: minimum + size / 2 };
 }
+
+/** The middle of the bounding rectangle. */
+export const getBoundsCenter = points => ({
+  x: getExtent(points, 'x').middle,
+  y: getExtent(points, 'y').middle,
+});
 
 /** The shoelace formula; the last point is joined to the first. */
 export const getPolygonArea = points =>
@@ -68,19 +68,19 @@ export const getDistanceToPolyline = (point, points) =>
 const createSpline = points =>
   new CatmullRomCurve3(points.map(({ x, y }) => new Vector3(x, y, 0)));
 
-const dropDepth = ({ x, y }) => ({ x, y });
+const convertToPlanePoint = ({ x, y }) => ({ x, y });
 
 /** A smooth open curve through `points`. */
 export const sampleSpline = points =>
   createSpline(points)
     .getPoints(SPLINE_SAMPLES_PER_SEGMENT * (points.length - 1))
-    .map(dropDepth);
+    .map(convertToPlanePoint);
 
 /** `pointCount` points at equal distances along the curve, including both ends. */
 export const resampleEvenly = (points, pointCount) =>
   createSpline(points)
     .getSpacedPoints(pointCount - 1)
-    .map(dropDepth);
+    .map(convertToPlanePoint);
 
 /**
  * Keeps the ends and the sharpest turns, up to `pointCount` points (Douglas-Peucker).

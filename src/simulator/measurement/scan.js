@@ -12,7 +12,7 @@ export const createScan = state => ({
   sniffTimeSeconds: state.sniffTimeSeconds,
 });
 
-/** Whether the lab shows the picture of `scan`. A strip's callipers scroll with it; a sector's keep to their frame. */
+/** Whether the lab shows the image of `scan`. A strip's callipers scroll with it; a sector's keep to their frame. */
 export const isScanShown = (scan, state) =>
   scan.cineEndTimeSeconds === state.cineEndTimeSeconds &&
   scan.pose === state.pose &&

@@ -1,7 +1,8 @@
 // Points on a spectrum are { x: seconds, y: m/s }, positive towards the probe.
 import { getBernoulliGradient } from '../../calculation/formulas';
 import { CM_PER_M } from '../../calculation/units';
-import { getExtent, listSegments, sumValues } from './polyline';
+import { sumValues } from '../../utils/arrays';
+import { getExtent, listSegments } from './polyline';
 
 /** 1 if most of the points lie above the baseline, otherwise -1. */
 export const getFlowDirection = points =>

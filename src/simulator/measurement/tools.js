@@ -6,6 +6,7 @@ import { isSpectralMode } from '../imaging/modes/modeSettings';
 import { divideIntoDisks, getSinglePlaneVolumeMl } from './disks';
 import {
   getDistance,
+  getEndPoints,
   getExtent,
   getPolygonArea,
   resampleEvenly,
@@ -109,12 +110,10 @@ function measureDeceleration(points) {
   };
 }
 
-const getEnds = stroke => [stroke[0], stroke[stroke.length - 1]];
-
 /** `reduceStroke` turns the path of a finger into the calliper's points, and `measure` those into quantities. */
 const TOOLS = {
   distance: {
-    reduceStroke: getEnds,
+    reduceStroke: getEndPoints,
     measure: points => ({
       distance: createLength('Distance', getDistance(...points)),
     }),
@@ -124,14 +123,14 @@ const TOOLS = {
     measure: measureBorder,
   },
   depth: {
-    reduceStroke: getEnds,
+    reduceStroke: getEndPoints,
     measure: points => ({
       distance: createLength('Depth', getExtent(points, 'y').size),
       time: getTimeSpan(points),
     }),
   },
   time: {
-    reduceStroke: getEnds,
+    reduceStroke: getEndPoints,
     measure: points => ({ time: getTimeSpan(points) }),
   },
   velocity: {
@@ -143,7 +142,7 @@ const TOOLS = {
       simplifyPolyline(clipToBaseline(stroke), TRACE_POINT_COUNT),
     measure: measureTracedEnvelope,
   },
-  slope: { reduceStroke: getEnds, measure: measureDeceleration },
+  slope: { reduceStroke: getEndPoints, measure: measureDeceleration },
 };
 
 /** The tools of an imaging mode; the first is the default. */

@@ -13,6 +13,7 @@ import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { StatTile } from '../../../components/StatTile';
 import { getView } from '../../../content/views';
+import { sumValues } from '../../../utils/arrays';
 import { formatDuration } from './finalCheckRounds';
 
 function ResultRow({ result }) {
@@ -46,9 +47,8 @@ export function CheckDebrief({ results, onRetry }) {
   const isPassed = passedCount === results.length;
   const countText = `${passedCount} of ${results.length}`;
   const title = isPassed ? 'Check passed' : 'Not there yet';
-  const totalSeconds = results.reduce(
-    (sum, { durationSeconds }) => sum + durationSeconds,
-    0,
+  const totalSeconds = sumValues(
+    results.map(({ durationSeconds }) => durationSeconds),
   );
   useEffect(
     () =>

@@ -53,7 +53,10 @@ const E_WAVE = ['inflowOpening', 'atrialOnset'];
 const LVOT = { siteId: 'lvot', events: EJECTION };
 const AORTIC_VALVE = { siteId: 'aortic-valve', events: EJECTION };
 const RVOT = { siteId: 'rvot', events: EJECTION };
-const SYSTOLIC_LEAK = { ...PEAK, events: ['cycleStart', 'inflowOpening'] };
+const SYSTOLIC_REGURGITATION = {
+  ...PEAK,
+  events: ['cycleStart', 'inflowOpening'],
+};
 const INFLOW_PEAK = {
   ...PEAK,
   siteId: 'mitral-inflow',
@@ -178,13 +181,13 @@ export const SPECTRAL_DEFINITIONS = [
     referenceId: 'lateral-e-prime',
   },
   {
-    ...SYSTOLIC_LEAK,
+    ...SYSTOLIC_REGURGITATION,
     id: 'mrVelocity',
     name: 'MR peak',
     siteId: 'mitral-regurgitation',
   },
   {
-    ...SYSTOLIC_LEAK,
+    ...SYSTOLIC_REGURGITATION,
     id: 'trVelocity',
     name: 'TR peak',
     siteId: 'tricuspid-regurgitation',

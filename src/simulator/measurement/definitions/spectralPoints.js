@@ -6,8 +6,9 @@ import {
   getDopplerGroundTruth,
 } from '../../../content/cases/caseFlow';
 import { getCursorSite } from '../../../content/cases/cursorPlacement';
+import { findMinimum } from '../../../utils/arrays';
 import { sampleCurve } from '../../physiology/periodicCurve';
-import { findMinimum, simplifyPolyline } from '../polyline';
+import { getEndPoints, simplifyPolyline } from '../polyline';
 import { TRACE_POINT_COUNT } from '../tools';
 
 const WAVE_SAMPLE_COUNT = 60;
@@ -57,7 +58,7 @@ export const getEnvelopePoints = (wave, caseId) =>
 
 export function getDurationPoints(wave, caseId) {
   const points = sampleWave(wave, caseId);
-  return [points[0], points[points.length - 1]];
+  return getEndPoints(points);
 }
 
 export function getAccelerationPoints(wave, caseId) {

@@ -16,7 +16,7 @@ import { CalliperReadout } from './results/CalliperReadout';
 import { Report } from './results/Report';
 import { ReportButton } from './results/ReportButton';
 
-/** In a lower window the scrubber gives its row to the image while measuring. */
+/** In a shorter window the scrubber is hidden while measuring, to enlarge the image. */
 const MIN_SCRUBBER_WINDOW_HEIGHT = 720;
 /** Beneath the image the readout scrolls in a constant height, so that the image never moves under a finger. */
 const READOUT_HEIGHT = 112;

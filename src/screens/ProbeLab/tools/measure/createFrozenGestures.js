@@ -7,7 +7,7 @@ import {
 import { panSector, scaleSector } from './cine/zoomActions';
 
 /** Small, because the last correction of a calliper is only a few points. */
-const ACTIVATION_DISTANCE = 3;
+const ACTIVATION_DISTANCE_POINTS = 3;
 
 function createZoomGestures(session, { panPointerCount, onStart }) {
   const pan = Gesture.Pan()
@@ -33,7 +33,7 @@ function createMeasuringGestures(session, mode) {
   const drag = Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
-    .minDistance(ACTIVATION_DISTANCE)
+    .minDistance(ACTIVATION_DISTANCE_POINTS)
     .onBegin(({ x, y }) => {
       calliperDrag = createCalliperDrag(session, { x, y });
     })

@@ -18,7 +18,7 @@ export function selectToolId(state) {
   );
 }
 
-/** The calliper being placed or adjusted, if it is on the picture shown; otherwise null. */
+/** The calliper being placed or adjusted, if it is on the image shown; otherwise null. */
 export function selectActiveCalliper(state) {
   const calliper =
     state.draftCalliper ??
@@ -26,7 +26,7 @@ export function selectActiveCalliper(state) {
   return calliper && isScanShown(calliper.scan, state) ? calliper : null;
 }
 
-/** The stored callipers that belong to the picture shown. Returns a new array. */
+/** The stored callipers that belong to the image shown. Returns a new array. */
 export const listShownCallipers = state =>
   state.callipers.filter(({ scan }) => isScanShown(scan, state));
 

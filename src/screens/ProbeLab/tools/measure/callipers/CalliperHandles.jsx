@@ -7,11 +7,11 @@ import { OUTLINE_COLOR } from './CalliperShape';
 import { GRIP_RADIUS } from './handles';
 
 const DOT_RADIUS = 2.75;
-const TETHER_GAP = 9;
+const CONNECTOR_GAP = 9;
 
 function Grip({ index, point, grip, color }) {
   const length = getDistance(point, grip);
-  const start = interpolatePoint(point, grip, TETHER_GAP / length);
+  const start = interpolatePoint(point, grip, CONNECTOR_GAP / length);
   const end = interpolatePoint(grip, point, GRIP_RADIUS / length);
   return (
     <G stroke={color}>

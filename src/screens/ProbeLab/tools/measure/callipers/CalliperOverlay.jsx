@@ -27,15 +27,15 @@ import { createProjection } from './projection';
 /** Yellow would vanish on the gold of a spectrum. */
 const SPECTRUM_CALLIPER_COLOR = '#7dd3fc';
 const LABEL_GAP = 10;
-const CLIP_PATH_ID = 'calliper-picture';
+const CLIP_PATH_ID = 'calliper-image';
 
-/** Right of the calliper, or left of it where the picture ends. */
+/** Right of the calliper, or left of it where the image ends. */
 function placeLabel(calliper, text, { project, rectangle }) {
   const points = calliper.points.map(project);
   const { minimum, maximum } = getExtent(points, 'x');
-  const reach = LABEL_GAP + getLabelBounds({ text, x: 0, y: 0 }).width;
-  const fitsRight = maximum + reach <= rectangle.x + rectangle.width;
-  const offset = (reach + LABEL_GAP) / 2;
+  const outerOffset = LABEL_GAP + getLabelBounds({ text, x: 0, y: 0 }).width;
+  const fitsRight = maximum + outerOffset <= rectangle.x + rectangle.width;
+  const offset = (outerOffset + LABEL_GAP) / 2;
   return {
     id: calliper.id,
     text,
@@ -44,7 +44,7 @@ function placeLabel(calliper, text, { project, rectangle }) {
   };
 }
 
-/** The callipers of the picture shown. The active one has grips; the others carry their readings. */
+/** The callipers of the image shown. The active one has grips; the others carry their readings. */
 export function CalliperOverlay() {
   const { colors } = useTheme();
   const unitSystem = useSelector(selectUnitSystem);

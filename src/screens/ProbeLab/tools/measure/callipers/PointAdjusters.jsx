@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import tw from 'twrnc';
 import { getAdjustableProps } from '../../../parts/adjustableProps';
 import { useLabSession } from '../../../session/LabSessionContext';
-import { nudgePoint } from './calliperActions';
+import { offsetActivePoint } from './calliperActions';
 
 const STEP_POINTS = 2;
 const TARGET_SIZE = 44;
@@ -29,7 +29,10 @@ export function PointAdjusters({ handles, valueText }) {
           label: `Calliper point ${index + 1}, ${name}`,
           valueText,
           onStep: sign =>
-            nudgePoint(session, index, { x: sign * step.x, y: sign * step.y }),
+            offsetActivePoint(session, index, {
+              x: sign * step.x,
+              y: sign * step.y,
+            }),
         })}
       />
     )),

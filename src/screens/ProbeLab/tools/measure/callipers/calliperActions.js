@@ -55,7 +55,7 @@ export function saveCalliper(session, calliper) {
   );
 }
 
-/** Places the tool's default shape at the viewport point `tap`, or in the middle of the picture. */
+/** Places the tool's default shape at the viewport point `tap`, or in the middle of the image. */
 export function placeCalliper(session, tap) {
   const state = session.getState();
   const projection = createProjection(state);
@@ -70,7 +70,7 @@ export function placeCalliper(session, tap) {
 }
 
 /** Moves one point of the active calliper by `delta`, in viewport points. */
-export function nudgePoint(session, pointIndex, delta) {
+export function offsetActivePoint(session, pointIndex, delta) {
   const state = session.getState();
   const calliper = selectActiveCalliper(state);
   const { project, unproject } = createProjection(state);

@@ -1,6 +1,9 @@
 // SVG path data for a calliper, in viewport points.
 import { divideIntoDisks } from '../../../../../simulator/measurement/disks';
-import { sampleSpline } from '../../../../../simulator/measurement/polyline';
+import {
+  getEndPoints,
+  sampleSpline,
+} from '../../../../../simulator/measurement/polyline';
 import { measureSlope } from '../../../../../simulator/measurement/spectrum';
 
 const CROSS_HALF_SIZE = 6;
@@ -22,11 +25,11 @@ function getBorderLines(points) {
   const { base, apex, chords } = divideIntoDisks(border);
   return {
     main: [border],
-    faint: [[points[0], points[points.length - 1]], [base, apex], ...chords],
+    faint: [getEndPoints(points), [base, apex], ...chords],
   };
 }
 
-const dropToBaseline = ({ x, y }) => [
+const getLineToBaseline = ({ x, y }) => [
   { x, y },
   { x, y: 0 },
 ];
@@ -40,16 +43,20 @@ function getSlopeLines(points) {
   };
 }
 
+const getElbowLines = ([from, to]) => ({
+  dashed: [[from, { x: to.x, y: from.y }, to]],
+});
+
 /** Lines in the calliper's own coordinates, by the style in which they are drawn. */
 const LINE_GETTERS = {
   distance: points => ({ dashed: [points] }),
   border: getBorderLines,
-  depth: ([from, to]) => ({ dashed: [[from, { x: to.x, y: from.y }, to]] }),
-  time: ([from, to]) => ({ dashed: [[from, { x: to.x, y: from.y }, to]] }),
-  velocity: ([point]) => ({ dashed: [dropToBaseline(point)] }),
+  depth: getElbowLines,
+  time: getElbowLines,
+  velocity: ([point]) => ({ dashed: [getLineToBaseline(point)] }),
   envelope: points => ({
     main: [points],
-    dashed: [points[0], points[points.length - 1]].map(dropToBaseline),
+    dashed: getEndPoints(points).map(getLineToBaseline),
   }),
   slope: getSlopeLines,
 };
@@ -70,9 +77,7 @@ const getCrossLines = ({ x, y }) =>
 export function getCalliperPaths({ toolId, points }, project) {
   const { main = [], dashed = [], faint = [] } = LINE_GETTERS[toolId](points);
   const projectLines = lines => lines.map(line => line.map(project));
-  const crosses = [points[0], points[points.length - 1]]
-    .map(project)
-    .flatMap(getCrossLines);
+  const crosses = getEndPoints(points).map(project).flatMap(getCrossLines);
   return {
     solid: formatPath([...projectLines(main), ...crosses]),
     dashed: formatPath(projectLines(dashed)),

@@ -10,13 +10,13 @@ import {
   placeCalliper,
   saveCalliper,
 } from './calliperActions';
-import { findHandle, listHandles, POINT_REACH } from './handles';
+import { findHandle, listHandles, POINT_HIT_RADIUS } from './handles';
 import { createProjection, isInsideRectangle } from './projection';
 
 /** Closer samples of a stroke add only the finger's tremor. */
-const MIN_SAMPLE_SPACING = 3;
+const MIN_SAMPLE_SPACING_POINTS = 3;
 /** A shorter stroke is a tap whose finger slipped. */
-const MIN_STROKE_LENGTH = 8;
+const MIN_STROKE_LENGTH_POINTS = 8;
 
 function findActiveHandle(state, touch) {
   const calliper = selectActiveCalliper(state);
@@ -50,7 +50,9 @@ function createStrokeDrag(state, start) {
   const stroke = [start];
   return touch => {
     const spacing =
-      stroke.length === 1 ? MIN_STROKE_LENGTH : MIN_SAMPLE_SPACING;
+      stroke.length === 1
+        ? MIN_STROKE_LENGTH_POINTS
+        : MIN_SAMPLE_SPACING_POINTS;
     if (getDistance(stroke[stroke.length - 1], touch) >= spacing) {
       stroke.push(touch);
     }
@@ -70,7 +72,7 @@ export function handleCalliperTap(session, tap) {
   const handle = findActiveHandle(state, tap);
   const tappedCalliper = listShownCallipers(state).find(
     ({ points }) =>
-      getDistanceToPolyline(tap, points.map(project)) <= POINT_REACH,
+      getDistanceToPolyline(tap, points.map(project)) <= POINT_HIT_RADIUS,
   );
   if (handle) {
     session.setState({ activePointIndex: handle.index });

@@ -24,7 +24,7 @@ const createVerticalLine = ({ x, y }) => [
 
 const getBaselineY = ({ project }) => project({ x: 0, y: 0 }).y;
 
-/** The middle of the picture; on a spectrum, the middle of the larger side of the baseline. */
+/** The middle of the image; on a spectrum, the middle of the larger side of the baseline. */
 export function getDefaultTap(mode, projection) {
   const { x, y, width, height } = projection.rectangle;
   const middle = { x: x + width / 2, y: y + height / 2 };

@@ -11,7 +11,7 @@ import { getStripDurationSeconds } from '../../../../../simulator/imaging/modes/
 import { selectActiveCalliper } from '../measureSelectors';
 
 /**
- * `{ toolId, points }` for where the task's callipers, or the active named ones, belong on the picture shown.
+ * `{ toolId, points }` for where the task's callipers, or the active named ones, belong on the image shown.
  * Null unless the guide is switched on and the mode and the frame suit the measurement.
  */
 export function createGuide(state) {

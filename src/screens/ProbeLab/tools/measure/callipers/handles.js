@@ -1,17 +1,17 @@
 import {
-  findMinimum,
+  getBoundsCenter,
   getDistance,
-  getExtent,
 } from '../../../../../simulator/measurement/polyline';
+import { findMinimum } from '../../../../../utils/arrays';
 import { clampToRectangle, isInsideRectangle } from './projection';
 
 export const GRIP_RADIUS = 13;
 /** Far enough from its point that a fingertip on the grip leaves the point in view. */
 const GRIP_DISTANCE = 40;
-const GRIP_REACH = 26;
-export const POINT_REACH = 18;
+const GRIP_HIT_RADIUS = 26;
+export const POINT_HIT_RADIUS = 18;
 
-/** Away from the calliper's middle, or else turned by quarters until the grip is on the picture. */
+/** Away from the calliper's middle, or else turned by quarters until the grip is on the image. */
 function placeGrip(point, middle, rectangle) {
   const outwardRad = Math.atan2(point.y - middle.y, point.x - middle.x);
   const candidates = [0, 1, -1, 2].map(quarterCount => {
@@ -27,7 +27,7 @@ function placeGrip(point, middle, rectangle) {
 }
 
 /**
- * `[{ index, point, grip }]` in viewport points, for the points of `calliper` that are on the picture.
+ * `[{ index, point, grip }]` in viewport points, for the points of `calliper` that are on the image.
  * A trace has a grip on its active point only; its other grips are null.
  */
 export function listHandles(
@@ -36,10 +36,7 @@ export function listHandles(
   { project, rectangle },
 ) {
   const points = calliper.points.map(project);
-  const middle = {
-    x: getExtent(points, 'x').middle,
-    y: getExtent(points, 'y').middle,
-  };
+  const middle = getBoundsCenter(points);
   return points
     .map((point, index) => ({
       index,
@@ -54,13 +51,13 @@ export function listHandles(
 
 /** The handle that a finger at `touch` takes, or undefined. */
 export function findHandle(handles, touch) {
-  const getReachFraction = ({ point, grip }) =>
+  const getHitRadiusFraction = ({ point, grip }) =>
     Math.min(
-      getDistance(point, touch) / POINT_REACH,
-      grip ? getDistance(grip, touch) / GRIP_REACH : Infinity,
+      getDistance(point, touch) / POINT_HIT_RADIUS,
+      grip ? getDistance(grip, touch) / GRIP_HIT_RADIUS : Infinity,
     );
   return findMinimum(
-    handles.filter(handle => getReachFraction(handle) <= 1),
-    getReachFraction,
+    handles.filter(handle => getHitRadiusFraction(handle) <= 1),
+    getHitRadiusFraction,
   );
 }

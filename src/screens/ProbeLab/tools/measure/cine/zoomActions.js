@@ -8,7 +8,7 @@ import {
   createSectorLayout,
   SECTOR_ASPECT_RATIO,
 } from '../../../../../simulator/imaging/sectorGeometry';
-import { getExtent } from '../../../../../simulator/measurement/polyline';
+import { getBoundsCenter } from '../../../../../simulator/measurement/polyline';
 import { selectActiveCalliper } from '../measureSelectors';
 
 const ZOOM_STEPS = [1, 1.5, 2, 3, 4];
@@ -91,8 +91,5 @@ export function stepZoom(session, sign) {
   const points = selectActiveCalliper(state)?.points ?? [
     getLayout(state).center,
   ];
-  showRegion(session, nextZoom, {
-    x: getExtent(points, 'x').middle,
-    y: getExtent(points, 'y').middle,
-  });
+  showRegion(session, nextZoom, getBoundsCenter(points));
 }

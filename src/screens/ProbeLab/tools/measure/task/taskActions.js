@@ -16,7 +16,7 @@ import { selectTarget } from '../../../session/labSelectors';
 import { createTaskState } from '../../../task/createTaskState';
 import { freezeImage, seekCine, startMeasuring } from '../cine/cineActions';
 import { selectTaskDefinition } from '../measureSelectors';
-import { isPictureMeasurable } from './taskFeedback';
+import { isImageMeasurable } from './taskFeedback';
 
 /** Guidelines measure spectra at this speed, which also makes a wave wide enough for a finger. */
 const MEASURING_SWEEP_MM_PER_SECOND = 100;
@@ -67,7 +67,7 @@ function getCenteredEndTime(definition, state, timeSeconds) {
 }
 
 /** Sets the view, mode, cursor and frame as a good operator would. */
-function showIdealPicture(session) {
+function showIdealImage(session) {
   const state = session.getState();
   const definition = selectTaskDefinition(state);
   const {
@@ -97,10 +97,10 @@ function showIdealPicture(session) {
   }
 }
 
-/** Draws where the callipers belong: beside the learner's own if the picture is good, otherwise on an ideal one. */
+/** Draws where the callipers belong: beside the learner's own if the image is good, otherwise on an ideal one. */
 export function showSolution(session) {
-  if (!isPictureMeasurable(session.getState())) {
-    showIdealPicture(session);
+  if (!isImageMeasurable(session.getState())) {
+    showIdealImage(session);
   }
   startMeasuring(session);
   session.setState({ isGuideVisible: true });

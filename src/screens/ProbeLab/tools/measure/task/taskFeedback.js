@@ -24,8 +24,8 @@ import {
 const getModeName = ({ modes: [mode] }) =>
   mode === 'm-mode' ? 'M-mode' : mode.toUpperCase();
 
-/** The first thing that the picture still needs before the callipers, in a few words; null if nothing. */
-function findPictureAction(state) {
+/** The first thing that the image still needs before the callipers, in a few words; null if nothing. */
+function findImageAction(state) {
   const definition = selectTaskDefinition(state);
   const { moment, viewIds } = definition;
   const hasStrip = isStripMode(state.mode);
@@ -59,7 +59,7 @@ function findPictureAction(state) {
   return null;
 }
 
-export const isPictureMeasurable = state => findPictureAction(state) === null;
+export const isImageMeasurable = state => findImageAction(state) === null;
 
 /** What the learner should do next, short enough for the task's banner. */
 export function selectNextAction(state) {
@@ -67,7 +67,7 @@ export function selectNextAction(state) {
     ? 'Fine-tune, then Check'
     : 'Place the callipers';
   return (
-    findPictureAction(state) ??
+    findImageAction(state) ??
     (state.isMeasuring ? calliperAction : 'Press Measure')
   );
 }
