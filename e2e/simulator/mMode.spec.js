@@ -1,16 +1,25 @@
 import { expect, test } from '@playwright/test';
+import { MathUtils, Vector3 } from 'three';
+import { CASES } from '../../src/content/cases';
 import { getSiteState } from '../../src/content/cases/cursorPlacement';
+import { getViewTarget } from '../../src/content/views';
 import { getGroundTruth } from '../../src/simulator/anatomy/groundTruth';
+import {
+  convertBodyToImage,
+  convertImageToPolar,
+} from '../../src/simulator/imaging/sectorGeometry';
 import { SNIFF_PEAK_SECONDS } from '../../src/simulator/physiology/breathing';
+import { getProbeFrame } from '../../src/simulator/probe/probeFrame';
 import { openModesHarness, readStrip } from '../support/stripReading';
 
-// The grey level, out of 255, that separates blood from an echo.
-const ECHO_LEVEL = 40;
+// An edge lies at half the myocardium's grey level, which is about 120 out of 255.
+const ECHO_LEVEL = 60;
 // A leaflet is brighter than the chordae in front of it.
 const LEAFLET_LEVEL = 75;
 const STEP_MM = 0.25;
+const LENGTH_TOLERANCE_MM = 2;
+const SNIFF_TIME_SECONDS = 0.2;
 
-const { lengths } = getGroundTruth('normal');
 let harness;
 
 test.beforeAll(async ({ browser }) => {
@@ -46,17 +55,51 @@ async function readSite(siteId, changes) {
   };
 }
 
-test('the LV measures its true diameters within 3 mm', async () => {
+function expectTrueLength(caseId, lengthName, measuredMm) {
+  const expectedMm = getGroundTruth(caseId).lengths[lengthName].valueMm;
+  expect
+    .soft(
+      Math.abs(measuredMm - expectedMm),
+      `${lengthName}: measured ${measuredMm}, expected ${expectedMm}`,
+    )
+    .toBeLessThanOrEqual(LENGTH_TOLERANCE_MM);
+}
+
+test('the usual LV cursor measures both true diameters within 2 mm', async () => {
   const { events, siteDepthMm, measureGapMm } = await readSite('lv-m-mode');
-  expect(
-    Math.abs(measureGapMm(0, siteDepthMm) - lengths.lvidd.valueMm),
-  ).toBeLessThan(3);
-  expect(
-    Math.abs(
-      measureGapMm(events.outflowClosure, siteDepthMm) - lengths.lvids.valueMm,
-    ),
-  ).toBeLessThan(3);
+  expectTrueLength('normal', 'lvidd', measureGapMm(0, siteDepthMm));
+  expectTrueLength(
+    'normal',
+    'lvids',
+    measureGapMm(events.outflowClosure, siteDepthMm),
+  );
 });
+
+/** The cursor settings that cross the middle of a true length. */
+function aimAtLength(caseId, lengthName) {
+  const { viewId, endPoints } = getGroundTruth(caseId).lengths[lengthName];
+  const { angleRad, rangeMm } = convertImageToPolar(
+    convertBodyToImage(
+      getProbeFrame(getViewTarget(viewId, caseId).pose),
+      new Vector3().lerpVectors(...endPoints, 0.5),
+    ),
+  );
+  return { cursorAngleDeg: MathUtils.radToDeg(angleRad), gateDepthMm: rangeMm };
+}
+
+// The level of the LV's diameter descends in systole, so each phase has its own cursor.
+for (const { id: caseId } of CASES) {
+  test(`${caseId}: a cursor through each LV diameter measures it within 2 mm`, async () => {
+    for (const lengthName of ['lvidd', 'lvids']) {
+      const { events, siteDepthMm, measureGapMm } = await readSite(
+        'lv-m-mode',
+        { caseId, ...aimAtLength(caseId, lengthName) },
+      );
+      const timeMs = lengthName === 'lvidd' ? 0 : events.outflowClosure;
+      expectTrueLength(caseId, lengthName, measureGapMm(timeMs, siteDepthMm));
+    }
+  });
+}
 
 test.describe('the anterior mitral leaflet', () => {
   /** Heights of the leaflet above its depth in diastasis, searching down from the outflow tract. */
@@ -108,22 +151,20 @@ for (const caseId of ['normal', 'pulmonary-hypertension']) {
       caseId,
     });
     const getAnnulusDepthMm = timeMs => findEcho(timeMs, siteDepthMm - 25, 1);
-    const excursionMm =
-      getAnnulusDepthMm(0) - getAnnulusDepthMm(events.outflowClosure);
+    expectTrueLength(
+      caseId,
+      'tapse',
+      getAnnulusDepthMm(0) - getAnnulusDepthMm(events.outflowClosure),
+    );
+  });
 
-    expect(
-      Math.abs(excursionMm - getGroundTruth(caseId).lengths.tapse.valueMm),
-    ).toBeLessThan(2);
+  test(`${caseId}: the IVC measures its true diameters at rest and in a sniff within 2 mm`, async () => {
+    const { siteDepthMm, measureGapMm } = await readSite('ivc-m-mode', {
+      caseId,
+      sniffTimeSeconds: SNIFF_TIME_SECONDS,
+    });
+    const sniffPeakMs = 1000 * (SNIFF_TIME_SECONDS + SNIFF_PEAK_SECONDS);
+    expectTrueLength(caseId, 'ivcMax', measureGapMm(0, siteDepthMm));
+    expectTrueLength(caseId, 'ivcMin', measureGapMm(sniffPeakMs, siteDepthMm));
   });
 }
-
-test('the IVC collapses by more than half on a sniff', async () => {
-  const { siteDepthMm, measureGapMm } = await readSite('ivc-m-mode', {
-    sniffTimeSeconds: 0.2,
-  });
-  const restingMm = measureGapMm(0, siteDepthMm);
-  expect(Math.abs(restingMm - lengths.ivcMax.valueMm)).toBeLessThan(3);
-  expect(
-    measureGapMm(1000 * (0.2 + SNIFF_PEAK_SECONDS), siteDepthMm),
-  ).toBeLessThan(restingMm / 2);
-});

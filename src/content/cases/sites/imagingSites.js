@@ -1,3 +1,4 @@
+import { Vector3 } from 'three';
 import {
   APICAL_MITRAL_VIEW_IDS,
   TRICUSPID_VIEW_IDS,
@@ -7,11 +8,37 @@ import {
   getTricuspidHinge,
 } from './sitePoints';
 
+// Just beyond the tips of the open mitral leaflets, in the normal LV.
+const LV_DIAMETER_LEVEL_MM = 25;
+// That level descends in systole and the cursor does not, so the cursor lies between its two positions.
+const LV_CURSOR_DESCENT_FRACTION = 0.5;
+// The LA roof is this many times as far from the mitral valve as the LA's centre.
+const ATRIAL_ROOF_RATIO = 1.8;
+
+function getLvDiameterPoint({ layout, parameters }) {
+  const levelMm =
+    LV_DIAMETER_LEVEL_MM +
+    LV_CURSOR_DESCENT_FRACTION * parameters.mitralAnnularExcursionMm;
+  return new Vector3(
+    ...layout.convertToBody(layout.getLvPoint([0, 0, levelMm])),
+  );
+}
+
+/** An inflow jet can reach the apex, and a regurgitant jet the LA roof. */
+const getMitralJetEnds = ({ landmarks }) => [
+  landmarks.lvApex,
+  new Vector3().lerpVectors(
+    landmarks.mitralCenter,
+    landmarks.laCenter,
+    ATRIAL_ROOF_RATIO,
+  ),
+];
+
 export const M_MODE_SITES = {
   'lv-m-mode': {
     name: 'LV size',
     viewIds: ['plax', 'psax-papillary'],
-    getPoint: getApicalPoint('mitralCenter', 34),
+    getPoint: getLvDiameterPoint,
   },
   'mitral-m-mode': {
     name: 'Mitral valve',
@@ -50,6 +77,7 @@ export const COLOUR_SITES = {
       'psax-mitral',
     ],
     getPoint: getApicalPoint('mitralCenter', 10),
+    getJetEnds: getMitralJetEnds,
   },
   'tricuspid-colour': {
     name: 'Tricuspid valve',

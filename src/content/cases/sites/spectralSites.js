@@ -1,3 +1,4 @@
+import { LATERAL_EXCURSION_RATIO } from '../../../simulator/anatomy/parameters';
 import {
   APICAL_MITRAL_VIEW_IDS,
   APICAL_OUTFLOW_VIEW_IDS,
@@ -138,6 +139,7 @@ export const TDI_SITES = {
     viewIds: ['apical-4-chamber'],
     getPoint: getMitralWallPoint('mitralAnnulusLateral'),
     excursionName: MITRAL_EXCURSION,
+    excursionRatio: LATERAL_EXCURSION_RATIO,
   },
   'tricuspid-annulus': {
     name: 'Tricuspid annulus',
