@@ -1,4 +1,4 @@
-import { getMediaAsset, getMediaSource } from '../media';
+import { isMediaBundled } from '../media';
 import { getView } from '../views';
 
 /** The media that a picture shows: its clinical one if `clinicalMedia` holds the file, else its simulated one. */
@@ -7,10 +7,8 @@ export function getPictureMediaId(
   clinicalMedia,
 ) {
   const view = getView(viewId);
-  const preferredAsset = getMediaAsset(
-    view?.referenceClipId ?? clinicalMediaId,
-  );
-  const isBundled =
-    preferredAsset && getMediaSource(preferredAsset, clinicalMedia);
-  return isBundled ? preferredAsset.id : view?.simulationAssetId ?? mediaId;
+  const preferredId = view?.referenceClipId ?? clinicalMediaId;
+  return isMediaBundled(preferredId, clinicalMedia)
+    ? preferredId
+    : view?.simulationAssetId ?? mediaId;
 }

@@ -1,4 +1,5 @@
 // The rules of progress. `progress` is one stored entry; `entries` is all of them.
+import { sumValues } from '../../utils/arrays';
 import { LESSONS } from './index';
 
 const TASK_KINDS = ['probeTask', 'finalCheck', 'measurementTask'];
@@ -39,7 +40,7 @@ export function getResumeIndex(lesson, progress) {
 
 export function getDurationMinutes({ steps }) {
   return Math.round(
-    steps.reduce((total, step) => total + MINUTES_BY_STEP_KIND[step.kind], 0),
+    sumValues(steps.map(step => MINUTES_BY_STEP_KIND[step.kind])),
   );
 }
 

@@ -32,6 +32,12 @@ export function getMediaSource(asset, clinicalMedia) {
   return asset.isClinical ? clinicalMedia[asset.file] : asset.source;
 }
 
+/** False for an unknown `assetId`, and for a clinical file that has not been imported. */
+export function isMediaBundled(assetId, clinicalMedia) {
+  const asset = getMediaAsset(assetId);
+  return Boolean(asset && getMediaSource(asset, clinicalMedia));
+}
+
 export function getCreditLine({ appAuthored, creator, licence }) {
   return appAuthored ? `Made by ${creator}` : `${creator} · ${licence}`;
 }

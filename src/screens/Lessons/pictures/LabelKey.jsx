@@ -2,6 +2,7 @@ import { AppText } from '../../../components/AppText';
 import { getPictureMediaId } from '../../../content/lessons/pictureMedia';
 import { getClipOverlay } from '../../../content/views/overlays';
 import { usePlatform } from '../../../context/PlatformContext';
+import { lowerFirstLetter } from '../../../utils/text';
 
 function getLabelledPictures(picture) {
   if (picture.options) {
@@ -19,9 +20,7 @@ export function LabelKey({ picture }) {
         getClipOverlay(getPictureMediaId(option, clinicalMedia))?.labels ?? [],
     )
     .filter(({ text, name }) => text !== name)
-    .map(
-      ({ text, name }) => `${text}: ${name[0].toLowerCase()}${name.slice(1)}`,
-    );
+    .map(({ text, name }) => `${text}: ${lowerFirstLetter(name)}`);
   if (entries.length === 0) {
     return null;
   }

@@ -6,7 +6,7 @@ import { MediaView } from '../../../components/media/MediaView';
 import { getPictureMediaId } from '../../../content/lessons/pictureMedia';
 import { usePlatform } from '../../../context/PlatformContext';
 import { Illustration } from '../illustrations/Illustration';
-import { CalliperOverlay } from './CalliperOverlay';
+import { TrueCallipers } from './TrueCallipers';
 import { ComparisonPicture } from './ComparisonPicture';
 
 /** With `isQuestion`, no label names anything in the picture. */
@@ -47,7 +47,7 @@ export function StepPicture({
           areLabelsVisible={isQuestion || lengthIds ? false : undefined}
           isActive={isActive}
         />
-        {lengthIds && <CalliperOverlay picture={picture} />}
+        {lengthIds && <TrueCallipers picture={picture} />}
       </Card>
       {clinicalNote && mediaId === picture.clinicalMediaId && (
         <AppText variant="caption" tone="muted">

@@ -18,6 +18,7 @@ import {
   getNextLesson,
 } from '../../../content/lessons/progress';
 import { selectProgressEntries } from '../../../redux/features/progressSlice';
+import { pluralize } from '../../../utils/text';
 import { LessonRow } from '../list/LessonRow';
 import { ModuleRing } from '../ModuleRing';
 import { ActionBar } from './ActionBar';
@@ -26,9 +27,7 @@ function describeRemainder(remainingCount) {
   if (remainingCount === 0) {
     return 'Module complete';
   }
-  return `${remainingCount} ${
-    remainingCount === 1 ? 'lesson' : 'lessons'
-  } to go`;
+  return `${remainingCount} ${pluralize(remainingCount, 'lesson')} to go`;
 }
 
 export function FinishPage({ lesson, onOpenLesson, onClose }) {

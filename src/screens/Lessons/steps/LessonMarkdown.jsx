@@ -4,12 +4,13 @@ import Markdown, { MarkdownIt } from 'react-native-markdown-display';
 import tw from 'twrnc';
 import { useTheme } from '../../../context/ThemeContext';
 import { FONT_FAMILIES } from '../../../theme/typography';
+import { preventLineBreaks } from '../../../utils/text';
 
 // An image would be fetched from the network.
 const PARSER = MarkdownIt().disable('image');
 
 // A line must not break between these.
-const NUMBER_AND_UNIT = /(\d) (o’clock|[cm]m|m\/s|mL|MHz)/g;
+const NUMBER_AND_UNIT = /\d (o’clock|[cm]m|m\/s|mL|MHz)/g;
 
 function createMarkdownStyles(colors) {
   const listMarker = tw.style('ml-1 mr-2.5', {
@@ -50,7 +51,7 @@ function LessonMarkdownView({ body }) {
       style={createMarkdownStyles(colors)}
       onLinkPress={openLink}
     >
-      {body.replace(NUMBER_AND_UNIT, '$1\u00a0$2')}
+      {body.replace(NUMBER_AND_UNIT, preventLineBreaks)}
     </Markdown>
   );
 }

@@ -27,7 +27,7 @@ export function QuizStep({ lessonId, step, isActive }) {
   const isReducedMotion = useReducedMotion();
   const scrollRef = useRef(null);
   // The choice to scroll into view once it has grown to hold its explanation.
-  const pendingIndex = useRef(null);
+  const pendingIndexRef = useRef(null);
   const progress = useSelector(state => selectLessonProgress(state, lessonId));
   // In the order tried. A review of a completed lesson asks the question afresh.
   const [triedIndices, setTriedIndices] = useState(
@@ -40,7 +40,7 @@ export function QuizStep({ lessonId, step, isActive }) {
   function selectChoice(choiceIndex) {
     const isCorrect = choiceIndex === correctIndex;
     setTriedIndices([...triedIndices, choiceIndex]);
-    pendingIndex.current = choiceIndex;
+    pendingIndexRef.current = choiceIndex;
     AccessibilityInfo.announceForAccessibility(
       `${getVerdict(isCorrect, isSolved)}. ${explanations[choiceIndex]}`,
     );
@@ -50,8 +50,8 @@ export function QuizStep({ lessonId, step, isActive }) {
   }
 
   function revealExplanation(choiceIndex, { layout }) {
-    if (choiceIndex === pendingIndex.current) {
-      pendingIndex.current = null;
+    if (choiceIndex === pendingIndexRef.current) {
+      pendingIndexRef.current = null;
       scrollRef.current.scrollTo({
         y: layout.y - REVEAL_MARGIN,
         animated: !isReducedMotion,

@@ -1,13 +1,8 @@
 import { DEFAULT_CASE_ID, getCase } from '../../../content/cases';
-import { getMediaAsset, getMediaSource } from '../../../content/media';
+import { isMediaBundled } from '../../../content/media';
 import { getView } from '../../../content/views';
 import { isStripMode } from '../../../simulator/imaging/modes/modeSettings';
 import { MODE_REFERENCES } from './modeReferences';
-
-function isBundled(mediaId, clinicalMedia) {
-  const asset = getMediaAsset(mediaId);
-  return Boolean(asset && getMediaSource(asset, clinicalMedia));
-}
 
 /** A colour image must show the same view. A strip must show the same site, from whichever view. */
 const listModeMediaIds = ({ mode, viewId, siteId }, caseId) =>
@@ -36,7 +31,7 @@ export function chooseReferenceMedia({ clinicalMedia, isCaseHidden, ...scan }) {
       ...listModeMediaIds(scan, DEFAULT_CASE_ID),
       caseClipId,
       referenceClipId,
-    ].find(candidateId => isBundled(candidateId, clinicalMedia)) ??
+    ].find(candidateId => isMediaBundled(candidateId, clinicalMedia)) ??
     simulationAssetId;
   const showsDisease = [...caseModeMediaIds, caseClipId].includes(mediaId);
   return {
@@ -58,5 +53,5 @@ export function listRealScans(caseId, clinicalMedia) {
       mode: '2d',
     })),
     ...MODE_REFERENCES.filter(reference => reference.caseId === caseId),
-  ].filter(({ mediaId }) => isBundled(mediaId, clinicalMedia));
+  ].filter(({ mediaId }) => isMediaBundled(mediaId, clinicalMedia));
 }

@@ -1,13 +1,15 @@
 import { G } from 'react-native-svg';
+import { MathUtils } from 'three';
+import { computePulse } from '../../../../simulator/physiology/periodicCurve';
 import { Probe } from '../parts/equipment';
-import { createCurvePath, getWaveValue, toRadians } from '../parts/geometry';
+import { createCurvePath } from '../parts/geometry';
 import { Arrow, Envelope, Label, Shape, Stroke } from '../parts/marks';
 
 function DopplerAngle() {
   return (
     <>
       {[0, 60, 90].map((angleDeg, index) => {
-        const share = Math.cos(toRadians(angleDeg));
+        const share = Math.cos(MathUtils.degToRad(angleDeg));
         return (
           <G key={angleDeg} transform={`translate(${56 + 104 * index} 0)`}>
             <G transform={`translate(0 104) rotate(${-angleDeg})`}>
@@ -27,7 +29,7 @@ function DopplerAngle() {
             <Envelope
               d={createCurvePath(
                 { left: -22, width: 44, baseline: 164, height: -46 * share },
-                fraction => getWaveValue(fraction, 0, 0.4, 1),
+                fraction => computePulse(0, 0.4, 1, fraction),
               )}
             />
             <Label at={[0, 226]} text={`Reads ${Math.round(100 * share)}%`} />

@@ -1,4 +1,5 @@
-import { createCurvePath, getWaveValue } from '../parts/geometry';
+import { computePulse } from '../../../../simulator/physiology/periodicCurve';
+import { createCurvePath } from '../parts/geometry';
 import { Envelope, Label, Stroke } from '../parts/marks';
 
 function OutflowEnvelopes() {
@@ -8,7 +9,7 @@ function OutflowEnvelopes() {
       <Envelope
         d={createCurvePath(
           { left: 32, width: 98, baseline: 52, height: -132 },
-          fraction => getWaveValue(fraction, 0, 0.45, 1) ** 0.7,
+          fraction => computePulse(0, 0.45, 1, fraction) ** 0.7,
         )}
       />
       <Envelope

@@ -1,5 +1,6 @@
+import { computePulse } from '../../../../simulator/physiology/periodicCurve';
 import { Sector } from '../parts/equipment';
-import { createCurvePath, getWaveValue } from '../parts/geometry';
+import { createCurvePath } from '../parts/geometry';
 import { Label, Shape, Stroke } from '../parts/marks';
 
 function PulsedAndContinuous() {
@@ -19,7 +20,7 @@ function PulsedAndContinuous() {
           key={left}
           d={createCurvePath(
             { left, width: 38, baseline: 151, height: -34 },
-            fraction => getWaveValue(fraction, 0, 0.4, 1),
+            fraction => computePulse(0, 0.4, 1, fraction),
           )}
           color="beam"
           width={4}
@@ -30,7 +31,7 @@ function PulsedAndContinuous() {
           key={left}
           d={createCurvePath(
             { left, width: 38, baseline: 151, height: -62 },
-            fraction => getWaveValue(fraction, 0, 0.45, 1),
+            fraction => computePulse(0, 0.45, 1, fraction),
           )}
           color="beam"
           opacity={0.8}

@@ -1,4 +1,5 @@
-import { createCurvePath, getWaveValue } from '../parts/geometry';
+import { computePulse } from '../../../../simulator/physiology/periodicCurve';
+import { createCurvePath } from '../parts/geometry';
 import { Arrow, Envelope, Label, Shape, Stroke } from '../parts/marks';
 
 function StrokeVolume() {
@@ -8,7 +9,7 @@ function StrokeVolume() {
       <Envelope
         d={createCurvePath(
           { left: 116, width: 88, baseline: 22, height: -62 },
-          fraction => getWaveValue(fraction, 0, 0.38, 1),
+          fraction => computePulse(0, 0.38, 1, fraction),
         )}
       />
       <Label at={[154, 46]} text="VTI" isStrong />

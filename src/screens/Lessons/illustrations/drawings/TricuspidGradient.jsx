@@ -1,6 +1,7 @@
 import { G } from 'react-native-svg';
+import { computePulse } from '../../../../simulator/physiology/periodicCurve';
 import { FourChambers } from '../parts/anatomy';
-import { createCurvePath, getWaveValue } from '../parts/geometry';
+import { createCurvePath } from '../parts/geometry';
 import { Arrow, Envelope, Label, Shape, Stroke } from '../parts/marks';
 
 function TricuspidGradient() {
@@ -21,7 +22,7 @@ function TricuspidGradient() {
       <Envelope
         d={createCurvePath(
           { left: 208, width: 80, baseline: 52, height: -98 },
-          fraction => Math.sqrt(getWaveValue(fraction, 0, 0.5, 1)),
+          fraction => Math.sqrt(computePulse(0, 0.5, 1, fraction)),
         )}
       />
       <Stroke d="M248 143 v14 m-7 -7 h14" color="calliper" width={2.5} />

@@ -1,12 +1,12 @@
-const CURVE_SAMPLE_COUNT = 96;
+import { MathUtils } from 'three';
 
-export const toRadians = angleDeg => (angleDeg * Math.PI) / 180;
+const CURVE_SAMPLE_COUNT = 96;
 
 /** The point at `radius` from `center`, `angleDeg` clockwise from 12 o'clock. */
 export function getClockPoint([x, y], radius, angleDeg) {
   return [
-    x + radius * Math.sin(toRadians(angleDeg)),
-    y - radius * Math.cos(toRadians(angleDeg)),
+    x + radius * Math.sin(MathUtils.degToRad(angleDeg)),
+    y - radius * Math.cos(MathUtils.degToRad(angleDeg)),
   ];
 }
 
@@ -32,13 +32,4 @@ export function createCurvePath({ left, width, baseline, height }, getValue) {
     },
   );
   return `M${points.join(' L')}`;
-}
-
-/** A wave that is 0 outside `start` to `end`, and 1 at `peak`. */
-export function getWaveValue(fraction, start, peak, end) {
-  const phase =
-    fraction < peak
-      ? (fraction - start) / (peak - start)
-      : (end - fraction) / (end - peak);
-  return Math.sin((Math.max(phase, 0) * Math.PI) / 2);
 }

@@ -1,5 +1,6 @@
 // A `color` prop names one of the illustration colours. A point is `[x, y]`.
 import { Circle, G, Path, Text } from 'react-native-svg';
+import { MathUtils } from 'three';
 import { FONT_FAMILIES } from '../../../../theme/typography';
 import {
   useAreLabelsVisible,
@@ -123,8 +124,9 @@ export function Arrow({
   isDashed,
   isDouble = false,
 }) {
-  const angleDeg =
-    (Math.atan2(to[1] - from[1], to[0] - from[0]) * 180) / Math.PI;
+  const angleDeg = MathUtils.radToDeg(
+    Math.atan2(to[1] - from[1], to[0] - from[0]),
+  );
   return (
     <G>
       <Stroke

@@ -11,7 +11,7 @@ const CROSS = 'm-4 0 h8 m-4 -4 v8';
 const DASH_PATTERN = [3, 3];
 
 /** The ground-truth callipers of `picture`, as a layer over its still. */
-export function CalliperOverlay({ picture }) {
+export function TrueCallipers({ picture }) {
   const { aspectRatio } = getClipOverlay(picture.mediaId);
   const width = HEIGHT * aspectRatio;
   return (
