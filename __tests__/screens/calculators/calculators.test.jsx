@@ -6,15 +6,15 @@ import {
 } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createStoredFavourites } from '../../../dev/fixtures/storedFavourites';
-import { openTab, pressTestId, renderApp } from '../../support/renderApp';
-import { resizeWindow } from '../../support/resizeWindow';
 import {
   enterValues,
   getField,
   getResult,
   openCalculator,
   searchCalculators,
-} from './calculatorActions';
+} from '../../support/calculatorControls';
+import { openTab, pressTestId, renderApp } from '../../support/renderApp';
+import { resizeWindow } from '../../support/resizeWindow';
 
 const CONTINUITY_ID = 'aortic-valve-area-vti';
 const CONTINUITY_VALUES = { lvotDiameter: '2', lvotVti: '20', avVti: '80' };

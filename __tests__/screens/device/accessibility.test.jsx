@@ -1,13 +1,13 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Pressable, View } from 'react-native';
 import { createStorageAtStep } from '../../../dev/fixtures/storedProgress';
+import { openCalculator } from '../../support/calculatorControls';
 import {
   flushPromises,
   openTab,
   pressTestId,
   renderApp,
 } from '../../support/renderApp';
-import { openCalculator } from '../calculators/calculatorActions';
 import { findAccessibilityDefects } from './findAccessibilityDefects';
 
 /** Presses each of `testIds` in turn, and checks the screen that it leads to. */

@@ -6,8 +6,8 @@ import {
   Dimensions,
   StyleSheet,
 } from 'react-native';
+import { openCalculator } from '../../support/calculatorControls';
 import { openTab, pressTestId, renderApp } from '../../support/renderApp';
-import { openCalculator } from '../calculators/calculatorActions';
 
 const LANDSCAPE_METRICS = {
   frame: { x: 0, y: 0, width: 640, height: 360 },

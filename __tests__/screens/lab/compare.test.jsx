@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { changeAppState, setUpLabTests } from '../../support/labControls';
 import { pressTestId, renderApp } from '../../support/renderApp';
-import { changeAppState, setUpLabTests } from './labActions';
 
 setUpLabTests();
 

@@ -2,19 +2,19 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createStorageAtStep } from '../../../dev/fixtures/storedProgress';
 import { LESSONS } from '../../../src/content/lessons';
 import {
-  flushPromises,
-  openTab,
-  pressTestId,
-  renderApp,
-} from '../../support/renderApp';
-import {
   adjustProbeToView,
   adjustValue,
   advanceTime,
   changeAppState,
   getAnnouncements,
   setUpLabTests,
-} from './labActions';
+} from '../../support/labControls';
+import {
+  flushPromises,
+  openTab,
+  pressTestId,
+  renderApp,
+} from '../../support/renderApp';
 
 setUpLabTests();
 

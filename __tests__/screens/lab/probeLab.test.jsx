@@ -2,8 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { FakeCanvas } from '../../../dev/fakes/FakeCanvas';
 import { RETURNING_USER_PREFS } from '../../../dev/fixtures/storedPreferences';
-import { openTab, pressTestId, renderApp } from '../../support/renderApp';
-import { resizeWindow } from '../../support/resizeWindow';
 import {
   adjustProbeToView,
   adjustValue,
@@ -11,7 +9,9 @@ import {
   getAnnouncements,
   getValueText,
   setUpLabTests,
-} from './labActions';
+} from '../../support/labControls';
+import { openTab, pressTestId, renderApp } from '../../support/renderApp';
+import { resizeWindow } from '../../support/resizeWindow';
 
 setUpLabTests();
 

@@ -1,7 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createStorageAtStep } from '../../../dev/fixtures/storedProgress';
+import {
+  adjustValue,
+  advanceTime,
+  getValueText,
+} from '../../support/labControls';
 import { openTab, pressTestId, renderApp } from '../../support/renderApp';
-import { adjustValue, advanceTime, getValueText } from '../lab/labActions';
 
 async function renderAndPress(...testIds) {
   await renderApp();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { setUpLabTests } from '../../support/labControls';
 import { pressTestId, renderApp } from '../../support/renderApp';
-import { setUpLabTests } from '../lab/labActions';
 
 setUpLabTests();
 

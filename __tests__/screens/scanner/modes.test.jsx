@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import {
+  adjustValue,
+  getValueText,
+  setUpLabTests,
+} from '../../support/labControls';
 import { pressTestId, renderApp } from '../../support/renderApp';
-import { adjustValue, getValueText, setUpLabTests } from '../lab/labActions';
 
 setUpLabTests();
 

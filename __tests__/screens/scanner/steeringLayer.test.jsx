@@ -3,7 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createLabSession } from '../../../src/screens/ProbeLab/session/createLabSession';
 import { LabSessionContext } from '../../../src/screens/ProbeLab/session/LabSessionContext';
 import { SteeringLayer } from '../../../src/screens/ProbeLab/tools/modes/SteeringLayer';
-import { adjustValue, getValueText } from '../lab/labActions';
+import { adjustValue, getValueText } from '../../support/labControls';
 
 const LAYOUT = {
   apexX: 180,

@@ -1,5 +1,5 @@
 import { useLayoutEffect } from 'react';
-import { FavouriteToggle } from '../../components/FavouriteToggle';
+import { FavouriteToggle } from '../../components/catalogue/FavouriteToggle';
 import { getCalculator } from '../../content/calculators';
 import { CalculatorDetail } from './detail/CalculatorDetail';
 

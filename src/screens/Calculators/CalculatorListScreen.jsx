@@ -2,11 +2,11 @@ import CalculatorIcon from 'lucide-react-native/icons/calculator';
 import { View } from 'react-native';
 import tw from 'twrnc';
 import { AppText } from '../../components/AppText';
-import { CalculatorRow } from '../../components/CalculatorRow';
+import { CalculatorRow } from '../../components/catalogue/CalculatorRow';
+import { FavouritesSection } from '../../components/catalogue/FavouritesSection';
+import { SearchableList } from '../../components/catalogue/SearchableList';
 import { EmptyState } from '../../components/EmptyState';
-import { FavouritesSection } from '../../components/FavouritesSection';
 import { ListDetailLayout } from '../../components/ListDetailLayout';
-import { SearchableList } from '../../components/SearchableList';
 import {
   CALCULATOR_CATEGORIES,
   calculators,

@@ -1,5 +1,5 @@
 import { useLayoutEffect } from 'react';
-import { FavouriteToggle } from '../../components/FavouriteToggle';
+import { FavouriteToggle } from '../../components/catalogue/FavouriteToggle';
 import { getReference } from '../../content/references';
 import { ReferenceDetail } from './detail/ReferenceDetail';
 

@@ -2,13 +2,13 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { View } from 'react-native';
 import tw from 'twrnc';
 import { AppText } from '../../components/AppText';
-import { EducationalNotice } from '../../components/EducationalNotice';
+import { EducationalNotice } from '../../components/catalogue/EducationalNotice';
+import { FavouritesSection } from '../../components/catalogue/FavouritesSection';
+import { FavouriteToggle } from '../../components/catalogue/FavouriteToggle';
+import { ReferenceRow } from '../../components/catalogue/ReferenceRow';
+import { SearchableList } from '../../components/catalogue/SearchableList';
 import { EmptyState } from '../../components/EmptyState';
-import { FavouritesSection } from '../../components/FavouritesSection';
-import { FavouriteToggle } from '../../components/FavouriteToggle';
 import { ListDetailLayout } from '../../components/ListDetailLayout';
-import { ReferenceRow } from '../../components/ReferenceRow';
-import { SearchableList } from '../../components/SearchableList';
 import {
   getReference,
   getReferenceSearchFields,

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { SectionList } from 'react-native';
 import tw from 'twrnc';
-import { AssetCredit } from '../../components/AssetCredit';
+import { AssetCredit } from '../../components/media/AssetCredit';
 import { SectionHeader } from '../../components/SectionHeader';
 import { MEDIA_ASSETS, getMediaSource } from '../../content/media';
 import { ANATOMY_SOURCES } from '../../content/media/anatomySources';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
-import { BandBar } from '../../../components/BandBar';
 import { Card } from '../../../components/Card';
+import { BandBar } from '../../../components/catalogue/BandBar';
 import { Chip } from '../../../components/Chip';
 import { SectionHeader } from '../../../components/SectionHeader';
 import {

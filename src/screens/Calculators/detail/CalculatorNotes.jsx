@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { ReferenceRow } from '../../../components/ReferenceRow';
+import { ReferenceRow } from '../../../components/catalogue/ReferenceRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SourceList } from '../../../components/SourceList';

@@ -4,9 +4,9 @@ import { AccessibilityInfo, View } from 'react-native';
 import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
-import { BandSwatch } from '../../../components/BandSwatch';
 import { Button } from '../../../components/Button';
-import { EducationalNotice } from '../../../components/EducationalNotice';
+import { BandSwatch } from '../../../components/catalogue/BandSwatch';
+import { EducationalNotice } from '../../../components/catalogue/EducationalNotice';
 import { describeResult } from './describeResult';
 
 /** Lets a screen reader finish echoing the key, and skips half-typed numbers. */

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { ReferenceRow } from '../../../components/ReferenceRow';
+import { ReferenceRow } from '../../../components/catalogue/ReferenceRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { getReference } from '../../../content/references';
 import { LabelKey } from '../pictures/LabelKey';

@@ -2,8 +2,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
-import { BandBar } from '../../../components/BandBar';
 import { Card } from '../../../components/Card';
+import { BandBar } from '../../../components/catalogue/BandBar';
 import { Notice } from '../../../components/Notice';
 import { getRangeRows } from '../../../content/references';
 import {

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
-import { BandSwatch } from '../../../components/BandSwatch';
 import { Card } from '../../../components/Card';
+import { BandSwatch } from '../../../components/catalogue/BandSwatch';
 import { useTheme } from '../../../context/ThemeContext';
 import { getAxisSpans } from './getAxisSpans';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import tw from 'twrnc';
 import { Badge } from '../../../components/Badge';
-import { EducationalNotice } from '../../../components/EducationalNotice';
+import { EducationalNotice } from '../../../components/catalogue/EducationalNotice';
 import { ScrollScreen } from '../../../components/ScrollScreen';
 import { getAttribution } from '../../../content/references';
 import { GradingSteps } from './GradingSteps';

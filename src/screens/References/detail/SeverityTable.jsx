@@ -3,7 +3,7 @@ import tw from 'twrnc';
 import { formatBandRange } from '../../../calculation/bands';
 import { appendUnit } from '../../../calculation/formatting';
 import { AppText } from '../../../components/AppText';
-import { BandSwatch } from '../../../components/BandSwatch';
+import { BandSwatch } from '../../../components/catalogue/BandSwatch';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { getGradeBands } from '../../../content/references/bands';
@@ -12,8 +12,8 @@ import { useWindowSize } from '../../../hooks/useWindowSize';
 import { preventLimitBreaks } from './preventLimitBreaks';
 import { useDisplayUnits } from './useDisplayUnits';
 
-/** Four cells fit one row on a 360 pt phone; more cells, or larger text, wrap. */
-const MIN_CELL_WIDTH = 68;
+/** Cells share a row equally while each has this width per character of the longest range, in points at a font scale of 1. */
+const CHARACTER_WIDTH = 7.5;
 
 function GradeCell({ band, unit }) {
   const { fontScale } = useWindowSize();

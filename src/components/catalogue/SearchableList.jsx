@@ -2,16 +2,16 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef, useState } from 'react';
 import { FlatList, ScrollView, View } from 'react-native';
 import tw from 'twrnc';
-import { useTheme } from '../context/ThemeContext';
-import { useContentInsets } from '../hooks/useContentInsets';
-import { useWindowSize } from '../hooks/useWindowSize';
-import { createSearchIndex, searchItems } from '../search/search';
-import { pluralize } from '../utils/text';
-import { Button } from './Button';
-import { Chip } from './Chip';
-import { EmptyState } from './EmptyState';
+import { useTheme } from '../../context/ThemeContext';
+import { useContentInsets } from '../../hooks/useContentInsets';
+import { useWindowSize } from '../../hooks/useWindowSize';
+import { createSearchIndex, searchItems } from '../../search/search';
+import { pluralize } from '../../utils/text';
+import { Button } from '../Button';
+import { Chip } from '../Chip';
+import { EmptyState } from '../EmptyState';
+import { SectionHeader } from '../SectionHeader';
 import { SearchField } from './SearchField';
-import { SectionHeader } from './SectionHeader';
 
 const ALL_GROUPS = { id: 'all', title: 'All' };
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getCalculator } from '../../../src/content/calculators';
-import { flushPromises, pressTestId } from '../../support/renderApp';
+import { getCalculator } from '../../src/content/calculators';
+import { flushPromises, pressTestId } from './renderApp';
 
 export function searchCalculators(query) {
   fireEvent.changeText(screen.getByTestId('calculator-search-input'), query);

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { View } from 'react-native';
 import tw from 'twrnc';
-import { useTheme } from '../context/ThemeContext';
-import { AppText } from './AppText';
-import { Badge } from './Badge';
-import { Button } from './Button';
+import { useTheme } from '../../context/ThemeContext';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Button } from '../Button';
 
 function CreditField({ label, value }) {
   const { colors } = useTheme();

@@ -6,11 +6,11 @@ import {
   getAttribution,
   getRangeRows,
   getReferenceSummary,
-} from '../content/references';
-import { selectUnitSystem } from '../redux/features/preferencesSlice';
-import { AppText } from './AppText';
+} from '../../content/references';
+import { selectUnitSystem } from '../../redux/features/preferencesSlice';
+import { AppText } from '../AppText';
+import { ListRow } from '../ListRow';
 import { FavouriteToggle } from './FavouriteToggle';
-import { ListRow } from './ListRow';
 
 function RangeRows({ rangeRows, isThreshold }) {
   return (

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
-import { getViewTarget } from '../../../src/content/views';
-import { getRotationDifferenceDeg } from '../../../src/simulator/probe/pose';
+import { getViewTarget } from '../../src/content/views';
+import { getRotationDifferenceDeg } from '../../src/simulator/probe/pose';
 
 const SLIDE_STEP_MM = 2;
 

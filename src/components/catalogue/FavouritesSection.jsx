@@ -2,17 +2,17 @@ import Star from 'lucide-react-native/icons/star';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import tw from 'twrnc';
-import { getCalculator } from '../content/calculators';
-import { getReference } from '../content/references';
-import { selectFavourites } from '../redux/features/favouritesSlice';
-import { AppText } from './AppText';
+import { getCalculator } from '../../content/calculators';
+import { getReference } from '../../content/references';
+import { selectFavourites } from '../../redux/features/favouritesSlice';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { IconTile } from '../IconTile';
+import { RowGroup } from '../RowGroup';
+import { SectionHeader } from '../SectionHeader';
 import { CalculatorRow } from './CalculatorRow';
-import { Card } from './Card';
 import { FavouriteToggle } from './FavouriteToggle';
-import { IconTile } from './IconTile';
 import { ReferenceRow } from './ReferenceRow';
-import { RowGroup } from './RowGroup';
-import { SectionHeader } from './SectionHeader';
 
 const ITEM_GETTERS = { calculator: getCalculator, reference: getReference };
 

@@ -4,10 +4,10 @@ import {
   formatBandRange,
   getBandBarPosition,
   isInBand,
-} from '../calculation/bands';
-import { appendUnit, formatExactNumber } from '../calculation/formatting';
-import { useTheme } from '../context/ThemeContext';
-import { AppText } from './AppText';
+} from '../../calculation/bands';
+import { appendUnit, formatExactNumber } from '../../calculation/formatting';
+import { useTheme } from '../../context/ThemeContext';
+import { AppText } from '../AppText';
 import { BandSwatch } from './BandSwatch';
 
 function Marker({ position }) {

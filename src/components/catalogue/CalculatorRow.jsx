@@ -4,8 +4,8 @@ import Droplets from 'lucide-react-native/icons/droplets';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { memo } from 'react';
+import { ListRow } from '../ListRow';
 import { FavouriteToggle } from './FavouriteToggle';
-import { ListRow } from './ListRow';
 
 const CATEGORY_ICONS = {
   'chamber-size': Ruler,

@@ -1,12 +1,12 @@
 import Star from 'lucide-react-native/icons/star';
 import { useDispatch, useSelector } from 'react-redux';
 import tw from 'twrnc';
-import { useTheme } from '../context/ThemeContext';
+import { useTheme } from '../../context/ThemeContext';
 import {
   selectIsFavourite,
   toggleFavourite,
-} from '../redux/features/favouritesSlice';
-import { Touchable } from './Touchable';
+} from '../../redux/features/favouritesSlice';
+import { Touchable } from '../Touchable';
 
 export function FavouriteToggle({ itemType, itemId, name, ...touchableProps }) {
   const { colors } = useTheme();

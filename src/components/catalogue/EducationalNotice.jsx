@@ -1,8 +1,8 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { View } from 'react-native';
 import tw from 'twrnc';
-import { useTheme } from '../context/ThemeContext';
-import { AppText } from './AppText';
+import { useTheme } from '../../context/ThemeContext';
+import { AppText } from '../AppText';
 
 /** The fixed line that accompanies every calculator result and reference. */
 export function EducationalNotice({ style }) {

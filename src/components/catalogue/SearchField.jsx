@@ -2,9 +2,10 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { TextInput, View } from 'react-native';
 import tw from 'twrnc';
-import { MAX_FONT_SCALE } from '../context/FontScaleLimitContext';
-import { useTheme } from '../context/ThemeContext';
-import { IconButton } from './IconButton';
+import { MAX_FONT_SCALE } from '../../context/FontScaleLimitContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useFocusRing } from '../../hooks/useFocusRing';
+import { IconButton } from '../IconButton';
 
 export function SearchField({
   value,
@@ -14,6 +15,7 @@ export function SearchField({
   ...inputProps
 }) {
   const { colors, colorScheme, styles } = useTheme();
+  const { focusCallbacks, getRingStyle } = useFocusRing();
   return (
     <View style={[tw`justify-center`, style]}>
       <TextInput
@@ -32,8 +34,9 @@ export function SearchField({
         style={[
           styles.input,
           tw`min-h-12 pl-10 pr-11`,
-          { borderColor: colors.border },
+          getRingStyle(colors.border),
         ]}
+        {...focusCallbacks}
         {...inputProps}
       />
       <View style={tw.style('absolute left-3', { pointerEvents: 'none' })}>
