@@ -5,8 +5,6 @@ import { isWebUrl } from '../utils/webUrl';
 // WebView hands a URL outside its whitelist to another app, so admit all and filter each request.
 const ALL_ORIGINS = ['*'];
 const CLEARTEXT_SCHEME = /^http:/i;
-// Publishers send their browser check with this status; the check then loads the article.
-const BROWSER_CHECK_STATUS = 403;
 
 /** Shows the web page at `url` with no cookies kept, file access, location or media capture. */
 export function WebViewPageLoader({
@@ -49,9 +47,7 @@ export function WebViewPageLoader({
       }
       onLoad={onLoad}
       onError={onError}
-      onHttpError={({ nativeEvent }) =>
-        nativeEvent.statusCode !== BROWSER_CHECK_STATUS && onError()
-      }
+      onHttpError={onError}
       onContentProcessDidTerminate={onError}
       onRenderProcessGone={onError}
     />

@@ -39,11 +39,7 @@ test('a redirect to http is loaded over https', () => {
   });
 });
 
-test.each([
-  [403, 0],
-  [404, 1],
-  [500, 1],
-])('status %d is reported as an error %d times', (statusCode, errorCount) => {
+test.each([403, 404, 500])('status %d is reported as an error', statusCode => {
   getWebViewProps().onHttpError({ nativeEvent: { statusCode } });
-  expect(onError).toHaveBeenCalledTimes(errorCount);
+  expect(onError).toHaveBeenCalledTimes(1);
 });
