@@ -11,10 +11,13 @@ export function useListSelection(routeName, paramName) {
   const { isWide } = useWindowSize();
   const [selectedId, setSelectedId] = useState(null);
   const openItem = useCallback(
-    id =>
-      isWide
-        ? setSelectedId(id)
-        : navigation.navigate(routeName, { [paramName]: id }),
+    id => {
+      // A pushed screen ends the selection, so that a rotation cannot open one item twice.
+      setSelectedId(isWide ? id : null);
+      if (!isWide) {
+        navigation.navigate(routeName, { [paramName]: id });
+      }
+    },
     [isWide, navigation, routeName, paramName],
   );
   return {
