@@ -13,7 +13,7 @@ import { SEPTAL_DIRECTION } from '../../../src/simulator/anatomy/heartLayout';
 /** Just beyond the tips of the open mitral leaflets, in the normal LV. */
 const LV_MEASUREMENT_LEVEL_MM = 25;
 const ROOT_WALL_MM = 2;
-const ABDOMINAL_WALL_MM = 3;
+const ABDOMINAL_WALL_MM = 2.5;
 const RV_BASAL_LEVEL_MM = 16;
 const LVOT_LEVEL_MM = -2;
 

@@ -39,7 +39,7 @@ export const CASE_PARAMETERS = {
   },
   'regional-infarct': {
     lvDiastolicDiameterMm: 53,
-    lvSystolicDiameterMm: 33.5,
+    lvSystolicDiameterMm: 32,
     lvLengthMm: 89,
     infarctSeverity: 1,
     mitralAnnularExcursionMm: 10,
@@ -85,7 +85,7 @@ export const CASE_PARAMETERS = {
     mitralAnnularExcursionMm: 11,
     lvotDiameterMm: 19.5,
     leftAtrialDilationMm: 7,
-    mitralOpeningFraction: 0.46,
+    mitralOpeningFraction: 0.48,
     mitralRheumaticSeverity: 1,
     mitralTentingMm: 9,
   },

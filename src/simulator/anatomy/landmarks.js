@@ -30,6 +30,11 @@ function getHeartLandmarks(parameters, layout) {
   const atrialCenters = getAtrialCenters(parameters, layout);
   const mitralCenter = getValvePoint('mitral', [0, 0, 0]);
   const lvApex = getLvPoint([0, 0, 85]);
+  // A rheumatic valve is a funnel, whose orifice lies further into the ventricle.
+  const leafletTipLevelMm =
+    parameters.mitralTentingMm +
+    10.5 +
+    4.5 * parameters.mitralRheumaticSeverity;
   return {
     lvApex,
     lvApexEpicardial: translatePoint(lvApex, [
@@ -46,7 +51,7 @@ function getHeartLandmarks(parameters, layout) {
     mitralLeafletTips: [
       layout.lvCenter[0],
       layout.lvCenter[1],
-      parameters.mitralTentingMm + 10.5,
+      leafletTipLevelMm,
     ],
     mitralAnnulusSeptal: translatePoint(
       mitralCenter,

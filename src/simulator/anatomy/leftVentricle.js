@@ -43,7 +43,7 @@ export const PAPILLARY_MUSCLE_NODES = {
 
 /** 0 to 1: the territory of the left anterior descending artery, scaled by the severity. */
 export function createInfarctMask({ infarctSeverity }, { getLvPoint }) {
-  const territory = createSphere(getLvPoint([2, 17, 67]), 37);
+  const territory = createSphere(getLvPoint([2, 16, 64]), 38);
   return infarctSeverity && multiply(infarctSeverity, ramp(10, -7, territory));
 }
 

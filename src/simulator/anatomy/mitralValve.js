@@ -25,7 +25,7 @@ const COAPTATION_POINTS = [
 const ANTERIOR_OPENING_RAD = toRadians(72);
 const POSTERIOR_OPENING_RAD = toRadians(38);
 const DOMING_RAD = toRadians(84);
-const TETHERED_EDGE_RAD = toRadians(32);
+const TETHERED_EDGE_RAD = toRadians(18);
 const ANTERIOR_MOTION_RAD = toRadians(58);
 
 /** The belly trails the tip until the leaflet is fully open. */
