@@ -6,7 +6,8 @@ const STALLED_PROGRESS = 0.3;
 
 /**
  * Creates a stand-in for the web view that makes no request. Each load asks `getOutcome()` for
- * 'success', 'error' or 'timeout'; a timeout reports some progress and never finishes.
+ * 'success', 'error', 'timeout' or 'crash'; a timeout reports some progress and never finishes,
+ * and a crash throws while rendering.
  */
 export function createFakePageLoader(getOutcome) {
   return function FakePageLoader({ url, onProgress, onLoad, onError }) {
@@ -21,6 +22,9 @@ export function createFakePageLoader(getOutcome) {
       }
     }, [outcome, onProgress, onLoad, onError]);
 
+    if (outcome === 'crash') {
+      throw new Error("FakePageLoader throws because outcome is 'crash'.");
+    }
     return outcome === 'success' ? (
       <EmptyState
         testID="fake-source-page"

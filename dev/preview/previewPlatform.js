@@ -15,7 +15,7 @@ async function loadBinaryAsset(assetModule) {
   return response.arrayBuffer();
 }
 
-// The preview loads no source page. `?page=error` or `?page=timeout` selects a failure.
+// The preview loads no source page. `?page=error`, `timeout` or `crash` selects a failure.
 function getPageOutcome() {
   return navigator.onLine ? query.get('page') ?? 'success' : 'error';
 }

@@ -16,21 +16,27 @@ import { SCANNER_SCENES } from './scenes/scanner';
 import { SHELL_SCENES } from './scenes/shell';
 
 const disableGl = scene => ({ query: '?gl=off', ...scene });
+const markAlwaysDark = scene => ({ isAlwaysDark: true, ...scene });
 
-// A scene is { name, storage?, query?, prepare(page) }.
+// A scene is { name, storage?, query?, isAlwaysDark?, prepare(page) }.
 const SCENES = [
   ...SHELL_SCENES.map(disableGl),
-  ...PROBE_LAB_SCENES,
-  ...MEASURING_SCENES,
-  ...SCANNER_SCENES,
+  ...PROBE_LAB_SCENES.map(markAlwaysDark),
+  ...MEASURING_SCENES.map(markAlwaysDark),
+  ...SCANNER_SCENES.map(markAlwaysDark),
   ...LESSON_SCENES.map(disableGl),
   ...REFERENCE_SCENES.map(disableGl),
   ...CALCULATOR_SCENES.map(disableGl),
 ];
 
+/** The devices of a class navigate alike, so they share one page, which is resized. */
+const DEVICE_CLASSES = [['small', 'phone', 'landscape'], ['tablet']];
+
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
 const ACTION_TIMEOUT_MS = 90_000;
 const SETTLE_MS = 400;
+/** One page renders while the other waits for SETTLE_MS. */
+const CONCURRENT_PAGE_COUNT = 2;
 
 const OPTIONS = {
   scene: { type: 'string', multiple: true, default: [''] },
@@ -39,37 +45,48 @@ const OPTIONS = {
   scale: { type: 'string', default: '1' },
 };
 
-/** Prepares `scene` once, captures it in each colour scheme, and checks its controls. */
-async function captureScene({ browser, url, scene, deviceName, options }) {
+function reportFailure(scene, deviceName, message) {
+  console.error(`Scene "${scene.name}" failed on ${deviceName}: ${message}`);
+  process.exitCode = 1;
+}
+
+/** Captures the prepared `page` at one device size in each colour scheme, and checks its controls. */
+async function captureDevice({ page, scene, deviceName, colorSchemes }) {
+  await page.setViewportSize(DEVICES[deviceName].viewport);
+  for (const colorScheme of colorSchemes) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(SETTLE_MS);
+    const outputPath = path.join(
+      OUTPUT_DIRECTORY,
+      `${scene.name}.${deviceName}.${colorScheme}.png`,
+    );
+    await page.screenshot({ path: outputPath });
+    console.log(path.relative(PROJECT_DIRECTORY, outputPath));
+  }
+  const defects = await findControlDefects(page);
+  if (defects.length > 0) {
+    reportFailure(scene, deviceName, defects.join('; '));
+  }
+}
+
+/** Prepares `scene` on the first of `deviceNames`, then captures it on each. */
+async function captureScene({ browser, url, scene, deviceNames, options }) {
+  const colorSchemes = scene.isAlwaysDark ? ['dark'] : options.scheme;
   const page = await browser.newPage({
-    ...DEVICES[deviceName],
+    ...DEVICES[deviceNames[0]],
     deviceScaleFactor: Number(options.scale),
-    colorScheme: options.scheme[0],
+    colorScheme: colorSchemes[0],
     reducedMotion: 'reduce',
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   try {
     await openApp(page, `${url}/${scene.query ?? ''}`, scene.storage);
     await scene.prepare(page);
-    for (const colorScheme of options.scheme) {
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(SETTLE_MS);
-      const outputPath = path.join(
-        OUTPUT_DIRECTORY,
-        `${scene.name}.${deviceName}.${colorScheme}.png`,
-      );
-      await page.screenshot({ path: outputPath });
-      console.log(path.relative(PROJECT_DIRECTORY, outputPath));
-    }
-    const defects = await findControlDefects(page);
-    if (defects.length > 0) {
-      throw new Error(defects.join('; '));
+    for (const deviceName of deviceNames) {
+      await captureDevice({ page, scene, deviceName, colorSchemes });
     }
   } catch (error) {
-    console.error(
-      `Scene "${scene.name}" failed on ${deviceName}: ${error.message}`,
-    );
-    process.exitCode = 1;
+    reportFailure(scene, deviceNames.join(', '), error.message);
   } finally {
     await page.close();
   }
@@ -80,19 +97,25 @@ async function captureScreenshots() {
   const scenes = SCENES.filter(({ name }) =>
     options.scene.some(text => name.includes(text)),
   );
+  const deviceClasses = DEVICE_CLASSES.map(deviceNames =>
+    deviceNames.filter(name => options.device.includes(name)),
+  ).filter(deviceNames => deviceNames.length > 0);
   const server = await startPreviewServer();
   const browser = await launchChromium();
-  for (const scene of scenes) {
-    for (const deviceName of options.device) {
+  const queue = scenes.flatMap(scene =>
+    deviceClasses.map(deviceNames => ({ scene, deviceNames })),
+  );
+  async function drainQueue() {
+    while (queue.length > 0) {
       await captureScene({
         browser,
         url: server.url,
-        scene,
-        deviceName,
         options,
+        ...queue.shift(),
       });
     }
   }
+  await Promise.all(Array.from({ length: CONCURRENT_PAGE_COUNT }, drainQueue));
   await browser.close();
   server.close();
 }

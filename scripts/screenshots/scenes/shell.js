@@ -38,9 +38,12 @@ export const SHELL_SCENES = [
     byRole('button', 'async-storage'),
   ]),
   createSettingsScene('settings-source-loading', [LICENCES, SOURCE_LINK], {
-    query: '?page=timeout',
+    query: '?gl=off&page=timeout',
   }),
   createSettingsScene('settings-source-offline', [LICENCES, SOURCE_LINK], {
-    query: '?page=error',
+    query: '?gl=off&page=error',
+  }),
+  createSettingsScene('shell-error-boundary', [LICENCES, SOURCE_LINK], {
+    query: '?gl=off&page=crash',
   }),
 ];
