@@ -44,6 +44,12 @@ describe('a probe task', () => {
     expectAbsent(['rock-slider']);
   });
 
+  test('shows its instructions again on request', async () => {
+    await openTask('plax', 'find-plax');
+    await pressTestId('task-instructions');
+    expect(screen.getByText(/Slide to the brightest spot/)).toBeOnTheScreen();
+  });
+
   test('that asks for a mode keeps the modes and the probe after its pass', async () => {
     const needsTools = step => step.hasScannerTools;
     const lesson = LESSONS.find(({ steps }) => steps.some(needsTools));

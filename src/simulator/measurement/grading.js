@@ -60,7 +60,7 @@ function describeMomentFault(definition, calliper) {
   }
   if (!PHASE_MOMENTS.includes(moment)) {
     return moment === 'sniff'
-      ? 'This is not the peak of a sniff. Press Sniff, freeze, and go to the narrowest frame.'
+      ? 'This is not the peak of a sniff. Unfreeze, press Sniff under Adjust, freeze, and go to the narrowest frame.'
       : 'The patient is sniffing here. Choose a frame at rest.';
   }
   const offsetMs = Math.round(

@@ -35,11 +35,8 @@ export const getViewScore = ({ viewIds }, { pose, caseId }) =>
 export const getCalliperTimeSeconds = ({ scan, points }) =>
   isStripMode(scan.mode) ? getExtent(points, 'x').middle : scan.timeSeconds;
 
-/** The error of the cursor and gate; 0 in the modes that have none. */
-export function getCursorError({ siteId }, scan) {
-  if (!isStripMode(scan.mode)) {
-    return 0;
-  }
+/** The signed errors of the cursor (positive to screen right) and of the gate (positive deeper). */
+function getCursorErrors({ siteId }, scan) {
   const site = getSiteSettings(siteId, scan.caseId, scan.pose);
   const sidewaysMm =
     site.gateDepthMm *
@@ -47,10 +44,21 @@ export function getCursorError({ siteId }, scan) {
   const depthMm = isGatedMode(scan.mode)
     ? scan.gateDepthMm - site.gateDepthMm
     : 0;
-  return Math.hypot(
-    sidewaysMm / CURSOR_TOLERANCE_MM,
-    depthMm / GATE_TOLERANCE_MM,
-  );
+  return [sidewaysMm / CURSOR_TOLERANCE_MM, depthMm / GATE_TOLERANCE_MM];
+}
+
+/** The error of the cursor and gate; 0 in the modes that have none. */
+export const getCursorError = (definition, scan) =>
+  isStripMode(scan.mode) ? Math.hypot(...getCursorErrors(definition, scan)) : 0;
+
+/** The move that removes the larger of the cursor's errors, such as 'the gate down'. */
+export function describeCursorMove(definition, scan) {
+  const [sidewaysError, depthError] = getCursorErrors(definition, scan);
+  const subject = isGatedMode(scan.mode) ? 'the gate' : 'the cursor';
+  if (Math.abs(depthError) > Math.abs(sidewaysError)) {
+    return `${subject} ${depthError > 0 ? 'up' : 'down'}`;
+  }
+  return `${subject} ${sidewaysError > 0 ? 'left' : 'right'}`;
 }
 
 /** The larger error of two ends, whichever end was placed first. */

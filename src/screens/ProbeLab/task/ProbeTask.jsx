@@ -55,6 +55,7 @@ export function ProbeTask({ step, onPass }) {
       header={
         <TaskBanner
           title={title}
+          instructions={step.body}
           subtitle={`${shortName} · hold ${requiredMatch}% for 1 second`}
           tone={isPassed ? 'success' : 'accent'}
         >

@@ -6,11 +6,18 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { useTheme } from '../../../context/ThemeContext';
 import { getToneColors } from '../../../theme/palette';
+import { InstructionsButton } from './InstructionsButton';
 
 const MAX_FONT_SCALE = 1.4;
 
-/** The lab's header during a lesson task. `children` stand at its right end. */
-export function TaskBanner({ title, subtitle, tone = 'accent', children }) {
+/** The lab's header during a lesson task. `instructions` is Markdown, and `children` stand at its right end. */
+export function TaskBanner({
+  title,
+  subtitle,
+  instructions,
+  tone = 'accent',
+  children,
+}) {
   const navigation = useNavigation();
   const { background } = getToneColors(useTheme().colors, tone);
   return (
@@ -39,6 +46,7 @@ export function TaskBanner({ title, subtitle, tone = 'accent', children }) {
           {subtitle}
         </AppText>
       </View>
+      {instructions && <InstructionsButton title={title} body={instructions} />}
       {children}
     </View>
   );

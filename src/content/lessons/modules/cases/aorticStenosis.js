@@ -63,7 +63,7 @@ export const AORTIC_STENOSIS_LESSON = {
       kind: 'measurementTask',
       title: 'Second: the LVOT VTI',
       paragraphs: [
-        'Use PW. Blood speeds up well before a tight valve, so draw the gate back towards the apex until the trace is thin and clean. Then trace it.',
+        'Use PW, and bring the gate down to the valve. Blood speeds up well before a tight valve, so draw the gate back towards the apex until the trace is thin and clean. Then trace it.',
       ],
       measurementId: 'lvotVti',
       targetViewId: 'apical-5-chamber',
@@ -87,7 +87,7 @@ export const AORTIC_STENOSIS_LESSON = {
       kind: 'measurementTask',
       title: 'Third: the aortic valve VTI',
       paragraphs: [
-        'Choose CW and steer through the valve for the fastest signal. Raise the scale until the peak fits, freeze, and trace the outer edge of the dense envelope.',
+        'Choose CW and steer through the valve for the fastest signal. Check that the peak fits on the scale, freeze, and trace the outer edge of the dense envelope. Note its peak velocity and mean gradient.',
       ],
       measurementId: 'avVti',
       targetViewId: 'apical-5-chamber',
@@ -98,7 +98,7 @@ export const AORTIC_STENOSIS_LESSON = {
       kind: 'text',
       title: 'The valve area',
       paragraphs: [
-        'Here is the sum for a similar patient. Open the calculator, where your own three measurements are waiting. Then check that area, velocity and gradient tell the same story.',
+        'Here is the sum for a similar patient. Open the calculator, which offers your own three measurements until you close the app. Then check that area, velocity and gradient tell the same story.',
       ],
       example: {
         calculatorId: 'aortic-valve-area-vti',

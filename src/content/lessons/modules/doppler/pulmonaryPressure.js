@@ -63,7 +63,7 @@ export const PULMONARY_PRESSURE_LESSON = {
       kind: 'measurementTask',
       title: 'Measure the TR velocity',
       paragraphs: [
-        'Choose CW and steer the cursor through the tricuspid valve. Make room below the baseline, freeze, and mark the peak of the systolic envelope.',
+        'Choose CW and steer the cursor through the tricuspid valve. Check that the jet fits below the baseline, freeze, and mark the peak of the systolic envelope.',
       ],
       measurementId: 'trVelocity',
       targetViewId: 'apical-4-chamber',

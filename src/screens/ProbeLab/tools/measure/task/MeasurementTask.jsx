@@ -17,18 +17,20 @@ import { selectActiveCalliper } from '../measureSelectors';
 import {
   compareResult,
   formatError,
+  formatOtherQuantities,
   formatReading,
 } from '../results/resultText';
 import { createMeasurementTaskState, showSolution } from './taskActions';
 import { selectNextAction } from './taskFeedback';
 import { TaskReadout } from './TaskReadout';
 
-function MeasurementBanner({ title, isPassed }) {
+function MeasurementBanner({ step, isPassed }) {
   const session = useLabSession();
   const nextAction = useLabSelector(selectNextAction);
   return (
     <TaskBanner
-      title={title}
+      title={step.title}
+      instructions={step.body}
       subtitle={isPassed ? 'Measured' : nextAction}
       tone={isPassed ? 'success' : 'accent'}
     >
@@ -51,6 +53,7 @@ function describePass(calliper, unitSystem) {
     formatReading(calliper, unitSystem),
     formatError(result, unitSystem),
     compareResult(result, unitSystem)?.rangeText,
+    formatOtherQuantities(calliper, result.definition.quantityId, unitSystem),
   ]
     .filter(Boolean)
     .join('\n');
@@ -76,10 +79,7 @@ export function MeasurementTask({ step, onPass }) {
     <Lab
       session={session}
       header={
-        <MeasurementBanner
-          title={step.title}
-          isPassed={passedCalliper !== null}
-        />
+        <MeasurementBanner step={step} isPassed={passedCalliper !== null} />
       }
       readout={<TaskReadout onPass={passTask} />}
       panel={

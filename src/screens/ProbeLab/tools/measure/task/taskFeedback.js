@@ -11,6 +11,7 @@ import {
   MEASURABLE_SCORE,
 } from '../../../../../simulator/measurement/grading';
 import {
+  describeCursorMove,
   getCursorError,
   getViewScore,
 } from '../../../../../simulator/measurement/placementErrors';
@@ -36,9 +37,8 @@ function findImageAction(state) {
     return `Set the mode to ${getModeName(definition)}`;
   }
   if (getCursorError(definition, state) > 1) {
-    return selectIsFrozen(state)
-      ? 'Unfreeze and move the cursor'
-      : 'Drag the cursor into place';
+    const move = describeCursorMove(definition, state);
+    return selectIsFrozen(state) ? `Unfreeze, drag ${move}` : `Drag ${move}`;
   }
   if (
     moment === 'sniff' &&
