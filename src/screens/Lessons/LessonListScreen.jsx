@@ -1,14 +1,13 @@
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useEffect } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import tw from 'twrnc';
-import { EmptyState } from '../../components/EmptyState';
 import { ListDetailLayout } from '../../components/ListDetailLayout';
 import { getLesson, MODULES } from '../../content/lessons';
 import { useContentInsets } from '../../hooks/useContentInsets';
 import { useListSelection } from '../../hooks/useListSelection';
 import { selectProgressEntries } from '../../redux/features/progressSlice';
+import { CourseMap } from './list/CourseMap';
 import { CourseOverview } from './list/CourseOverview';
 import { ModuleCard } from './list/ModuleCard';
 import { LessonPlayer } from './player/LessonPlayer';
@@ -18,14 +17,7 @@ const INITIAL_MODULE_COUNT = 2;
 
 function DetailPane({ lesson, onOpenLesson }) {
   if (!lesson) {
-    return (
-      <EmptyState
-        icon={GraduationCap}
-        tone="accent"
-        title="Choose a lesson"
-        message="Each one takes a few minutes: see it, try it in the Probe Lab, then check what you have learnt."
-      />
-    );
+    return <CourseMap onOpenLesson={onOpenLesson} />;
   }
   return (
     <View style={tw`flex-1`}>
