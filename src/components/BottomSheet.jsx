@@ -8,6 +8,7 @@ import {
 } from '../context/FontScaleLimitContext';
 import { useTheme } from '../context/ThemeContext';
 import { useSheetMotion } from '../hooks/useSheetMotion';
+import { useWindowSize } from '../hooks/useWindowSize';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -17,11 +18,12 @@ const MIN_GAP = 16;
 function SheetPanel({ title, onClose, backdrop, footer, children, testID }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { isTablet } = useWindowSize();
   const { translateY, panHandlers } = useSheetMotion(onClose);
   return (
     <View
       style={[
-        tw`flex-1 items-center justify-end`,
+        tw`flex-1 items-center ${isTablet ? 'justify-center' : 'justify-end'}`,
         {
           backgroundColor: colors.backdrop,
           paddingTop: insets.top + MIN_GAP,
@@ -42,11 +44,12 @@ function SheetPanel({ title, onClose, backdrop, footer, children, testID }) {
         accessibilityViewIsModal
         onAccessibilityEscape={onClose}
         style={[
-          tw`w-full max-w-160 shrink rounded-t-3xl border border-b-0`,
+          tw`w-full max-w-160 shrink border`,
+          isTablet ? tw`max-h-[85%] rounded-3xl` : tw`rounded-t-3xl border-b-0`,
           {
             backgroundColor: colors.surface,
             borderColor: colors.border,
-            paddingBottom: Math.max(insets.bottom, MIN_GAP),
+            paddingBottom: Math.max(isTablet ? 0 : insets.bottom, MIN_GAP),
             transform: [{ translateY }],
           },
         ]}
@@ -55,7 +58,7 @@ function SheetPanel({ title, onClose, backdrop, footer, children, testID }) {
           <View
             style={[
               tw`h-1 w-10 self-center rounded-full`,
-              onClose && { backgroundColor: colors.borderStrong },
+              onClose && !isTablet && { backgroundColor: colors.borderStrong },
             ]}
           />
           <View style={tw`min-h-12 flex-row items-center`}>
@@ -90,6 +93,7 @@ function SheetPanel({ title, onClose, backdrop, footer, children, testID }) {
 }
 
 /**
+ * On a tablet the sheet is a centred dialog.
  * Without `onClose` the sheet cannot be dismissed: not by the backdrop, a swipe or Android's back button.
  * A new `pageKey` shows the new content from its top.
  */

@@ -9,6 +9,10 @@ function getVariantColors(colors, variant) {
     secondary: { color: colors.accent, backgroundColor: colors.accentTint },
     destructive: { color: colors.error, backgroundColor: colors.errorTint },
     plain: { color: colors.accent },
+    disabled: {
+      color: colors.textMuted,
+      backgroundColor: colors.surfaceRaised,
+    },
   }[variant];
 }
 
@@ -17,20 +21,23 @@ export function Button({
   icon: Icon,
   variant = 'primary',
   isCompact = false,
+  disabled,
   style,
   ...touchableProps
 }) {
   const { color, backgroundColor } = getVariantColors(
     useTheme().colors,
-    variant,
+    disabled ? 'disabled' : variant,
   );
   return (
     <Touchable
       accessibilityLabel={label}
+      disabled={disabled}
       style={[
         tw`flex-row items-center justify-center gap-2 rounded-xl py-2`,
         isCompact ? tw`px-3` : tw`min-h-12 px-5`,
-        { backgroundColor },
+        // A disabled button's label can say what unlocks it, so it is not dimmed.
+        tw.style('opacity-100', { backgroundColor }),
         style,
       ]}
       {...touchableProps}

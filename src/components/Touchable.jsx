@@ -11,9 +11,9 @@ export function Touchable({ style, disabled, ...pressableProps }) {
       disabled={disabled}
       style={({ pressed }) => [
         tw`min-h-11 min-w-11`,
+        disabled && tw`opacity-40`,
         style,
         pressed && styles.pressed,
-        disabled && tw`opacity-40`,
       ]}
       {...pressableProps}
     />

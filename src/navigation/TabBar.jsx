@@ -8,15 +8,26 @@ import { useWindowSize } from '../hooks/useWindowSize';
 import { TABS } from './routes';
 
 const MIN_SIDE_INSET = 8;
+/** From this window width, each label fits beside its icon. */
+const MIN_INLINE_WIDTH = 660;
 const LABEL_STYLE = { fontSize: 12, lineHeight: 16 };
 // Five labels share the width of the smallest phone; iOS shows larger ones on a long press.
 const MAX_LABEL_FONT_SCALE = 1.1;
 
 function TabButton({ tab, isSelected, onPress }) {
   const { colors } = useTheme();
-  const { isLandscape, isTablet } = useWindowSize();
-  const isInline = isLandscape || isTablet;
-  const tone = isSelected ? 'accent' : 'muted';
+  const { width, isTablet } = useWindowSize();
+  const isInline = width >= MIN_INLINE_WIDTH;
+  const label = (
+    <AppText
+      variant="label"
+      tone={isSelected ? 'accent' : 'muted'}
+      maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      style={!isInline && LABEL_STYLE}
+    >
+      {tab.title}
+    </AppText>
+  );
   return (
     <Touchable
       testID={tab.testID}
@@ -28,29 +39,24 @@ function TabButton({ tab, isSelected, onPress }) {
       onPress={onPress}
       style={tw.style(
         'grow items-center justify-center',
-        isInline ? 'flex-row gap-1' : 'gap-0.5 pb-1 pt-1.5',
+        !isInline && 'gap-0.5 pb-1 pt-1.5',
         isTablet && 'min-h-14',
       )}
     >
       <View
-        style={[
-          tw`rounded-full px-3 py-0.5`,
+        style={tw.style(
+          'flex-row items-center gap-2 rounded-full',
+          isInline ? 'px-3.5 py-1.5' : 'px-3 py-0.5',
           isSelected && { backgroundColor: colors.accentTint },
-        ]}
+        )}
       >
         <tab.icon
           size={21}
           color={isSelected ? colors.accent : colors.textMuted}
         />
+        {isInline && label}
       </View>
-      <AppText
-        variant="label"
-        tone={tone}
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-        style={!isInline && LABEL_STYLE}
-      >
-        {tab.title}
-      </AppText>
+      {!isInline && label}
     </Touchable>
   );
 }

@@ -10,13 +10,18 @@ const MIN_WINDOW_HEIGHT = 560;
 
 /** The app's name above the disclaimer sheet, on windows tall enough for both. */
 export function Welcome() {
-  const { height, fontScale } = useWindowSize();
+  const { height, fontScale, isTablet } = useWindowSize();
   if (height < MIN_WINDOW_HEIGHT * fontScale) {
     return null;
   }
   return (
     <ThemeProvider colorScheme="dark">
-      <View style={tw`grow items-center justify-center gap-1 px-6 pb-5`}>
+      <View
+        style={tw.style(
+          'items-center justify-center gap-1 px-6',
+          isTablet ? 'pb-12' : 'grow pb-5',
+        )}
+      >
         <AppLogo size={height * LOGO_FRACTION_OF_HEIGHT} />
         <AppText variant="display">Fourchamber</AppText>
         <AppText tone="muted" style={tw`text-center`}>

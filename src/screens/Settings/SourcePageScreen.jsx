@@ -1,3 +1,4 @@
+import Globe from 'lucide-react-native/icons/globe';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useLayoutEffect } from 'react';
@@ -13,6 +14,8 @@ import { useTheme } from '../../context/ThemeContext';
 import { usePageLoad } from './usePageLoad';
 
 const MIN_VISIBLE_PROGRESS = 0.08;
+/** Below this progress the web view has drawn nothing yet. */
+const FIRST_PAINT_PROGRESS = 0.5;
 
 function LoadingBar({ progress }) {
   const { colors } = useTheme();
@@ -79,6 +82,14 @@ export function SourcePageScreen({ navigation, route }) {
   return (
     <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.screen}>
       <PageLoader url={url} {...loaderCallbacks} />
+      {status === 'loading' && progress < FIRST_PAINT_PROGRESS && (
+        <EmptyState
+          icon={Globe}
+          title="Opening the source page"
+          message="This is the only part of the app that needs a connection."
+          style={[styles.screen, tw`absolute inset-0`]}
+        />
+      )}
       {status === 'loading' && <LoadingBar progress={progress} />}
     </SafeAreaView>
   );

@@ -1,5 +1,4 @@
 import Diff from 'lucide-react-native/icons/diff';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 import tw from 'twrnc';
@@ -12,6 +11,7 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { MAX_FONT_SCALE } from '../../../context/FontScaleLimitContext';
 import { useTheme } from '../../../context/ThemeContext';
+import { useFocusRing } from '../../../hooks/useFocusRing';
 import { useWindowSize } from '../../../hooks/useWindowSize';
 import { FONT_FAMILIES } from '../../../theme/typography';
 import { FieldSuggestions } from './FieldSuggestions';
@@ -21,7 +21,6 @@ import { useIsSettled } from './useIsSettled';
 const NUMBER_STYLE = { fontFamily: FONT_FAMILIES.semibold, fontSize: 18 };
 /** In points at a font scale of 1. With less room than this, the unit picker moves under the field. */
 const MIN_FIELD_WIDTH = 80;
-const FOCUS_RING_STYLE = { outlineStyle: 'solid', outlineWidth: 1 };
 
 function describeInput(input, { unit, isSimulated }) {
   const notes = [
@@ -36,7 +35,7 @@ function describeInput(input, { unit, isSimulated }) {
 export function InputField({ input, form, nextKey }) {
   const { colors, colorScheme, styles } = useTheme();
   const { fontScale } = useWindowSize();
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, focusCallbacks, getRingStyle } = useFocusRing();
   const { key, label } = input;
   const { value: field, ref } = useController({
     name: key,
@@ -47,8 +46,9 @@ export function InputField({ input, form, nextKey }) {
   const isTyping = isFocused && !isSettled && isPartialEntry(input, field);
   const { error, suggestedUnit } = isTyping ? {} : form.readings[key];
   const message = error ?? describeInput(input, field);
-  const validBorderColor = isFocused ? colors.accent : colors.borderStrong;
-  const borderColor = error ? colors.error : validBorderColor;
+  const ringStyle = error
+    ? getRingStyle(colors.error, colors.error)
+    : getRingStyle(colors.borderStrong);
   const enterText = text => form.enterText(input, text, field.unit);
 
   return (
@@ -71,8 +71,7 @@ export function InputField({ input, form, nextKey }) {
           accessibilityHint={message}
           value={field.text}
           onChangeText={enterText}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          {...focusCallbacks}
           inputMode={input.isInteger ? 'numeric' : 'decimal'}
           // The iOS number pad has no return key; React Native puts this one in a bar above it.
           enterKeyHint={nextKey ? 'next' : 'done'}
@@ -87,8 +86,7 @@ export function InputField({ input, form, nextKey }) {
             styles.input,
             tw.style('min-w-0 grow', { width: MIN_FIELD_WIDTH * fontScale }),
             NUMBER_STYLE,
-            { borderColor },
-            isFocused && { ...FOCUS_RING_STYLE, outlineColor: borderColor },
+            ringStyle,
           ]}
         />
         <UnitPicker
