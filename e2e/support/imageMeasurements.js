@@ -91,7 +91,7 @@ export function findLvLandmarks(labelMap) {
 }
 
 /** LV volume by the biplane method of disks. */
-export function measureBiplaneVolumeMl(labelMaps) {
+function measureBiplaneVolumeMl(labelMaps) {
   const planes = labelMaps.map(labelMap => {
     const { base, apex, lengthMm } = findLvLandmarks(labelMap);
     const axis = getDirection(base, apex);
@@ -123,7 +123,7 @@ function readGrey({ image, layout }, imagePoint) {
  * Finds the border near `point`, which brightens along `direction`, at half
  * the height of its step in grey. `screen` is { image, layout }.
  */
-export function findBorder(screen, point, direction) {
+function findBorder(screen, point, direction) {
   const offsetsMm = Array.from(
     { length: (2 * EDGE_SEARCH_MM) / STEP_MM + 1 },
     (_, index) => index * STEP_MM - EDGE_SEARCH_MM,

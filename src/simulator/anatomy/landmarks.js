@@ -8,7 +8,6 @@ import {
 import { IVC_JUNCTION, getAtrialCenters } from './atria';
 import { getFrameAxis, transformDirection, translatePoint } from './frames';
 import { SEPTAL_DIRECTION } from './heartLayout';
-import { PAPILLARY_MUSCLE_NODES } from './leftVentricle';
 import { getPulmonaryNodes } from './pulmonaryArtery';
 import { getRvNodes } from './rightVentricle';
 import { ANEURYSM_CENTER, getAortaNodes } from './thorax';
@@ -45,8 +44,6 @@ function getHeartLandmarks(parameters, layout) {
     lvCenter: getLvPoint([0, 0, 36]),
     lvMidLevel: getLvPoint([0, 0, 43]),
     lvApicalLevel: getLvPoint([0, 0, 68]),
-    anterolateralPapillary: getLvPoint(PAPILLARY_MUSCLE_NODES.anterolateral[1]),
-    posteromedialPapillary: getLvPoint(PAPILLARY_MUSCLE_NODES.posteromedial[1]),
     mitralCenter,
     mitralLeafletTips: [
       layout.lvCenter[0],
@@ -77,7 +74,6 @@ function getHeartLandmarks(parameters, layout) {
     rvApex: translatePoint(rvNodes.margin[2], [0, 0, 6]),
     rvotCenter: rvNodes.outflow[2],
     pulmonaryCenter: getValvePoint('pulmonary', [0, 0, 0]),
-    pulmonaryBifurcation: pulmonaryNodes.trunk[2],
     rightPulmonaryArtery: pulmonaryNodes.right[1],
     leftPulmonaryArtery: pulmonaryNodes.left[1],
     laCenter: atrialCenters.left,
