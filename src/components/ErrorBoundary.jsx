@@ -25,11 +25,6 @@ export class ErrorBoundary extends Component {
           title="Something went wrong"
           message="This screen could not be shown. Your saved progress and favourites are not affected."
         >
-          <Button
-            label="Try again"
-            icon={RotateCcw}
-            onPress={() => this.setState({ hasError: false })}
-          />
           {this.props.onBack && (
             <Button
               label="Back"
@@ -37,6 +32,11 @@ export class ErrorBoundary extends Component {
               onPress={this.props.onBack}
             />
           )}
+          <Button
+            label="Try again"
+            icon={RotateCcw}
+            onPress={() => this.setState({ hasError: false })}
+          />
         </EmptyState>
       </ScrollScreen>
     );

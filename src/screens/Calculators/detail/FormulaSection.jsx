@@ -10,12 +10,35 @@ import { Card } from '../../../components/Card';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useTheme } from '../../../context/ThemeContext';
 
+/** A term of the formula, its name if the symbol abbreviates it, and the unit that the formula expects. */
+function LegendRow({ input: { symbol, label, baseUnit } }) {
+  const { colors } = useTheme();
+  return (
+    <View
+      accessible
+      style={tw.style('flex-row gap-3 border-t py-2', {
+        borderColor: colors.border,
+      })}
+    >
+      <AppText variant="label" style={tw`flex-1`}>
+        {symbol}
+        {symbol !== label && (
+          <AppText variant="caption" tone="muted">{` · ${label}`}</AppText>
+        )}
+      </AppText>
+      <AppText variant="caption" tone="muted">
+        {baseUnit}
+      </AppText>
+    </View>
+  );
+}
+
 export function FormulaSection({ calculator, values, result }) {
   const { styles } = useTheme();
   return (
     <>
       <SectionHeader title="Formula" />
-      <Card style={tw`gap-3 p-4`}>
+      <Card style={tw`gap-3 p-4 pb-2`}>
         <AppText testID="calculator-formula" variant="bodyStrong">
           {formatFormula(calculator)}
         </AppText>
@@ -32,14 +55,9 @@ export function FormulaSection({ calculator, values, result }) {
             </AppText>
           </View>
         )}
-        <View style={tw`gap-1`}>
-          {calculator.inputs.map(({ key, symbol, label, baseUnit }) => (
-            <AppText key={key} variant="caption" tone="muted">
-              {symbol !== label && (
-                <AppText variant="caption">{`${symbol}: `}</AppText>
-              )}
-              {`${label}, in ${baseUnit}`}
-            </AppText>
+        <View>
+          {calculator.inputs.map(input => (
+            <LegendRow key={input.key} input={input} />
           ))}
         </View>
       </Card>

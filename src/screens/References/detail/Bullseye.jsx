@@ -23,9 +23,7 @@ const WALL_LABELS = [
   { text: 'Lateral', rotationDeg: 90, baselineY: -148 },
 ];
 /** The rings have a fixed width; the card below the map repeats the text at full scale. */
-const MAX_LABEL_FONT_SCALE = 1.15;
-const NUMBER_STYLE = { lineHeight: 16 };
-const TERRITORY_STYLE = { fontSize: 12, lineHeight: 13 };
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 function formatPosition(coordinate) {
   return `${((coordinate + HALF_SIZE) / MAP_SIZE) * 100}%`;
@@ -34,7 +32,6 @@ function formatPosition(coordinate) {
 function SegmentButton({ segment, color, isSelected, onSelect }) {
   const { number, name, territoryId } = segment;
   const { center } = getSegmentShape(segment);
-  const textProps = { maxFontSizeMultiplier: MAX_LABEL_FONT_SCALE };
   return (
     <Touchable
       testID={`segment-${number}`}
@@ -51,23 +48,17 @@ function SegmentButton({ segment, color, isSelected, onSelect }) {
     >
       <AppText
         variant="bodyStrong"
-        style={[NUMBER_STYLE, { color }]}
-        {...textProps}
+        isTabular
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        style={{ color }}
       >
         {number}
-      </AppText>
-      <AppText
-        variant="caption"
-        style={[TERRITORY_STYLE, { color }]}
-        {...textProps}
-      >
-        {territoryId}
       </AppText>
     </Touchable>
   );
 }
 
-/** The 17-segment polar map. Each segment carries its number and artery, so colour is not the only signal. */
+/** The 17-segment polar map. The legend lists each artery's segment numbers, so colour is not the only signal. */
 export function Bullseye({ segments, selectedSegment, onSelect }) {
   const { colors, colorScheme } = useTheme();
   const { isPhoneLandscape } = useWindowSize();

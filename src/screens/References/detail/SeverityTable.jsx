@@ -9,27 +9,28 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { getGradeBands } from '../../../content/references/bands';
 import { getDisplayUnit } from '../../../content/references/displayUnits';
 import { useWindowSize } from '../../../hooks/useWindowSize';
-import { preventLimitBreaks } from './preventLimitBreaks';
 import { useDisplayUnits } from './useDisplayUnits';
 
-/** Cells share a row equally while each has this width per character of the longest range, in points at a font scale of 1. */
-const CHARACTER_WIDTH = 7.5;
+/** In a narrower window, in points at a font scale of 1, four ranges do not fit side by side. */
+const MIN_WIDTH_FOR_COLUMNS = 600;
 
-function GradeCell({ band, unit }) {
-  const { fontScale } = useWindowSize();
+function GradeCell({ band, unit, isColumn }) {
   const rangeText = formatBandRange(band, band.decimals);
   return (
     <View
       accessible
       accessibilityLabel={`${band.label}: ${appendUnit(rangeText, unit)}`}
-      style={tw.style('grow gap-1', { flexBasis: MIN_CELL_WIDTH * fontScale })}
+      style={isColumn ? tw`flex-1 gap-1` : tw`flex-row items-center gap-2`}
     >
-      <BandSwatch tone={band.tone} style={tw`mb-0.5 h-1.5`} />
-      <AppText variant="caption" tone="muted">
+      <BandSwatch
+        tone={band.tone}
+        style={isColumn ? tw`mb-0.5 h-1.5` : undefined}
+      />
+      <AppText variant="caption" tone="muted" style={!isColumn && tw`flex-1`}>
         {band.label}
       </AppText>
       <AppText variant="label" isTabular>
-        {preventLimitBreaks(rangeText)}
+        {rangeText}
       </AppText>
     </View>
   );
@@ -37,6 +38,8 @@ function GradeCell({ band, unit }) {
 
 function ParameterGrades({ parameter }) {
   const { unitSystem, convertText } = useDisplayUnits();
+  const { width, fontScale } = useWindowSize();
+  const hasColumns = width >= MIN_WIDTH_FOR_COLUMNS * fontScale;
   const unit = getDisplayUnit(parameter, unitSystem);
   return (
     <View style={tw`gap-2.5 p-4`}>
@@ -44,9 +47,14 @@ function ParameterGrades({ parameter }) {
         {parameter.name}
         {unit !== '' && <AppText tone="muted">{` (${unit})`}</AppText>}
       </AppText>
-      <View style={tw`flex-row flex-wrap gap-x-1.5 gap-y-3`}>
+      <View style={tw.style('gap-2', hasColumns && 'flex-row')}>
         {getGradeBands(parameter, unitSystem).map(band => (
-          <GradeCell key={band.label} band={band} unit={unit} />
+          <GradeCell
+            key={band.label}
+            band={band}
+            unit={unit}
+            isColumn={hasColumns}
+          />
         ))}
       </View>
       {parameter.note && (
