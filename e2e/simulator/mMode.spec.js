@@ -111,8 +111,10 @@ test.describe('the anterior mitral leaflet', () => {
     const getDepthMm = timeMs =>
       findEcho(timeMs, outflowDepthMm, 1, LEAFLET_LEVEL);
     const diastasisDepthMm = getDepthMm(events.atrialOnset);
+    const eDepthMm = getDepthMm(events.ePeak);
     return {
-      eHeightMm: diastasisDepthMm - getDepthMm(events.ePeak),
+      septalSeparationMm: eDepthMm - findEcho(events.ePeak, outflowDepthMm, -1),
+      eHeightMm: diastasisDepthMm - eDepthMm,
       aHeightMm: diastasisDepthMm - getDepthMm(events.aPeak),
     };
   }
@@ -121,6 +123,14 @@ test.describe('the anterior mitral leaflet', () => {
     const { eHeightMm, aHeightMm } = await measureLeaflet('normal');
     expect(aHeightMm).toBeGreaterThan(4);
     expect(eHeightMm).toBeGreaterThan(aHeightMm);
+  });
+
+  test('comes within 7 mm of the septum, except in dilated cardiomyopathy', async () => {
+    const normal = await measureLeaflet('normal');
+    const dilated = await measureLeaflet('dilated-cardiomyopathy');
+    expect(normal.septalSeparationMm).toBeGreaterThan(0);
+    expect(normal.septalSeparationMm).toBeLessThanOrEqual(7);
+    expect(dilated.septalSeparationMm).toBeGreaterThan(15);
   });
 
   test('has almost no A peak in mitral stenosis', async () => {

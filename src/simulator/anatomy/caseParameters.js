@@ -106,6 +106,7 @@ export const CASE_PARAMETERS = {
     posteriorWallThicknessMm: 8,
     mitralAnnularExcursionMm: 11,
     lvotDiameterMm: 19.5,
+    mitralOpeningFraction: 0.95,
     septalFlatteningMm: 8,
     rvDilationMm: 11,
     rvWallThicknessMm: 6.5,

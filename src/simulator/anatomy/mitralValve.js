@@ -23,6 +23,8 @@ const COAPTATION_POINTS = [
   [15, -0.5],
 ];
 const ANTERIOR_OPENING_RAD = toRadians(72);
+/** An anterior leaflet that nothing restricts swings on almost to the septum. */
+const FREE_ANTERIOR_OPENING_RAD = toRadians(89);
 const POSTERIOR_OPENING_RAD = toRadians(38);
 const DOMING_RAD = toRadians(84);
 const TETHERED_EDGE_RAD = toRadians(18);
@@ -48,11 +50,15 @@ function createAngles(
   const commissureWeight = subtract(1, min(multiply(0.0013, square(X)), 0.5));
   // The leaflets stay about half open in the slow flow between the E and A waves.
   const excursion = multiply('mitralOpening', mix(1.4, 1, 'mitralOpening'));
+  const anteriorOpeningRad =
+    mitralOpeningFraction < 1
+      ? ANTERIOR_OPENING_RAD
+      : FREE_ANTERIOR_OPENING_RAD;
   const openingRad = multiply(
     mitralOpeningFraction,
     excursion,
     commissureWeight,
-    mix(POSTERIOR_OPENING_RAD, ANTERIOR_OPENING_RAD, anteriorWeight),
+    mix(POSTERIOR_OPENING_RAD, anteriorOpeningRad, anteriorWeight),
   );
   // With the tips tethered, inflow bows the belly of the anterior leaflet.
   const domingRad = multiply(

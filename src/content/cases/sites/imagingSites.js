@@ -43,7 +43,7 @@ export const M_MODE_SITES = {
   'mitral-m-mode': {
     name: 'Mitral valve',
     viewIds: ['plax', 'psax-mitral'],
-    getPoint: getApicalPoint('mitralCenter', 16),
+    getPoint: getApicalPoint('mitralCenter', 19),
   },
   'aortic-m-mode': {
     name: 'Aortic valve',
