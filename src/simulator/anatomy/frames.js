@@ -25,5 +25,3 @@ export const getFrameAxis = frame => frame.elements.slice(8, 11);
 
 export const translatePoint = (point, offset, scale = 1) =>
   point.map((value, index) => value + scale * (offset[index] ?? 0));
-
-export const toRadians = degrees => (degrees * Math.PI) / 180;

@@ -1,4 +1,5 @@
 // The mitral leaflets, in the valve's frame (see valves.js), and their chordae.
+import { MathUtils } from 'three';
 import {
   X,
   Y,
@@ -11,7 +12,6 @@ import {
   square,
   subtract,
 } from './expressions';
-import { toRadians } from './frames';
 import { PAPILLARY_MUSCLE_NODES } from './leftVentricle';
 import { createSegment } from './shapes';
 
@@ -22,13 +22,13 @@ const COAPTATION_POINTS = [
   [6, -5.5],
   [15, -0.5],
 ];
-const ANTERIOR_OPENING_RAD = toRadians(72);
+const ANTERIOR_OPENING_RAD = MathUtils.degToRad(72);
 /** An anterior leaflet that nothing restricts swings on almost to the septum. */
-const FREE_ANTERIOR_OPENING_RAD = toRadians(89);
-const POSTERIOR_OPENING_RAD = toRadians(38);
-const DOMING_RAD = toRadians(84);
-const TETHERED_EDGE_RAD = toRadians(18);
-const ANTERIOR_MOTION_RAD = toRadians(58);
+const FREE_ANTERIOR_OPENING_RAD = MathUtils.degToRad(89);
+const POSTERIOR_OPENING_RAD = MathUtils.degToRad(38);
+const DOMING_RAD = MathUtils.degToRad(84);
+const TETHERED_EDGE_RAD = MathUtils.degToRad(18);
+const ANTERIOR_MOTION_RAD = MathUtils.degToRad(58);
 
 /** The belly trails the tip until the leaflet is fully open. */
 export const createTrailingAngle = (tipAngleRad, opening) =>
@@ -70,7 +70,7 @@ function createAngles(
   const prolapseRad =
     mitralProlapseDeg &&
     multiply(
-      -toRadians(mitralProlapseDeg),
+      -MathUtils.degToRad(mitralProlapseDeg),
       createSystolicWeight(subtract(1, anteriorWeight)),
     );
   return {

@@ -7,20 +7,20 @@ export function getPulmonaryNodes(
   { pulmonaryArteryDilationMm },
   { getValvePoint, pulmonaryOffset, convertToHeart },
 ) {
-  const dilate = node =>
+  const dilateNode = node =>
     translatePoint(node, [0, 0, 0, pulmonaryArteryDilationMm]);
   const getBranchNode = node =>
-    dilate(translatePoint(node, pulmonaryOffset, 0.5));
+    dilateNode(translatePoint(node, pulmonaryOffset, 0.5));
   return {
     trunk: [
       getValvePoint('pulmonary', [0, 0, 2, 10.5]),
-      dilate(getValvePoint('pulmonary', [0, 0, 12, 11.5])),
+      dilateNode(getValvePoint('pulmonary', [0, 0, 12, 11.5])),
       getBranchNode([40, 27, -18, 11]),
     ],
     right: [
       getBranchNode([40, 28, -22, 8.5]),
       getBranchNode([38, 28, -41, 8]),
-      dilate(convertToHeart([-18, 86, -114, 8])),
+      dilateNode(convertToHeart([-18, 86, -114, 8])),
       convertToHeart([-46, 81, -116, 7.5]),
     ],
     left: [

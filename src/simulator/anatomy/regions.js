@@ -1,9 +1,9 @@
 // Names for the parts of each tissue. A row is [structureId, distance, zones].
 // A point takes the id of the nearest row of a set, or of one of that row's
 // `zones` whose expression is negative there.
+import { MathUtils } from 'three';
 import { Y, Z, add, max, min, multiply, negate, subtract } from './expressions';
 import { SINOTUBULAR_LEVEL_MM } from './aorticRoot';
-import { toRadians } from './frames';
 import {
   createDownstreamSide,
   createHalfSpace,
@@ -50,7 +50,8 @@ export function createChamberDistances({ valveFrames }) {
 
 function createCavityRegions({ valveFrames, getValvePoint }) {
   const { aortic, pulmonary } = valveFrames;
-  const beyondBody = (body, part) => max(subtract(2, body), subtract(part, 3));
+  const createZoneBeyondBody = (body, part) =>
+    max(subtract(2, body), subtract(part, 3));
   return [
     [
       'left-ventricle',
@@ -71,19 +72,28 @@ function createCavityRegions({ valveFrames, getValvePoint }) {
       'left-atrium',
       'laChamber',
       {
-        'left-atrial-appendage': beyondBody(
+        'left-atrial-appendage': createZoneBeyondBody(
           'leftAtrialBody',
           'leftAtrialAppendage',
         ),
-        'pulmonary-vein': beyondBody('leftAtrialBody', 'pulmonaryVeins'),
+        'pulmonary-vein': createZoneBeyondBody(
+          'leftAtrialBody',
+          'pulmonaryVeins',
+        ),
       },
     ],
     [
       'right-atrium',
       'raChamber',
       {
-        'superior-vena-cava': beyondBody('rightAtrialBody', 'superiorVenaCava'),
-        'inferior-vena-cava': beyondBody('rightAtrialBody', 'ivcInlet'),
+        'superior-vena-cava': createZoneBeyondBody(
+          'rightAtrialBody',
+          'superiorVenaCava',
+        ),
+        'inferior-vena-cava': createZoneBeyondBody(
+          'rightAtrialBody',
+          'ivcInlet',
+        ),
       },
     ],
     [
@@ -108,7 +118,7 @@ function createCavityRegions({ valveFrames, getValvePoint }) {
 
 function createLvWallRegions({ lvLengthMm }, { lvCenter }) {
   const segments = WALL_AZIMUTHS_DEG.map(([structureId, azimuthDeg]) => {
-    const azimuthRad = toRadians(azimuthDeg);
+    const azimuthRad = MathUtils.degToRad(azimuthDeg);
     return [
       structureId,
       createHalfSpace(lvCenter, [

@@ -4,8 +4,8 @@
 // blood flows along +z. Each leaflet runs from the annulus to the nearest of the
 // `coaptationLines`. Its belly and its tip turn about the hinge by separate
 // angles, so it bends as it moves.
+import { MathUtils } from 'three';
 import { add, createNoise, mix, multiply } from './expressions';
-import { toRadians } from './frames';
 import {
   createChordae,
   createMitralValve,
@@ -15,7 +15,7 @@ import {
 /** Three lines that meet at `center`, the first at `startDeg`. */
 function createRadialLines(center, lengthMm, startDeg) {
   return [0, 120, 240].map(offsetDeg => {
-    const angleRad = toRadians(startDeg + offsetDeg);
+    const angleRad = MathUtils.degToRad(startDeg + offsetDeg);
     return [
       center,
       [
@@ -27,7 +27,7 @@ function createRadialLines(center, lengthMm, startDeg) {
 }
 
 function createTricuspidValve({ tricuspidRadiiMm }) {
-  const tipAngleRad = multiply(toRadians(43), 'tricuspidOpening');
+  const tipAngleRad = multiply(MathUtils.degToRad(43), 'tricuspidOpening');
   return {
     radiiMm: tricuspidRadiiMm,
     coaptationLines: createRadialLines([0, 3], 10, 270 + 55),
@@ -48,7 +48,10 @@ function createSemilunarValve({
   calcification = 0,
   coaptationGapMm = 0,
 }) {
-  const tipAngleRad = multiply(openingFraction * toRadians(53), opening);
+  const tipAngleRad = multiply(
+    openingFraction * MathUtils.degToRad(53),
+    opening,
+  );
   return {
     radiiMm: [radiusMm, radiusMm],
     coaptationLines: createRadialLines([0, 0], 2 * radiusMm, 270),
@@ -72,7 +75,12 @@ function createSemilunarValve({
 
 /** `bounds` is an end-diastolic sphere [x, y, z, radius] that holds the structure at every opening. */
 export function createThinStructures(parameters, layout) {
-  const mountValve = (valveName, leaflets, centerDepthMm, marginMm) => ({
+  const createValveStructure = (
+    valveName,
+    leaflets,
+    centerDepthMm,
+    marginMm,
+  ) => ({
     structureId: `${valveName}-valve`,
     frame: layout.valveFrames[valveName],
     bounds: layout.getValvePoint(valveName, [
@@ -98,15 +106,20 @@ export function createThinStructures(parameters, layout) {
   });
   return {
     chordae: createChordae(parameters, layout),
-    mitralValve: mountValve(
+    mitralValve: createValveStructure(
       'mitral',
       createMitralValve(parameters, layout),
       11,
       10,
     ),
-    tricuspidValve: mountValve('tricuspid', createTricuspidValve(layout), 9, 7),
-    aorticValve: mountValve('aortic', aorticCusps, 8, 7),
-    pulmonaryValve: mountValve(
+    tricuspidValve: createValveStructure(
+      'tricuspid',
+      createTricuspidValve(layout),
+      9,
+      7,
+    ),
+    aorticValve: createValveStructure('aortic', aorticCusps, 8, 7),
+    pulmonaryValve: createValveStructure(
       'pulmonary',
       createSemilunarValve({ opening: 'pulmonaryOpening', radiusMm: 12 }),
       8,

@@ -20,7 +20,7 @@ import {
 
 const createEdge = (levelDb, halfWidthMm) => ({ levelDb, halfWidthMm });
 /** Leaves room for the pericardial echo. */
-const insidePericardium = distance => max(distance, add('pericardium', 1.2));
+const clipToPericardium = distance => max(distance, add('pericardium', 1.2));
 
 export const TISSUE_LAYERS = [
   {
@@ -89,14 +89,14 @@ export const TISSUE_LAYERS = [
   },
   {
     labelField: 'thinWallIndex',
-    distance: insidePericardium('myocardium'),
+    distance: clipToPericardium('myocardium'),
     levelDb: 'wallLevel',
     textureDb: 6,
     attenuation: 1.3,
   },
   {
     labelField: 'lvWallIndex',
-    distance: insidePericardium('lvWall'),
+    distance: clipToPericardium('lvWall'),
     levelDb: 'wallLevel',
     textureDb: 6.5,
     edge: createEdge(-27, 0.7),

@@ -48,18 +48,20 @@ function compileSolid({
   subtract = [],
   subtractBlend,
 }) {
-  const combine = (name, radius) => (a, b) =>
+  const createCombiner = (name, radius) => (a, b) =>
     radius
       ? `${name}Smooth(${a}, ${b}, ${formatScalar(radius)})`
       : `${name}(${a}, ${b})`;
-  const union = parts.map(compileExpression).reduce(combine('min', blend));
+  const union = parts
+    .map(compileExpression)
+    .reduce(createCombiner('min', blend));
   const grown = offset ? `(${union} - ${compileExpression(offset)})` : union;
   const clipped = clip
     .map(compileExpression)
-    .reduce(combine('max', clipBlend), grown);
+    .reduce(createCombiner('max', clipBlend), grown);
   return subtract
     .map(part => `-${compileExpression(part)}`)
-    .reduce(combine('max', subtractBlend), clipped);
+    .reduce(createCombiner('max', subtractBlend), clipped);
 }
 
 const NODE_COMPILERS = {

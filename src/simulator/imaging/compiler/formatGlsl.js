@@ -1,4 +1,5 @@
 import { Matrix3 } from 'three';
+import { getFrameOrigin } from '../../anatomy/frames';
 
 const DECIMAL_COUNT = 5;
 
@@ -21,6 +22,4 @@ export const formatRotation = frame =>
 
 /** The GLSL point `p` in the local coordinates of the rigid transform `frame`. */
 export const formatLocalPoint = frame =>
-  `((p - ${formatVector(frame.elements.slice(12))}) * ${formatRotation(
-    frame,
-  )})`;
+  `((p - ${formatVector(getFrameOrigin(frame))}) * ${formatRotation(frame)})`;

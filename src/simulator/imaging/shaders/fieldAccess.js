@@ -58,23 +58,23 @@ export const compileFieldValues = textures =>
     .join('\n');
 
 function compileTextureRead({ fields, sampler, texelName }, names, condition) {
-  const decode = texel =>
+  const decodeTexel = texel =>
     `${texel} * ${formatSpans(fields)} + ${formatMinima(fields)}`;
   const fetchSmooth = `textureLod(${sampler}, fieldUv, 0.)`;
   // A structure index cannot be interpolated.
   const fetchNearest = `texelFetch(${sampler}, ivec2(fieldUv * uFieldSize), 0)`;
   const declarations = fields.flatMap(({ name }, channel) => {
     const source = name.endsWith('Index')
-      ? `(${decode(fetchNearest)})`
+      ? `(${decodeTexel(fetchNearest)})`
       : texelName;
     return names.includes(name) ? `float ${name} = ${source}[${channel}];` : [];
   });
   return [
     condition
-      ? `vec4 ${texelName} = vec4(1.);\nif (${condition}) ${texelName} = ${fetchSmooth};\n${texelName} = ${decode(
+      ? `vec4 ${texelName} = vec4(1.);\nif (${condition}) ${texelName} = ${fetchSmooth};\n${texelName} = ${decodeTexel(
           texelName,
         )};`
-      : `vec4 ${texelName} = ${decode(fetchSmooth)};`,
+      : `vec4 ${texelName} = ${decodeTexel(fetchSmooth)};`,
     ...declarations,
   ].join('\n');
 }

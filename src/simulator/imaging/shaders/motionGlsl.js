@@ -1,6 +1,7 @@
 // The primitives never move. One inverse deformation maps a point at the current
 // time to its end-diastolic position, so walls thicken and speckle moves with them.
 import { IVC_JUNCTION } from '../../anatomy/atria';
+import { getFrameOrigin } from '../../anatomy/frames';
 import { SEPTAL_DIRECTION } from '../../anatomy/heartLayout';
 import { LATERAL_EXCURSION_RATIO } from '../../anatomy/parameters';
 import { compileExpression } from '../compiler/compileExpression';
@@ -15,9 +16,7 @@ import { MOTION_STATE_GLSL } from './motionStateGlsl';
 const TRICUSPID_SLOPE = 0.4;
 
 const compileConstants = ({ parameters, layout }) => /* glsl */ `
-const vec3 HEART_ORIGIN = ${formatVector(
-  layout.heartToBody.elements.slice(12),
-)};
+const vec3 HEART_ORIGIN = ${formatVector(getFrameOrigin(layout.heartToBody))};
 const mat3 HEART_ROTATION = ${formatRotation(layout.heartToBody)};
 const vec3 LV_CENTER = ${formatVector(layout.lvCenter)};
 const vec3 IVC_TETHER = ${formatVector(layout.convertToHeart(IVC_JUNCTION))};
