@@ -1,6 +1,6 @@
 import { CASES } from '../../../src/content/cases';
 import { BORDER_PLANES } from '../../../src/simulator/measurement/definitions/borderPlanes';
-import { withHarness } from '../withHarness';
+import { withHarness } from '../../simulatorHarness/withHarness';
 import { writeSourceFile } from '../writeSourceFile';
 import { traceBorder } from './traceBorder';
 

@@ -1,5 +1,5 @@
 import { CASE_PARAMETERS } from '../../../src/simulator/anatomy/caseParameters';
-import { openHarness } from '../../simulatorHarness/openHarness';
+import { withHarness } from '../../simulatorHarness/withHarness';
 import { writeSourceFile } from '../writeSourceFile';
 import { measureCase } from './measureCase';
 
@@ -7,14 +7,11 @@ const OUTPUT_PATH = 'src/simulator/anatomy/caseMeasurements.json';
 
 /** Measures the lengths and volumes of every case. */
 export async function generateGroundTruth() {
-  const harness = await openHarness();
-  try {
+  await withHarness(async harness => {
     const measurements = {};
     for (const caseId of Object.keys(CASE_PARAMETERS)) {
       measurements[caseId] = await measureCase(harness, caseId);
     }
     writeSourceFile(OUTPUT_PATH, JSON.stringify(measurements));
-  } finally {
-    await harness.close();
-  }
+  });
 }

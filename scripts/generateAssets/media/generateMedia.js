@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import previousOverlays from '../../../src/content/views/overlays/simulatedOverlays.json';
 import { PROJECT_DIRECTORY } from '../../support/projectDirectory';
-import { withHarness } from '../withHarness';
+import { withHarness } from '../../simulatorHarness/withHarness';
 import { writeFileList } from '../writeFileList';
 import { writeSourceFile } from '../writeSourceFile';
 import { LESSON_STILLS } from './lessonStills';

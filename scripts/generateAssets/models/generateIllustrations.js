@@ -8,7 +8,7 @@ import {
 } from '../../labHarness/labHarness';
 import { PROJECT_DIRECTORY } from '../../support/projectDirectory';
 import { encodeJpeg } from '../media/encodeMedia';
-import { withHarness } from '../withHarness';
+import { withHarness } from '../../simulatorHarness/withHarness';
 import { writeFileList } from '../writeFileList';
 
 const OUTPUT_DIRECTORY = 'assets/illustrations';

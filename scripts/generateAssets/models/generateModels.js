@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { MODEL_FILES } from '../../labHarness/labFixtures';
-import { withHarness } from '../withHarness';
+import { withHarness } from '../../simulatorHarness/withHarness';
 import { createHeartMeshes } from './createHeartMeshes';
 import { createProbeMesh } from './createProbeMesh';
 import { createRibMesh } from './createRibMesh';

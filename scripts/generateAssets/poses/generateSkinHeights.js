@@ -1,5 +1,5 @@
 import { MANNEQUIN_SHAPE } from '../models/mannequinShape';
-import { withHarness } from '../withHarness';
+import { withHarness } from '../../simulatorHarness/withHarness';
 import { writeSourceFile } from '../writeSourceFile';
 
 const OUTPUT_PATH = 'src/simulator/probe/skinHeights.json';

@@ -2,6 +2,7 @@
 import { WebGLRenderer } from 'three';
 import { getCaseAnatomy } from '../../../src/simulator/anatomy/caseAnatomy';
 import { createImager } from '../../../src/simulator/imaging/createImager';
+import { memoize } from '../../../src/utils/memoize';
 
 export const REST_MOTION = {
   contraction: 0,
@@ -30,17 +31,16 @@ renderer.debug.onShaderError = (
   throw new Error(`Shader compilation failed:\n${logs.join('\n')}`);
 };
 
-const imagerByCaseId = new Map();
+const getCaseImager = memoize(caseId =>
+  createImager(renderer, {
+    anatomy: getCaseAnatomy(caseId),
+    qualityLevel: 'medium',
+  }),
+);
 
 /** Imagers are kept, so each case compiles once for the life of the page. */
 export function getImager(caseId = 'normal', qualityLevel = 'medium') {
-  if (!imagerByCaseId.has(caseId)) {
-    imagerByCaseId.set(
-      caseId,
-      createImager(renderer, { anatomy: getCaseAnatomy(caseId), qualityLevel }),
-    );
-  }
-  const imager = imagerByCaseId.get(caseId);
+  const imager = getCaseImager(caseId);
   imager.setQualityLevel(qualityLevel);
   return imager;
 }
@@ -66,16 +66,41 @@ export function renderRequest({
   return imager;
 }
 
-/** Renders a request to the canvas. */
-export function drawRequest(request) {
-  const { width = 640, height = 480, zoom, zoomCenter } = request;
-  const imager = renderRequest(request);
+export function resizeCanvas(width, height) {
   if (
     renderer.domElement.width !== width ||
     renderer.domElement.height !== height
   ) {
     renderer.setSize(width, height, false);
   }
+}
+
+/** The canvas as base64 PNG. */
+export const encodeCanvas = (canvas = renderer.domElement) =>
+  canvas.toDataURL('image/png').split(',')[1];
+
+/** The canvas as RGBA bytes, bottom row first. */
+export function readCanvasPixels() {
+  const context = renderer.getContext();
+  const { width, height } = renderer.domElement;
+  const pixels = new Uint8Array(4 * width * height);
+  context.readPixels(
+    0,
+    0,
+    width,
+    height,
+    context.RGBA,
+    context.UNSIGNED_BYTE,
+    pixels,
+  );
+  return pixels;
+}
+
+/** Renders a request to the canvas. */
+export function drawRequest(request) {
+  const { width = 640, height = 480, zoom, zoomCenter } = request;
+  const imager = renderRequest(request);
+  resizeCanvas(width, height);
   renderer.clear();
   imager.drawSector({ width, height, zoom, zoomCenter });
 }

@@ -1,8 +1,15 @@
-import { drawRequest, encodeBytes, renderRequest, renderer } from './context';
+import {
+  drawRequest,
+  encodeBytes,
+  encodeCanvas,
+  readCanvasPixels,
+  renderer,
+  renderRequest,
+} from './context';
 
 export function renderPng(request) {
   drawRequest(request);
-  return renderer.domElement.toDataURL('image/png').split(',')[1];
+  return encodeCanvas();
 }
 
 export function readLabelMap(request) {
@@ -17,18 +24,9 @@ export function readLabelMap(request) {
 /** Grey levels of the drawn sector, top row first. */
 export function readGreyImage(request) {
   drawRequest(request);
-  const context = renderer.getContext();
+
   const { width, height } = renderer.domElement;
-  const pixels = new Uint8Array(4 * width * height);
-  context.readPixels(
-    0,
-    0,
-    width,
-    height,
-    context.RGBA,
-    context.UNSIGNED_BYTE,
-    pixels,
-  );
+  const pixels = readCanvasPixels();
   const greys = new Uint8Array(width * height).map((_, index) => {
     const row = height - 1 - Math.floor(index / width);
     return pixels[4 * (row * width + (index % width))];

@@ -4,7 +4,15 @@ import {
   createFrameInput,
   updateFrameInput,
 } from '../../../src/simulator/rendering/frameInput';
-import { encodeBytes, getImager, renderer } from './context';
+import { memoize } from '../../../src/utils/memoize';
+import {
+  encodeBytes,
+  encodeCanvas,
+  getImager,
+  readCanvasPixels,
+  renderer,
+  resizeCanvas,
+} from './context';
 
 const DEFAULT_STATE = {
   gainDb: 0,
@@ -14,15 +22,11 @@ const DEFAULT_STATE = {
   sniffTimeSeconds: null,
 };
 
-const modesByCaseId = new Map();
 const frame = createFrameInput();
 
-function getModes(caseId, imager) {
-  if (!modesByCaseId.has(caseId)) {
-    modesByCaseId.set(caseId, createImagingModes(renderer, { imager, caseId }));
-  }
-  return modesByCaseId.get(caseId);
-}
+const getModes = memoize(caseId =>
+  createImagingModes(renderer, { imager: getImager(caseId), caseId }),
+);
 
 /** `state` needs caseId, pose, depthMm and the mode settings. `timeSeconds` is the live clock. */
 export function drawState({
@@ -33,14 +37,9 @@ export function drawState({
   qualityLevel,
 }) {
   const state = { ...DEFAULT_STATE, ...partialState };
+  const modes = getModes(state.caseId);
   const imager = getImager(state.caseId, qualityLevel);
-  const modes = getModes(state.caseId, imager);
-  if (
-    renderer.domElement.width !== width ||
-    renderer.domElement.height !== height
-  ) {
-    renderer.setSize(width, height, false);
-  }
+  resizeCanvas(width, height);
   updateFrameInput(frame, state, timeSeconds);
   imager.renderImage(frame);
   modes.renderMode(state, frame);
@@ -52,23 +51,11 @@ export function drawState({
 
 export function renderPng(request) {
   drawState(request);
-  return renderer.domElement.toDataURL('image/png').split(',')[1];
+  return encodeCanvas();
 }
 
 /** RGBA bytes in base64, bottom row first. */
 export function readPixels(request) {
   drawState(request);
-  const { width, height } = request;
-  const context = renderer.getContext();
-  const pixels = new Uint8Array(4 * width * height);
-  context.readPixels(
-    0,
-    0,
-    width,
-    height,
-    context.RGBA,
-    context.UNSIGNED_BYTE,
-    pixels,
-  );
-  return encodeBytes(pixels);
+  return encodeBytes(readCanvasPixels());
 }

@@ -11,6 +11,7 @@ import {
   createTarget,
   createUniforms,
 } from '../../../src/simulator/imaging/passes';
+import { memoize } from '../../../src/utils/memoize';
 import { REST_MOTION, encodeBytes, renderer } from './context';
 import {
   TEXTURE_WIDTH,
@@ -29,17 +30,10 @@ const uniforms = {
     uExpressionIndex: 0,
   }),
 };
-const passBySource = new Map();
 
-function getPass(fragmentShader) {
-  if (!passBySource.has(fragmentShader)) {
-    passBySource.set(
-      fragmentShader,
-      createFullScreenPass(renderer, { fragmentShader, uniforms, target }),
-    );
-  }
-  return passBySource.get(fragmentShader);
-}
+const getPass = memoize(fragmentShader =>
+  createFullScreenPass(renderer, { fragmentShader, uniforms, target }),
+);
 
 /**
  * Returns `expression` at origin + i * steps[0] + j * steps[1] + k * steps[2], with i varying fastest.

@@ -1,7 +1,5 @@
-// Every timed interval ends with a pixel read, which makes the GPU finish.
+import { waitForGpu } from '../../../dev/preview/waitForGpu';
 import { drawRequest, renderer } from './context';
-
-const pixel = new Uint8Array(4);
 
 /** Draws each request in turn, and returns the duration of each in milliseconds. */
 export function measureFramesMs(requests) {
@@ -9,7 +7,7 @@ export function measureFramesMs(requests) {
   return requests.map(request => {
     const startMs = performance.now();
     drawRequest(request);
-    context.readPixels(0, 0, 1, 1, context.RGBA, context.UNSIGNED_BYTE, pixel);
+    waitForGpu(context);
     return performance.now() - startMs;
   });
 }

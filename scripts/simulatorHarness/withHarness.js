@@ -1,4 +1,4 @@
-import { openHarness } from '../simulatorHarness/openHarness';
+import { openHarness } from './openHarness';
 
 /** Calls `run` with an open simulator harness, and closes it afterwards. */
 export async function withHarness(run, options) {
