@@ -16,14 +16,14 @@ import { SCANNER_SCENES } from './scenes/scanner';
 import { SHELL_SCENES } from './scenes/shell';
 
 const disableGl = scene => ({ query: '?gl=off', ...scene });
-const markAlwaysDark = scene => ({ isAlwaysDark: true, ...scene });
+const markAsLab = scene => ({ isLab: true, ...scene });
 
-// A scene is { name, storage?, query?, isAlwaysDark?, prepare(page) }.
+// A scene is { name, storage?, query?, isLab?, prepare(page) }.
 const SCENES = [
   ...SHELL_SCENES.map(disableGl),
-  ...PROBE_LAB_SCENES.map(markAlwaysDark),
-  ...MEASURING_SCENES.map(markAlwaysDark),
-  ...SCANNER_SCENES.map(markAlwaysDark),
+  ...PROBE_LAB_SCENES.map(markAsLab),
+  ...MEASURING_SCENES.map(markAsLab),
+  ...SCANNER_SCENES.map(markAsLab),
   ...LESSON_SCENES.map(disableGl),
   ...REFERENCE_SCENES.map(disableGl),
   ...CALCULATOR_SCENES.map(disableGl),
@@ -31,6 +31,8 @@ const SCENES = [
 
 /** The devices of a class navigate alike, so they share one page, which is resized. */
 const DEVICE_CLASSES = [['small', 'phone', 'landscape'], ['tablet']];
+/** The lab keeps its state at every size, and is slow to prepare. */
+const LAB_DEVICE_CLASSES = [DEVICE_CLASSES.flat()];
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
 const ACTION_TIMEOUT_MS = 90_000;
@@ -44,6 +46,14 @@ const OPTIONS = {
   scheme: { type: 'string', multiple: true, default: ['light', 'dark'] },
   scale: { type: 'string', default: '1' },
 };
+
+function listDeviceClasses(scene, options) {
+  return (scene.isLab ? LAB_DEVICE_CLASSES : DEVICE_CLASSES)
+    .map(deviceNames =>
+      deviceNames.filter(name => options.device.includes(name)),
+    )
+    .filter(deviceNames => deviceNames.length > 0);
+}
 
 function reportFailure(scene, deviceName, message) {
   console.error(`Scene "${scene.name}" failed on ${deviceName}: ${message}`);
@@ -71,7 +81,8 @@ async function captureDevice({ page, scene, deviceName, colorSchemes }) {
 
 /** Prepares `scene` on the first of `deviceNames`, then captures it on each. */
 async function captureScene({ browser, url, scene, deviceNames, options }) {
-  const colorSchemes = scene.isAlwaysDark ? ['dark'] : options.scheme;
+  // The lab is always dark.
+  const colorSchemes = scene.isLab ? ['dark'] : options.scheme;
   const page = await browser.newPage({
     ...DEVICES[deviceNames[0]],
     deviceScaleFactor: Number(options.scale),
@@ -97,13 +108,13 @@ async function captureScreenshots() {
   const scenes = SCENES.filter(({ name }) =>
     options.scene.some(text => name.includes(text)),
   );
-  const deviceClasses = DEVICE_CLASSES.map(deviceNames =>
-    deviceNames.filter(name => options.device.includes(name)),
-  ).filter(deviceNames => deviceNames.length > 0);
   const server = await startPreviewServer();
   const browser = await launchChromium();
   const queue = scenes.flatMap(scene =>
-    deviceClasses.map(deviceNames => ({ scene, deviceNames })),
+    listDeviceClasses(scene, options).map(deviceNames => ({
+      scene,
+      deviceNames,
+    })),
   );
   async function drainQueue() {
     while (queue.length > 0) {

@@ -5,9 +5,13 @@ import tw from 'twrnc';
 import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
 import { useTheme } from '../context/ThemeContext';
+import { preventLineBreaks } from '../utils/text';
 
 // The title has two lines between the buttons.
 const MAX_TITLE_FONT_SCALE = 1.3;
+
+/** A title such as "Aortic valve area (continuity, VTI)" wraps before its parenthesis. */
+const formatTitle = title => title?.replace(/\(.*\)/, preventLineBreaks);
 
 /** The flat, centred header of a stack screen. Takes the props of native-stack's `header` option. */
 export function ScreenHeader({ navigation, options, back }) {
@@ -44,7 +48,7 @@ export function ScreenHeader({ navigation, options, back }) {
           maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           style={tw`flex-1 py-1 text-center`}
         >
-          {options.title}
+          {formatTitle(options.title)}
         </AppText>
         <View style={tw`min-w-11`}>{options.headerRight?.({})}</View>
       </View>

@@ -24,7 +24,11 @@ export function LabHeader() {
       )}
       <ViewPicker />
       <View style={tw`flex-1`} />
-      {isComparing ? <LabelsButton style={tw`min-w-13`} /> : <CasePicker />}
+      {isComparing ? (
+        <LabelsButton label="Live labels" style={tw`min-w-13`} />
+      ) : (
+        <CasePicker />
+      )}
       <CreditsButton />
     </View>
   );

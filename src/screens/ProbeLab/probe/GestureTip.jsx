@@ -13,9 +13,9 @@ import { updatePreferences } from '../../../redux/features/preferencesSlice';
 import { useLabSession } from '../session/LabSessionContext';
 
 const GESTURES = [
-  { Icon: Move, text: 'Drag to slide' },
-  { Icon: RotateCw, text: 'Twist to rotate' },
-  { Icon: MoveVertical, text: 'Two fingers to tilt' },
+  { Icon: Move, text: 'Drag: slide' },
+  { Icon: RotateCw, text: 'Twist: rotate' },
+  { Icon: MoveVertical, text: 'Two fingers: tilt' },
 ];
 const MAX_FONT_SCALE = 1.3;
 /** The tip is dismissed once the probe has moved this far. */
@@ -46,13 +46,17 @@ export function GestureTip() {
       testID="gesture-tip"
       pointerEvents="box-none"
       style={tw.style(
-        'absolute bottom-1 flex-row items-center self-center rounded-2xl py-1 pl-2.5',
+        'absolute bottom-2 max-w-full flex-row items-center self-center rounded-2xl pl-2.5',
         { backgroundColor: colors.accentFill },
       )}
     >
-      <View accessible pointerEvents="none">
+      <View
+        accessible
+        pointerEvents="none"
+        style={tw`shrink flex-row flex-wrap gap-x-2 py-1.5`}
+      >
         {GESTURES.map(({ Icon, text }) => (
-          <View key={text} style={tw`flex-row items-center gap-1.5`}>
+          <View key={text} style={tw`flex-row items-center gap-1`}>
             <Icon size={13} color={colors.textOnAccent} />
             <AppText
               variant="label"
@@ -70,6 +74,7 @@ export function GestureTip() {
         icon={X}
         accessibilityLabel="Dismiss tip"
         onPress={dismissTip}
+        style={tw`-my-2 -ml-1.5 -mr-1`}
       />
     </View>
   );

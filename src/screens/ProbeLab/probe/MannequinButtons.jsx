@@ -3,6 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Orbit from 'lucide-react-native/icons/orbit';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
+import { View } from 'react-native';
 import tw from 'twrnc';
 import { ToolButton } from '../../../components/ToolButton';
 import {
@@ -16,10 +17,20 @@ import {
 } from '../session/labSelectors';
 import { useLabSelector, useLabSession } from '../session/LabSessionContext';
 
-const getCornerStyle = corner =>
-  tw`absolute min-w-16 bg-gray-950/80 px-1.5 ${corner}`;
+const BUTTON_STYLE = tw`min-w-16 bg-gray-950/70 px-1.5`;
 
-/** The buttons in the mannequin's four corners. Orbit is a mode, so that it never competes with a probe drag. */
+function ButtonColumn({ side, children }) {
+  return (
+    <View pointerEvents="box-none" style={tw`absolute top-1 gap-1 ${side}-1`}>
+      {children}
+    </View>
+  );
+}
+
+/**
+ * The buttons over the mannequin's shoulders, clear of the apical and subcostal windows.
+ * Orbit is a mode, so that it never competes with a probe drag.
+ */
 export function MannequinButtons() {
   const session = useLabSession();
   const isSeeInside = useLabSelector(state => state.isSeeInside);
@@ -28,56 +39,60 @@ export function MannequinButtons() {
   const isFreePractice = useLabSelector(selectIsFreePractice);
   return (
     <>
-      {isSeeInside && (
-        <ToolButton
-          testID="orbit-toggle"
-          icon={Orbit}
-          label="Orbit"
-          accessibilityHint="While on, dragging turns the camera instead of sliding the probe"
-          isSelected={isOrbiting}
-          onPress={() => session.setState({ isOrbiting: !isOrbiting })}
-          style={getCornerStyle('left-1 top-1')}
-        />
-      )}
-      {isFreePractice && (
-        <ToolButton
-          testID="show-target"
-          icon={Crosshair}
-          label="Show me"
-          accessibilityHint="Moves the probe to this view"
-          onPress={() => animateToTarget(session)}
-          style={getCornerStyle('right-1 top-1')}
-        />
-      )}
-      {hasGuidance && (
-        <ToolButton
-          testID="see-inside-toggle"
-          icon={Eye}
-          label="See inside"
-          isSelected={isSeeInside}
-          onPress={() => toggleSeeInside(session)}
-          style={getCornerStyle('bottom-1 left-1')}
-        />
-      )}
-      {isOrbiting ? (
-        <ToolButton
-          testID="reset-camera"
-          icon={SwitchCamera}
-          label="Reset camera"
-          onPress={() =>
-            session.setState({ cameraOrbit: null, isOrbiting: false })
-          }
-          style={getCornerStyle('bottom-1 right-1')}
-        />
-      ) : (
-        <ToolButton
-          testID="reset-pose"
-          icon={RotateCcw}
-          label="Reset pose"
-          onPress={() => resetPose(session)}
-          style={getCornerStyle('bottom-1 right-1')}
-        />
-      )}
+      <ButtonColumn side="left">
+        {isOrbiting ? (
+          <ToolButton
+            testID="reset-camera"
+            icon={SwitchCamera}
+            label="Reset camera"
+            onPress={() =>
+              session.setState({ cameraOrbit: null, isOrbiting: false })
+            }
+            style={BUTTON_STYLE}
+          />
+        ) : (
+          <ToolButton
+            testID="reset-pose"
+            icon={RotateCcw}
+            label="Reset pose"
+            onPress={() => resetPose(session)}
+            style={BUTTON_STYLE}
+          />
+        )}
+        {hasGuidance && (
+          <ToolButton
+            testID="see-inside-toggle"
+            icon={Eye}
+            label="See inside"
+            isSelected={isSeeInside}
+            onPress={() => toggleSeeInside(session)}
+            style={BUTTON_STYLE}
+          />
+        )}
+      </ButtonColumn>
+      <ButtonColumn side="right">
+        {isFreePractice && (
+          <ToolButton
+            testID="show-target"
+            icon={Crosshair}
+            label="Show me"
+            accessibilityHint="Moves the probe to this view"
+            onPress={() => animateToTarget(session)}
+            style={BUTTON_STYLE}
+          />
+        )}
+        {isSeeInside && (
+          <ToolButton
+            testID="orbit-toggle"
+            icon={Orbit}
+            label="Orbit"
+            accessibilityHint="While on, dragging turns the camera instead of sliding the probe"
+            isSelected={isOrbiting}
+            onPress={() => session.setState({ isOrbiting: !isOrbiting })}
+            style={BUTTON_STYLE}
+          />
+        )}
+      </ButtonColumn>
     </>
   );
 }

@@ -12,7 +12,8 @@ const NUMBER_OFFSET = 19;
 
 const NUMBER_FONT_SIZE = 12;
 const NUMBER_BASELINE_OFFSET = 4;
-const NUMBER_HALF_WIDTH = 10;
+/** The least distance from a number's centre to the viewport's side. */
+const NUMBER_EDGE_MARGIN = 14;
 /** At a smaller scale, numbers 5 cm apart would overlap. */
 const MIN_NUMBERED_POINTS_PER_MM = 0.55;
 const MARKER_OFFSET = { x: 26, y: 6 };
@@ -32,7 +33,7 @@ function Tick({ layout, depthCm, rangeMm, isNumbered }) {
   }
   const number = getEdgePoint(layout, rangeMm, NUMBER_OFFSET);
   // A number that would cross the viewport's side moves up the edge instead.
-  const overflow = Math.max(number.x + NUMBER_HALF_WIDTH - layout.width, 0);
+  const overflow = Math.max(number.x + NUMBER_EDGE_MARGIN - layout.width, 0);
   return (
     <>
       <Line

@@ -12,7 +12,7 @@ import { getSegmentShape, MAP_SIZE } from './bullseyeGeometry';
 const HALF_SIZE = MAP_SIZE / 2;
 const MAX_WIDTH = 420;
 /** Small enough for the whole map to fit the height of the window. */
-const LANDSCAPE_PHONE_WIDTH = 300;
+const LANDSCAPE_PHONE_WIDTH = 276;
 const SEGMENT_GAP = 3;
 const WALL_LABEL_FONT_SIZE = 13;
 /** `baselineY` is measured before the rotation about the centre of the map. */
