@@ -108,12 +108,15 @@ async function setProbeAngle(page, controlId, angleDeg) {
   }
 }
 
-/** Brings the probe to a view's target by touch alone. The view need not be the selected one. */
+/**
+ * Brings the probe to a view's target by touch alone. The view need not be the selected one.
+ * Rotation comes last: it is the largest error of the first task, whose pass removes the controls.
+ */
 export async function dragProbeToView(page, viewId, { caseId } = {}) {
   const { pose } = getViewTarget(viewId, caseId);
-  await setProbeAngle(page, 'rotation', pose.rotationDeg);
   await setProbeAngle(page, 'tilt', pose.tiltDeg);
   await dragProbeTo(page, pose.position);
+  await setProbeAngle(page, 'rotation', pose.rotationDeg);
 }
 
 /** Selects a view and presses Show me: quicker than dragging, in free practice. */

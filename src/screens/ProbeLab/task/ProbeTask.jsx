@@ -56,7 +56,7 @@ export function ProbeTask({ step, onPass }) {
         <TaskBanner
           title={title}
           instructions={step.body}
-          subtitle={`${shortName} · hold ${requiredMatch}% for 1 second`}
+          subtitle={`${shortName} · hold at ${requiredMatch}%`}
           tone={isPassed ? 'success' : 'accent'}
         >
           <HoldRing holdStartTimeMs={holdStartTimeMs} isPassed={isPassed} />

@@ -120,7 +120,7 @@ export const CARDIAC_CYCLE_LESSON = {
       kind: 'probeTask',
       title: 'Get both valves in one plane',
       paragraphs: [
-        'Correct the tilt, then the rotation, until you can see the mitral and aortic valves together. Watch them take turns against the ECG: they are never open at once.',
+        'Correct the rotation, then the tilt, until you can see the mitral and aortic valves together. Watch them take turns against the ECG: they are never open at once.',
       ],
       targetViewId: 'plax',
       start: { viewId: 'plax', poseOffset: { rotationDeg: 20, tiltDeg: -18 } },

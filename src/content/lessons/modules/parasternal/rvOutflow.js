@@ -29,7 +29,7 @@ export const RV_OUTFLOW_LESSON = {
       picture: { viewId: 'rv-outflow' },
       paragraphs: [
         'The **outflow tract (RVOT)** is just under the chest wall. Blood passes through the thin **pulmonary valve** and dives down the right of the screen in the **main pulmonary artery**.',
-        'Part of the left ventricle usually stays in view on the left. That is expected.',
+        'The grey mass on the left is the wall of the left ventricle, which the plane grazes. That is expected.',
       ],
     },
     createQuiz({

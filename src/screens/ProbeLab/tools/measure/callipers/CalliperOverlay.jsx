@@ -29,7 +29,7 @@ const SPECTRUM_CALLIPER_COLOR = '#7dd3fc';
 const LABEL_GAP = 10;
 const CLIP_PATH_ID = 'calliper-image';
 
-/** Right of the calliper, or left of it where the image ends. */
+/** Right of the calliper, or left of it where the image ends, but never past its left edge. */
 function placeLabel(calliper, text, { project, rectangle }) {
   const points = calliper.points.map(project);
   const { minimum, maximum } = getExtent(points, 'x');
@@ -39,7 +39,9 @@ function placeLabel(calliper, text, { project, rectangle }) {
   return {
     id: calliper.id,
     text,
-    x: fitsRight ? maximum + offset : minimum - offset,
+    x: fitsRight
+      ? maximum + offset
+      : Math.max(minimum - offset, rectangle.x + offset - LABEL_GAP),
     y: getExtent(points, 'y').middle,
   };
 }
