@@ -18,7 +18,7 @@ const MIN_GAP = 16;
 function SheetPanel({ title, onClose, backdrop, footer, children, testID }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { isTablet } = useWindowSize();
+  const { isTablet, isPhoneLandscape } = useWindowSize();
   const { translateY, panHandlers } = useSheetMotion(onClose);
   return (
     <View
@@ -86,7 +86,16 @@ function SheetPanel({ title, onClose, backdrop, footer, children, testID }) {
         >
           {children}
         </ScrollView>
-        {footer && <View style={tw`gap-2 px-5 pt-3`}>{footer}</View>}
+        {footer && (
+          <View
+            style={tw.style(
+              'gap-2 px-5 pt-3',
+              isPhoneLandscape && 'flex-row-reverse flex-wrap',
+            )}
+          >
+            {footer}
+          </View>
+        )}
       </Animated.View>
     </View>
   );

@@ -200,3 +200,11 @@ describe('life cycle', () => {
     expect(screen.getByTestId('fake-canvas')).toBeOnTheScreen();
   });
 });
+
+test('the view picker stays open when the phone is rotated', async () => {
+  resizeWindow(390, 844);
+  await renderApp();
+  await pressTestId('view-picker');
+  resizeWindow(844, 390);
+  expect(screen.getByTestId('view-option-plax')).toBeOnTheScreen();
+});

@@ -80,3 +80,12 @@ describe('a lesson that is open beside the list on a small tablet', () => {
     ).toHaveLength(1);
   });
 });
+
+test("a module's tile on a tablet opens its first unfinished lesson", async () => {
+  resizeWindow(1024, 1366);
+  await openLessons(createCompletedEntry('how-the-image-forms'));
+  await pressTestId('module-tile-foundations');
+  expect(screen.getByTestId('lesson-row-marker-and-screen')).toHaveTextContent(
+    /In progress · step 1 of/,
+  );
+});

@@ -39,7 +39,7 @@ export function AssetCredit({ asset, onOpenPage, style, testID }) {
       <CreditField label="Licence" value={asset.licence} />
       <CreditField label="Changes" value={asset.changes} />
       {asset.appAuthored && (
-        <Badge label="Made for this app" style={tw`mt-1`} />
+        <Badge label="Made for this app" tone="accent" style={tw`mt-1`} />
       )}
       {links.length > 0 && (
         <View style={tw`-mb-2 -ml-3 flex-row flex-wrap`}>

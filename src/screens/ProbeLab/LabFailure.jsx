@@ -1,4 +1,5 @@
 import MonitorX from 'lucide-react-native/icons/monitor-x';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { ScrollView } from 'react-native';
 import tw from 'twrnc';
 import { Button } from '../../components/Button';
@@ -16,7 +17,12 @@ export function LabFailure({ onRetry }) {
         title="The scanner couldn’t start"
         message="The Probe Lab needs this device’s 3D graphics. Close other apps and try again. The other tabs still work."
       >
-        <Button testID="lab-retry" label="Retry" onPress={onRetry} />
+        <Button
+          testID="lab-retry"
+          label="Retry"
+          icon={RotateCcw}
+          onPress={onRetry}
+        />
       </EmptyState>
     </ScrollView>
   );

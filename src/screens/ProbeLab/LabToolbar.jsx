@@ -14,7 +14,7 @@ import { useLabSelector, useLabSession } from './session/LabSessionContext';
 import { MeasureButtons } from './tools/measure/MeasureButtons';
 import { ModePicker } from './tools/modes/ModePicker';
 
-const BUTTON_STYLE = tw`grow`;
+const BUTTON_STYLE = tw`max-w-26 grow`;
 
 /** The one toolbar, directly beneath the image that its tools act on. It scrolls at large font scales. */
 export function LabToolbar() {
@@ -29,7 +29,7 @@ export function LabToolbar() {
       accessibilityRole="toolbar"
       alwaysBounceHorizontal={false}
       style={tw`shrink-0 grow-0`}
-      contentContainerStyle={tw`grow gap-0.5 px-2 pb-0.5`}
+      contentContainerStyle={tw`grow justify-center gap-0.5 px-2 pb-0.5`}
     >
       <ToolButton
         testID="adjust-button"

@@ -51,15 +51,15 @@ export function LabWorkspace({ viewports, header, ...slots }) {
   const isChecklistShown = useLabSelector(selectIsChecklistShown);
   const layout = getLabLayout(useWindowSize(), {
     isImageEnlarged: useLabSelector(selectIsImageEnlarged) || isChecklistShown,
+    hasSecondPane: isComparing || isChecklistShown,
     hasGuidance: useLabSelector(selectHasGuidance),
     hasModeBar: useLabSelector(state => state.mode !== '2d'),
   });
   return (
     <>
-      {!layout.isSideBySide && header}
       <View style={tw.style('flex-1', layout.isSideBySide && 'flex-row')}>
         <View style={layout.imagingStyle}>
-          {layout.isSideBySide && header}
+          {header}
           <View style={layout.imagesStyle}>
             <SectorPanel viewportProps={viewports.sector} />
             {isComparing && <ReferencePanel style={layout.referenceStyle} />}

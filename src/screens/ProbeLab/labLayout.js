@@ -2,11 +2,14 @@ import { SECTOR_ASPECT_RATIO } from '../../simulator/imaging/sectorGeometry';
 
 /** The meter and both sliders, in points at a font scale of 1. */
 const PROBE_CONTROLS_HEIGHT = 146;
+const HEADER_HEIGHT = 48;
 const TOOLBAR_HEIGHT = 47;
 const MAX_CONTROLS_FONT_SCALE = 1.5;
 /** The image's share of the room that it divides with the mannequin. */
 const IMAGE_SHARE = 0.56;
 const WIDE_IMAGE_SHARE = 0.66;
+/** On a phone held sideways, this leaves the measuring tools as much width as they have upright. */
+const PHONE_WIDE_IMAGE_SHARE = 0.59;
 /** The guide's share of a tablet window's height. */
 const PORTRAIT_GUIDE_SHARE = 0.42;
 const LANDSCAPE_GUIDE_SHARE = 0.28;
@@ -20,25 +23,31 @@ function getStackedLayout({ width, fontScale }, { isImageEnlarged }) {
   if (isImageEnlarged) {
     return {
       imagingStyle: { flex: 1 },
-      controlsStyle: { maxHeight: '50%' },
+      controlsStyle: { maxHeight: '48%' },
     };
   }
+  const controlsFontScale = Math.min(fontScale, MAX_CONTROLS_FONT_SCALE);
+  const barsHeight = HEADER_HEIGHT * controlsFontScale + TOOLBAR_HEIGHT;
   return {
     imagingStyle: {
       flexGrow: IMAGE_SHARE * 100,
-      flexBasis: TOOLBAR_HEIGHT,
-      maxHeight: width / SECTOR_ASPECT_RATIO + TOOLBAR_HEIGHT,
+      flexBasis: barsHeight,
+      maxHeight: width / SECTOR_ASPECT_RATIO + barsHeight,
     },
     controlsStyle: {
       flexGrow: (1 - IMAGE_SHARE) * 100,
-      flexBasis:
-        PROBE_CONTROLS_HEIGHT * Math.min(fontScale, MAX_CONTROLS_FONT_SCALE),
+      flexBasis: PROBE_CONTROLS_HEIGHT * controlsFontScale,
     },
   };
 }
 
-function getSideBySideLayout({ height }, { isImageEnlarged, guidePosition }) {
-  const imageShare = isImageEnlarged ? WIDE_IMAGE_SHARE : IMAGE_SHARE;
+function getSideBySideLayout(
+  { height, isTablet },
+  { isImageEnlarged, hasSecondPane, guidePosition },
+) {
+  const wideShare =
+    isTablet || hasSecondPane ? WIDE_IMAGE_SHARE : PHONE_WIDE_IMAGE_SHARE;
+  const imageShare = isImageEnlarged ? wideShare : IMAGE_SHARE;
   return {
     imagingStyle: { width: `${imageShare * 100}%` },
     controlsStyle: { flex: 1 },
@@ -60,10 +69,11 @@ function getGuidePosition(windowSize, { isImageEnlarged, hasGuidance }) {
 /**
  * How the lab divides the window. `isImageEnlarged` gives the image the larger part of the screen, for Compare
  * and for measuring; held upright, the mannequin then shrinks to a touch pad beside the sliders.
+ * `hasSecondPane` means that the reference clip or the checklist shares the image's room.
  */
 export function getLabLayout(
   windowSize,
-  { hasGuidance, hasModeBar, ...options },
+  { hasGuidance, hasModeBar, hasSecondPane, ...options },
 ) {
   const { isLandscape, isPhoneLandscape, height } = windowSize;
   const isImageEnlarged =
@@ -85,6 +95,6 @@ export function getLabLayout(
       ? { flex: 1, borderLeftWidth: 1 }
       : { flex: REFERENCE_FLEX, borderTopWidth: 1 },
     checklistStyle: areImagesInRow ? { width: '50%' } : { maxHeight: '50%' },
-    ...getLayout(windowSize, { isImageEnlarged, guidePosition }),
+    ...getLayout(windowSize, { isImageEnlarged, hasSecondPane, guidePosition }),
   };
 }

@@ -3,14 +3,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import tw from 'twrnc';
 import { useTheme } from '../../../context/ThemeContext';
 import { useContentInsets } from '../../../hooks/useContentInsets';
+import { useWindowSize } from '../../../hooks/useWindowSize';
 
 const VERTICAL_PADDING = 8;
+const LANDSCAPE_PHONE_PADDING = 4;
 
 /** A row of buttons fixed under the page, clear of the home bar. */
 export function ActionBar({ children }) {
   const { colors } = useTheme();
   const { paddingLeft, paddingRight } = useContentInsets();
   const { bottom } = useSafeAreaInsets();
+  const { isPhoneLandscape } = useWindowSize();
+  const padding = isPhoneLandscape ? LANDSCAPE_PHONE_PADDING : VERTICAL_PADDING;
   return (
     <View
       style={tw.style('items-center border-t', {
@@ -18,8 +22,8 @@ export function ActionBar({ children }) {
         borderColor: colors.border,
         paddingLeft,
         paddingRight,
-        paddingTop: VERTICAL_PADDING,
-        paddingBottom: Math.max(bottom, VERTICAL_PADDING),
+        paddingTop: padding,
+        paddingBottom: Math.max(bottom, padding),
       })}
     >
       <View style={tw`w-full max-w-160 flex-row gap-3`}>{children}</View>

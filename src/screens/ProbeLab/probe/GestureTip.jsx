@@ -46,7 +46,7 @@ export function GestureTip() {
       testID="gesture-tip"
       pointerEvents="box-none"
       style={tw.style(
-        'absolute bottom-2 max-w-full flex-row items-center self-center rounded-2xl pl-2.5',
+        'my-1 max-w-full flex-row items-center self-center rounded-2xl pl-2.5',
         { backgroundColor: colors.accentFill },
       )}
     >

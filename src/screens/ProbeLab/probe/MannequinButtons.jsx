@@ -17,18 +17,10 @@ import {
 } from '../session/labSelectors';
 import { useLabSelector, useLabSession } from '../session/LabSessionContext';
 
-const BUTTON_STYLE = tw`min-w-16 bg-gray-950/70 px-1.5`;
-
-function ButtonColumn({ side, children }) {
-  return (
-    <View pointerEvents="box-none" style={tw`absolute top-1 gap-1 ${side}-1`}>
-      {children}
-    </View>
-  );
-}
+const BUTTON_STYLE = tw`min-w-16 bg-gray-950/85 px-1.5`;
 
 /**
- * The buttons over the mannequin's shoulders, clear of the apical and subcostal windows.
+ * The buttons in the corners of the mannequin. The lower right one is left free for the apical window, except in See inside.
  * Orbit is a mode, so that it never competes with a probe drag.
  */
 export function MannequinButtons() {
@@ -38,8 +30,11 @@ export function MannequinButtons() {
   const hasGuidance = useLabSelector(selectHasGuidance);
   const isFreePractice = useLabSelector(selectIsFreePractice);
   return (
-    <>
-      <ButtonColumn side="left">
+    <View pointerEvents="box-none" style={tw`grow flex-row justify-between`}>
+      <View
+        pointerEvents="box-none"
+        style={tw`items-start justify-between gap-1`}
+      >
         {isOrbiting ? (
           <ToolButton
             testID="reset-camera"
@@ -69,8 +64,11 @@ export function MannequinButtons() {
             style={BUTTON_STYLE}
           />
         )}
-      </ButtonColumn>
-      <ButtonColumn side="right">
+      </View>
+      <View
+        pointerEvents="box-none"
+        style={tw`items-end justify-between gap-1`}
+      >
         {isFreePractice && (
           <ToolButton
             testID="show-target"
@@ -92,7 +90,7 @@ export function MannequinButtons() {
             style={BUTTON_STYLE}
           />
         )}
-      </ButtonColumn>
-    </>
+      </View>
+    </View>
   );
 }

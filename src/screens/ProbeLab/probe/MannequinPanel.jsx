@@ -39,8 +39,12 @@ export function MannequinPanel({ viewportProps, isCompact }) {
           </View>
         </GestureDetector>
       </View>
-      {!isCompact && <MannequinButtons />}
-      {!isCompact && !hasSeenGestureTip && <GestureTip />}
+      {!isCompact && (
+        <View pointerEvents="box-none" style={tw`absolute inset-1`}>
+          <MannequinButtons />
+          {!hasSeenGestureTip && <GestureTip />}
+        </View>
+      )}
     </View>
   );
 }

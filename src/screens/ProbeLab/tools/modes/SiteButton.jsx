@@ -10,7 +10,7 @@ import { listSites, moveToSite } from './modeActions';
 import { SettingButton } from './SettingButton';
 
 /** The longest site name, in characters, that a phone's mode bar fits on one line. */
-const MAX_ONE_LINE_LENGTH = { portrait: 16, landscape: 9 };
+const MAX_ONE_LINE_LENGTH = { portrait: 16, landscape: 12 };
 
 /** The named site that the cursor or box is on, and a sheet of the others in this view. */
 export function SiteButton() {

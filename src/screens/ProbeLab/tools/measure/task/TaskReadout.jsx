@@ -41,7 +41,7 @@ export function TaskReadout({ onPass }) {
     findToolId(definition, calliper.scan.mode) === calliper.toolId;
   return (
     <View style={tw`grow py-1 pl-4 pr-2`}>
-      <View style={tw`min-h-13 flex-row items-center`}>
+      <View style={tw`min-h-12 flex-row items-center`}>
         <ReadingText
           calliper={calliper}
           quantityId={isTaskTool ? definition.quantityId : undefined}
