@@ -86,6 +86,12 @@ describe('wording', () => {
     expect(getHintAtOffset('plax', { tiltDeg: 15 }).controlText).toBe('Tilt −');
   });
 
+  test('the larger of two angle errors is corrected first', () => {
+    expect(
+      getHintAtOffset('plax', { rotationDeg: 15, tiltDeg: 33 }).action,
+    ).toBe('tilt');
+  });
+
   test('the window is found before the marker is turned', () => {
     expect(getHintAtOffset('plax', { x: 40, rotationDeg: 90 }).action).toBe(
       'slide',

@@ -26,7 +26,7 @@ const WINDOW_RADIUS_MM = 15;
 const COARSE_ROTATION_DEG = 20;
 
 // An action is kept until it costs less than this share of the costliest one.
-// Costs are capped, so that one large error does not interrupt another action.
+// That cost is capped, so that one large error does not interrupt another action.
 const KEEP_ACTION_RATIO = 0.25;
 const MAX_COST_POINTS = 20;
 
@@ -53,9 +53,9 @@ function getActionCosts(error, { toleranceMm, toleranceDeg }) {
     getLostPoints(Math.ceil(Math.abs(errorDeg) - 0.5), toleranceDeg);
   const slideMm = error.distanceMm > SLIDE_RESOLUTION_MM ? error.distanceMm : 0;
   return {
-    slide: Math.min(getLostPoints(slideMm, toleranceMm), MAX_COST_POINTS),
-    rotate: Math.min(getAngleCost(error.rotationDeg), MAX_COST_POINTS),
-    tilt: Math.min(getAngleCost(error.tiltDeg), MAX_COST_POINTS),
+    slide: getLostPoints(slideMm, toleranceMm),
+    rotate: getAngleCost(error.rotationDeg),
+    tilt: getAngleCost(error.tiltDeg),
   };
 }
 
@@ -68,7 +68,10 @@ function chooseCorrection(error, target, previousAction) {
   }
   const costs = getActionCosts(error, target);
   const highestCost = Math.max(costs.slide, costs.rotate, costs.tilt);
-  if (costs[previousAction] > KEEP_ACTION_RATIO * highestCost) {
+  if (
+    costs[previousAction] >
+    KEEP_ACTION_RATIO * Math.min(highestCost, MAX_COST_POINTS)
+  ) {
     return previousAction;
   }
   return Object.keys(costs).find(action => costs[action] === highestCost);

@@ -79,7 +79,7 @@ export const PARASTERNAL_SHORT_AXIS_VIEWS = [
     shortName: 'PSAX mitral',
     windowId: 'parasternal',
     toleranceMm: 15,
-    toleranceDeg: 16,
+    toleranceDeg: 14,
     landmarks: [RIGHT_VENTRICLE, SEPTUM, LEFT_VENTRICLE, MITRAL_VALVE],
     requiredStructureIds: [
       'left-ventricle',
