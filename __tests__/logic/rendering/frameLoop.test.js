@@ -1,4 +1,5 @@
 import { createLabSession } from '../../../src/screens/ProbeLab/session/createLabSession';
+import { changeCase } from '../../../src/screens/ProbeLab/tools/cases/caseActions';
 import { createFrameLoop } from '../../../src/simulator/rendering/createFrameLoop';
 
 const DISPLAY_INTERVAL_MS = 1000 / 60;
@@ -61,6 +62,15 @@ describe('status', () => {
     runFrames(1);
     expect(session.getState().status).toBe('ready');
     expect(painters[1].caseId).toBe('mitral-stenosis');
+  });
+
+  test('is ready again after the case changes and changes back between two frames', () => {
+    const { session, runFrames } = createLoop();
+    runFrames(2);
+    changeCase(session, 'mitral-stenosis');
+    changeCase(session, 'normal');
+    runFrames(2);
+    expect(session.getState().status).toBe('ready');
   });
 
   test('returns to loading when a new GL context replaces a destroyed one', () => {

@@ -1,3 +1,4 @@
+import { MS_PER_S } from '../../calculation/units';
 import { isSpectralMode } from '../imaging/modes/modeSettings';
 import { createAdaptiveQuality } from './adaptiveQuality';
 
@@ -78,7 +79,7 @@ export function createFrameLoop({
     isSettling = painter.paintFrame(
       state,
       session.getTimeSeconds(),
-      elapsedMs / 1000,
+      elapsedMs / MS_PER_S,
     );
     pendingRepaintCount = Math.max(pendingRepaintCount - 1, 0);
     paintedState = state;
@@ -131,7 +132,7 @@ export function createFrameLoop({
   }
 
   function advanceImage(state, timeMs) {
-    const frameIntervalMs = 1000 / quality.getStep().framesPerSecond;
+    const frameIntervalMs = MS_PER_S / quality.getStep().framesPerSecond;
     if (timeMs - paintTimeMs < frameIntervalMs - FRAME_TOLERANCE_MS) {
       return;
     }
@@ -170,7 +171,7 @@ export function createFrameLoop({
   /** Returns whether another frame callback is needed even if the state stays the same. */
   function runFrame() {
     const state = session.getState();
-    if (painter?.caseId !== state.caseId) {
+    if (painter?.caseId !== state.caseId || state.status === 'loading') {
       loadCase(state);
       return true;
     }
