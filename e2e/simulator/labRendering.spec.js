@@ -31,7 +31,7 @@ import {
 } from '../support/glTrace';
 
 const TRACED_STATES = [
-  ...MODE_IDS.map(mode => ({ mode, hintArrow: { action: 'rotate', sign: 1 } })),
+  ...MODE_IDS.map(mode => ({ mode, hint: { action: 'rotate', sign: 1 } })),
   { mode: '2d', isSeeInside: true },
 ];
 

@@ -3,7 +3,7 @@ import { waitForGpu } from '../../dev/preview/waitForGpu';
 import { createInitialLabState } from '../../src/screens/ProbeLab/session/labState';
 import { createLabPainter } from '../../src/simulator/rendering/createLabPainter';
 import { parseModels } from '../../src/simulator/scene/parseModels';
-import { renderer } from '../simulatorHarness/page/context';
+import { encodeCanvas, renderer } from '../simulatorHarness/page/context';
 
 const FRAME_INTERVAL_SECONDS = 1 / 30;
 
@@ -114,5 +114,5 @@ export function renderMannequinPng({ width, height, ...changes }) {
     viewports: { mannequin: { x: 0, y: 0, width, height } },
     ...changes,
   });
-  return renderer.domElement.toDataURL('image/png').split(',')[1];
+  return encodeCanvas();
 }

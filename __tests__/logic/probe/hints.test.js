@@ -83,7 +83,10 @@ describe('wording', () => {
   });
 
   test('an angle hint names the control and its direction', () => {
-    expect(getHintAtOffset('plax', { tiltDeg: 15 }).controlText).toBe('Tilt −');
+    expect(getHintAtOffset('plax', { tiltDeg: 15 })).toMatchObject({
+      action: 'tilt',
+      sign: -1,
+    });
   });
 
   test('the larger of two angle errors is corrected first', () => {

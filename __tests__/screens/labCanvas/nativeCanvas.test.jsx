@@ -9,7 +9,7 @@ import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { MODEL_FILES } from '../../../scripts/labHarness/labFixtures';
 import { PlatformContext } from '../../../src/context/PlatformContext';
 import { waitForGpu } from '../../../src/platform/waitForGpu';
-import LabCanvas from '../../../src/screens/ProbeLab/canvas/LabCanvas';
+import { LabCanvas } from '../../../src/screens/ProbeLab/canvas/LabCanvas';
 import { createLabSession } from '../../../src/screens/ProbeLab/session/createLabSession';
 
 const VIEWPORTS = {

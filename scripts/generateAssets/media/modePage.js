@@ -18,7 +18,7 @@ import {
   convertPolarToImage,
   createSectorLayout,
 } from '../../../src/simulator/imaging/sectorGeometry';
-import { renderer } from '../../simulatorHarness/page/context';
+import { encodeCanvas, renderer } from '../../simulatorHarness/page/context';
 import { drawState } from '../../simulatorHarness/page/modes';
 
 const MARK_COLOR = '#e5e7eb';
@@ -131,5 +131,5 @@ export function renderFrame(request) {
     drawColourBox(state, layout);
     drawColourBar(state);
   }
-  return canvas.toDataURL('image/png').split(',')[1];
+  return encodeCanvas(canvas);
 }

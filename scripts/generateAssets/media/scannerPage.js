@@ -11,7 +11,11 @@ import {
   getEcgValue,
 } from '../../../src/simulator/physiology/cardiacCycle';
 import { MARKER_COLOR } from '../../../src/simulator/scene/sceneColors';
-import { drawRequest, renderer } from '../../simulatorHarness/page/context';
+import {
+  drawRequest,
+  encodeCanvas,
+  renderer,
+} from '../../simulatorHarness/page/context';
 
 const SCALE_COLOR = '#9ca3af';
 const ECG_COLOR = '#34d399';
@@ -103,5 +107,5 @@ export function renderFrame(request) {
     );
     drawEcg(getCaseCycle(request.caseId), request.timeSeconds);
   }
-  return canvas.toDataURL('image/png').split(',')[1];
+  return encodeCanvas(canvas);
 }

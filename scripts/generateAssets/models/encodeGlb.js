@@ -1,4 +1,4 @@
-import { Box3 } from 'three';
+import { Box3, MathUtils } from 'three';
 
 const GLB_MAGIC = 0x46546c67;
 const GLB_VERSION = 2;
@@ -21,8 +21,8 @@ function padToWord(buffer, fill) {
 const encodeWords = (...words) => Buffer.from(Uint32Array.from(words).buffer);
 const encodeChunk = (type, data) =>
   Buffer.concat([encodeWords(data.length, type), data]);
-const quantise = value =>
-  Math.round(INT8_MAXIMUM * Math.min(Math.max(value, -1), 1));
+const quantiseValue = value =>
+  Math.round(INT8_MAXIMUM * MathUtils.clamp(value, -1, 1));
 
 /**
  * Encodes geometry-only binary glTF. `meshes` maps a node name to
@@ -65,7 +65,7 @@ export function encodeGlb(meshes) {
     };
     for (const [name, values] of Object.entries(attributes)) {
       accessorByName[`_${name.toUpperCase()}`] = addAccessor(
-        Int8Array.from(values.flat(), quantise),
+        Int8Array.from(values.flat(), quantiseValue),
         { type: 'VEC4', count, normalized: true },
       );
     }

@@ -83,14 +83,15 @@ export async function extractSurface(grid, { triangleCount, normalWeight }) {
   const normals = points.map(point =>
     sampleNormal(grid, point, NORMAL_STEP_MM),
   );
-  const flatten = vectors => Float32Array.from(vectors.flatMap(v => [...v]));
+  const flattenVectors = vectors =>
+    Float32Array.from(vectors.flatMap(v => [...v]));
 
   await MeshoptSimplifier.ready;
   const [simplifiedIndices] = MeshoptSimplifier.simplifyWithAttributes(
     Uint32Array.from(indices),
-    flatten(points),
+    flattenVectors(points),
     3,
-    flatten(normals),
+    flattenVectors(normals),
     3,
     AXES.map(() => normalWeight),
     null,

@@ -12,15 +12,15 @@ import {
 } from '../../../src/simulator/probe/probeFrame';
 
 // Each residual is multiplied by its weight; 1 mm out of the plane has weight 1.
-const CENTRE_ELEVATION_WEIGHT = 2;
-const CENTRE_LATERAL_WEIGHT = 0.08;
+const CENTER_ELEVATION_WEIGHT = 2;
+const CENTER_LATERAL_WEIGHT = 0.08;
 const WINDOW_WEIGHT = 0.7;
 const CROSS_AXIS_WEIGHT = 40;
 const ROTATION_WEIGHT = 0.2;
 const EXCESS_TILT_WEIGHT = 2;
 
 // Leaves the learner room to overshoot before the control's limit.
-const COMFORTABLE_TILT_DEG = 35;
+const MAX_TARGET_TILT_DEG = 35;
 
 const SEARCH_STEPS = [8, 4, 2, 1, 0.5, 0.25, 0.1];
 const POSITION_KEYS = ['x', 'y'];
@@ -29,10 +29,10 @@ const SKIN_SEARCH_ITERATION_COUNT = 30;
 
 const frame = createProbeFrame();
 
-/** Where the line from `centre` through `window` crosses the skin. */
-function findSkinPoint({ window, centre }) {
+/** Where the line from `center` through `window` crosses the skin. */
+function findSkinPoint({ window, center }) {
   const point = new Vector3().copy(window);
-  const outward = point.clone().sub(centre).normalize();
+  const outward = point.clone().sub(center).normalize();
   for (
     let iteration = 0;
     iteration < SKIN_SEARCH_ITERATION_COUNT;
@@ -46,15 +46,15 @@ function findSkinPoint({ window, centre }) {
 
 function getCost(pose, plane, skinPoint) {
   updateProbeFrame(frame, pose);
-  const centre = convertBodyToImage(frame, plane.centre);
+  const center = convertBodyToImage(frame, plane.center);
   return Math.hypot(
-    CENTRE_ELEVATION_WEIGHT * centre.elevationMm,
-    CENTRE_LATERAL_WEIGHT * centre.x,
+    CENTER_ELEVATION_WEIGHT * center.elevationMm,
+    CENTER_LATERAL_WEIGHT * center.x,
     WINDOW_WEIGHT * skinPoint.distanceTo(pose.position),
     ROTATION_WEIGHT *
       getRotationDifferenceDeg(pose.rotationDeg, plane.rotationDeg),
     EXCESS_TILT_WEIGHT *
-      Math.max(Math.abs(pose.tiltDeg) - COMFORTABLE_TILT_DEG, 0),
+      Math.max(Math.abs(pose.tiltDeg) - MAX_TARGET_TILT_DEG, 0),
     plane.crossAxis ? CROSS_AXIS_WEIGHT * frame.marker.dot(plane.crossAxis) : 0,
     ...(plane.inPlane ?? []).map(
       point => convertBodyToImage(frame, point).elevationMm,

@@ -1,6 +1,6 @@
 // Each view's scan plane, in terms of the anatomy's landmarks.
 //   window       a point near the skin; the probe stays close to it
-//   centre       lies in the plane, as near the central beam as the window allows
+//   center       lies in the plane, as near the central beam as the window allows
 //   inPlane      other points that the plane passes through
 //   crossAxis    for a short axis: the direction that the marker is perpendicular to
 //   rotationDeg  the textbook marker position, towards which the fit is drawn
@@ -28,7 +28,7 @@ function getParasternalPlanes({ landmarks, flowAxes }) {
   return {
     plax: {
       window,
-      centre: mixPoints(landmarks.lvotCenter, landmarks.mitralLeafletTips, 0.7),
+      center: mixPoints(landmarks.lvotCenter, landmarks.mitralLeafletTips, 0.7),
       inPlane: [
         landmarks.aorticSinusCenter,
         mitralCenter,
@@ -39,14 +39,14 @@ function getParasternalPlanes({ landmarks, flowAxes }) {
     },
     'rv-inflow': {
       window: movePoint(window, 5, -3, 0),
-      centre: landmarks.tricuspidCenter,
+      center: landmarks.tricuspidCenter,
       inPlane: [landmarks.raCenter, landmarks.rvCenter],
       rotationDeg: 315,
       depthMm: 140,
     },
     'rv-outflow': {
       window,
-      centre: landmarks.pulmonaryCenter,
+      center: landmarks.pulmonaryCenter,
       inPlane: [
         landmarks.rightPulmonaryArtery,
         landmarks.leftPulmonaryArtery,
@@ -57,7 +57,7 @@ function getParasternalPlanes({ landmarks, flowAxes }) {
     },
     'psax-aortic': {
       ...shortAxis,
-      centre: mixPoints(
+      center: mixPoints(
         landmarks.aorticCenter,
         landmarks.aorticSinusCenter,
         0.68,
@@ -66,13 +66,13 @@ function getParasternalPlanes({ landmarks, flowAxes }) {
     },
     'psax-mitral': {
       ...shortAxis,
-      centre: landmarks.mitralLeafletTips,
+      center: landmarks.mitralLeafletTips,
     },
-    'psax-papillary': { ...shortAxis, centre: landmarks.lvMidLevel },
+    'psax-papillary': { ...shortAxis, center: landmarks.lvMidLevel },
     'psax-apical': {
       ...shortAxis,
       window: landmarks.lowParasternalWindow,
-      centre: mixPoints(landmarks.lvApicalLevel, lvApex, 0.2),
+      center: mixPoints(landmarks.lvApicalLevel, lvApex, 0.2),
       depthMm: 120,
     },
   };
@@ -91,31 +91,31 @@ function getApicalPlanes({ landmarks }) {
   return {
     'apical-4-chamber': {
       ...apical,
-      centre: moveBehind(mixPoints(mitralCenter, tricuspidCenter, 0.2)),
+      center: moveBehind(mixPoints(mitralCenter, tricuspidCenter, 0.2)),
       inPlane: [lvApex, moveBehind(mitralCenter), moveBehind(tricuspidCenter)],
       rotationDeg: 75,
     },
     'apical-5-chamber': {
       ...apical,
-      centre: mixPoints(landmarks.aorticCenter, mitralCenter, 0.1),
+      center: mixPoints(landmarks.aorticCenter, mitralCenter, 0.1),
       rotationDeg: 70,
     },
     'apical-2-chamber': {
       ...apical,
-      centre: mitralCenter,
+      center: mitralCenter,
       inPlane: [lvApex],
       rotationDeg: 12,
     },
     'apical-3-chamber': {
       ...apical,
-      centre: mixPoints(mitralCenter, landmarks.aorticCenter, 0.2),
+      center: mixPoints(mitralCenter, landmarks.aorticCenter, 0.2),
       inPlane: [lvApex, mitralCenter, landmarks.aorticCenter],
       rotationDeg: 315,
     },
     'apical-rv-focused': {
       ...apical,
       window: movePoint(window, 10, 4, -10),
-      centre: moveBehind(tricuspidCenter),
+      center: moveBehind(tricuspidCenter),
       inPlane: [lvApex, landmarks.tricuspidAnnulusLateral],
       rotationDeg: 75,
     },
@@ -126,7 +126,7 @@ function getSubcostalPlane({ landmarks }) {
   const { subcostalWindow, tricuspidCenter } = landmarks;
   return {
     window: subcostalWindow,
-    centre: mixPoints(tricuspidCenter, landmarks.lvCenter, 0.6),
+    center: mixPoints(tricuspidCenter, landmarks.lvCenter, 0.6),
     inPlane: [
       landmarks.laCenter,
       landmarks.mitralCenter,
@@ -142,14 +142,14 @@ function getVesselPlanes({ landmarks }) {
   return {
     'subcostal-ivc': {
       window: landmarks.subcostalWindow,
-      centre: landmarks.ivcHepatic,
+      center: landmarks.ivcHepatic,
       inPlane: [landmarks.ivcJunction, landmarks.ivcDistal],
       rotationDeg: 0,
       depthMm: 160,
     },
     'abdominal-aorta': {
       window: landmarks.abdominalWindow,
-      centre: landmarks.infrarenalAorta,
+      center: landmarks.infrarenalAorta,
       inPlane: [
         landmarks.abdominalAortaProximal,
         landmarks.abdominalAortaDistal,
@@ -159,7 +159,7 @@ function getVesselPlanes({ landmarks }) {
     },
     suprasternal: {
       window: landmarks.suprasternalWindow,
-      centre: landmarks.aorticArch,
+      center: landmarks.aorticArch,
       inPlane: [
         landmarks.ascendingAorta,
         landmarks.proximalDescendingAorta,

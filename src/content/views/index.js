@@ -25,7 +25,7 @@ const DEFINITIONS = [
 const TARGET_POSES = targetPosesSchema.parse(targetPoses);
 const targetCache = new Map();
 
-export function getWindow(windowId) {
+function getWindow(windowId) {
   return WINDOWS.find(({ id }) => id === windowId);
 }
 

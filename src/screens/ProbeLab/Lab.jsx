@@ -13,7 +13,7 @@ import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { selectPreferences } from '../../redux/features/preferencesSlice';
 import { THEMES } from '../../theme/themes';
-import LabCanvas from './canvas/LabCanvas';
+import { LabCanvas } from './canvas/LabCanvas';
 import { LabFailure } from './LabFailure';
 import { LabWorkspace } from './LabWorkspace';
 import { selectHasGuidance } from './session/labSelectors';

@@ -37,12 +37,9 @@ const KEEP_BEARING_DEG = 35;
 // Near a half turn either direction is as short, so the previous one is kept.
 const KEEP_TURN_DEG = 165;
 
-const CONTROL_NAMES = { rotate: 'Rotation', tilt: 'Tilt', rock: 'Rock' };
-
 const HOLD_HINT = {
   action: 'hold',
   text: 'Hold it there',
-  controlText: null,
   sign: 0,
   slideDirection: null,
 };
@@ -121,7 +118,6 @@ function createSlideHint({ position }, target, previousHint) {
   return {
     action: 'slide',
     text: describeSlide(bearingDeg, position),
-    controlText: null,
     sign: 0,
     slideDirection: { x: Math.sin(bearingRad), y: Math.cos(bearingRad) },
   };
@@ -132,7 +128,6 @@ function createAngleHint(action, signedErrorDeg, describe) {
   return {
     action,
     text: describe(sign),
-    controlText: `${CONTROL_NAMES[action]} ${sign > 0 ? '+' : '−'}`,
     sign,
     slideDirection: null,
   };

@@ -8,14 +8,14 @@ import { getSkinNormal } from './skinSurface';
 // peakWeight is an anchor's weight at its centre; the skin normal has weight 1.
 const ANCHORS = Object.values({
   parasternal: {
-    centre: new Vector3(28, 58, -6),
+    center: new Vector3(28, 58, -6),
     sigmaMm: 40,
     peakWeight: 3,
     axis: new Vector3(0.06, -0.35, -0.93),
     indentationMm: 3,
   },
   apical: {
-    centre: new Vector3(109, -19, -30),
+    center: new Vector3(109, -19, -30),
     sigmaMm: 40,
     peakWeight: 3,
     axis: new Vector3(-0.76, 0.5, -0.42),
@@ -23,21 +23,21 @@ const ANCHORS = Object.values({
   },
   // Lateral to the apex the beam swings across to the right ventricle.
   lateralApical: {
-    centre: new Vector3(120, -14, -41),
+    center: new Vector3(120, -14, -41),
     sigmaMm: 7,
     peakWeight: 3,
     axis: new Vector3(-0.98, 0.2, 0.02),
     indentationMm: 8,
   },
   subcostal: {
-    centre: new Vector3(-7, -54, -4),
+    center: new Vector3(-7, -54, -4),
     sigmaMm: 26,
     peakWeight: 3,
     axis: new Vector3(0.46, 0.4, -0.79),
     indentationMm: 8,
   },
   abdominal: {
-    centre: new Vector3(7, -120, -4),
+    center: new Vector3(7, -120, -4),
     sigmaMm: 24,
     peakWeight: 3,
     axis: new Vector3(0, -0.12, -0.99),
@@ -45,7 +45,7 @@ const ANCHORS = Object.values({
   },
   // The notch's normal changes quickly, so this anchor outweighs it.
   suprasternal: {
-    centre: new Vector3(4, 163, -67),
+    center: new Vector3(4, 163, -67),
     sigmaMm: 25,
     peakWeight: 12,
     axis: new Vector3(0.05, -0.81, -0.58),
@@ -59,10 +59,10 @@ export function updateNeutralAxis(frame, position) {
   frame.neutralAxis.copy(frame.skinNormal).negate();
   let totalWeight = 1;
   let weightedIndentationMm = 0;
-  for (const { centre, sigmaMm, peakWeight, axis, indentationMm } of ANCHORS) {
+  for (const { center, sigmaMm, peakWeight, axis, indentationMm } of ANCHORS) {
     const weight =
       peakWeight *
-      Math.exp(-centre.distanceToSquared(position) / (2 * sigmaMm ** 2));
+      Math.exp(-center.distanceToSquared(position) / (2 * sigmaMm ** 2));
     frame.neutralAxis.addScaledVector(axis, weight);
     weightedIndentationMm += weight * indentationMm;
     totalWeight += weight;

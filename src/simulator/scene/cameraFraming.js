@@ -4,6 +4,7 @@
 // 90 from the patient's left; a positive elevation is from the head.
 import { MathUtils, PerspectiveCamera, Vector3 } from 'three';
 import { getViewTarget } from '../../content/views';
+import { memoize } from '../../utils/memoize';
 import { getProbeFrame } from '../probe/probeFrame';
 
 const { degToRad, radToDeg } = MathUtils;
@@ -42,8 +43,6 @@ const PROBE_MARGIN_MM = 20;
 /** The framing widens in steps, so that the camera is still during most of a drag. */
 const RADIUS_STEP_MM = 35;
 
-const planeFramings = new WeakMap();
-
 function createPlaneFraming({ pose, depthMm }) {
   const { origin, beam, elevation } = getProbeFrame(pose);
   const direction = elevation
@@ -60,12 +59,7 @@ function createPlaneFraming({ pose, depthMm }) {
   };
 }
 
-function getPlaneFraming(target) {
-  if (!planeFramings.has(target)) {
-    planeFramings.set(target, createPlaneFraming(target));
-  }
-  return planeFramings.get(target);
-}
+const getPlaneFraming = memoize(createPlaneFraming);
 
 function getInsideRadiusMm(focus, { x, y, z }) {
   const probeDistanceMm = Math.hypot(x - focus.x, y - focus.y, z - focus.z);

@@ -77,8 +77,8 @@ export function createProbeModel(models) {
   const direction = new Vector3();
   const normal = new Vector3();
 
-  function updateArrow({ hintArrow, pose }, probeFrame, camera) {
-    const { action, sign } = hintArrow;
+  function updateArrow({ hint, pose }, probeFrame, camera) {
+    const { action, sign } = hint;
     arrowUniforms.uIsCurved.value = action === 'rotate';
     if (action === 'rotate') {
       normal.copy(probeFrame.neutralAxis).multiplyScalar(sign);
@@ -86,7 +86,7 @@ export function createProbeModel(models) {
       orientMesh(arrow, pose.position, direction, normal);
       return;
     }
-    getHintArrowDirection(hintArrow, probeFrame, direction);
+    getHintArrowDirection(hint, probeFrame, direction);
     origin.copy(pose.position);
     if (action === 'slide') {
       origin.addScaledVector(direction, SLIDE_ARROW_OFFSET_MM);
@@ -122,8 +122,7 @@ export function createProbeModel(models) {
     ring.visible = !state.isSeeInside;
     pointer.visible = !state.isSeeInside;
 
-    arrow.visible =
-      Boolean(state.hintArrow) && state.hintArrow.action !== 'hold';
+    arrow.visible = Boolean(state.hint) && state.hint.action !== 'hold';
     if (arrow.visible) {
       updateArrow(state, probeFrame, camera);
       const cycle = (2 * Math.PI * timeSeconds) / ARROW_PERIOD_SECONDS;

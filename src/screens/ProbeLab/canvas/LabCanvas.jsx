@@ -59,7 +59,7 @@ class CanvasBoundary extends Component {
  * the session's `viewports`. Mount it only while its screen is focused, because
  * a hidden tab would keep rendering, and with a new key to retry after an error.
  */
-function LabCanvas({ session }) {
+function LabCanvasView({ session }) {
   return (
     <View style={styles.canvas}>
       <CanvasBoundary session={session}>
@@ -73,4 +73,4 @@ const styles = StyleSheet.create({
   canvas: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });
 
-export default memo(LabCanvas);
+export const LabCanvas = memo(LabCanvasView);

@@ -50,7 +50,7 @@ export function createInitialLabState() {
     isOrbiting: false,
     cameraOrbit: null,
     hint: null,
-    hintArrow: null,
+
     isReducedMotion: false,
     /** Rectangles in points from the canvas's top-left corner; the renderer skips a null one. */
     viewports: { sector: null, mannequin: null },

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { getHint } from '../../../simulator/probe/hints';
 import { selectTarget } from './labSelectors';
 
-/** Keeps the session's `hint` and `hintArrow` in step with its pose; both are null unless `isEnabled`. */
+/** Keeps the session's `hint` in step with its pose; it is null unless `isEnabled`. */
 export function useHintUpdates(session, isEnabled) {
   useEffect(() => {
     if (!isEnabled) {
@@ -22,7 +22,7 @@ export function useHintUpdates(session, isEnabled) {
       previousPose = state.pose;
       previousTarget = target;
       if (hint !== state.hint) {
-        session.setState({ hint, hintArrow: hint });
+        session.setState({ hint });
       }
     }
 
@@ -30,7 +30,7 @@ export function useHintUpdates(session, isEnabled) {
     updateHint();
     return () => {
       unsubscribe();
-      session.setState({ hint: null, hintArrow: null });
+      session.setState({ hint: null });
     };
   }, [session, isEnabled]);
 }
