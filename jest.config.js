@@ -23,6 +23,8 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 
 const sharedOptions = {
   transform: {
+    '/node_modules/three/.*\\.js$':
+      '<rootDir>/__tests__/support/esbuildTransformer.js',
     '\\.m?[jt]sx?$': BABEL_TRANSFORM,
     '\\.(bin|glb|jpg|mp4|png|ttf)$': ASSET_TRANSFORM,
   },
@@ -30,6 +32,8 @@ const sharedOptions = {
     `/node_modules/(?!(${TRANSFORMED_PACKAGE_PREFIXES.join('|')}))`,
     '/node_modules/@react-native/babel-preset/',
   ],
+  // A global is slow to reach inside Jest's sandbox, and the simulator's curves use Math heavily.
+  sandboxInjectedGlobals: ['Math'],
   modulePathIgnorePatterns: ['<rootDir>/dev/dist/'],
 };
 
