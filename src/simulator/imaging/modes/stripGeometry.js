@@ -7,7 +7,7 @@ const NOMINAL_STRIP_WIDTH_MM = 150;
 const REFERENCE_HEIGHT_FRACTION = 0.4;
 const REFERENCE_WIDTH_FRACTION = 0.34;
 // A viewport wider than this has the reference sector beside the strip instead of above it.
-const SIDE_BY_SIDE_ASPECT = 1.9;
+const SIDE_BY_SIDE_ASPECT = 1.65;
 /** Width in points of the margin, right of the strip, that holds the scale's numbers. */
 const STRIP_AXIS_WIDTH = 40;
 const STRIP_MARGIN = 8;

@@ -16,7 +16,7 @@ import { CalliperReadout } from './results/CalliperReadout';
 import { Report } from './results/Report';
 import { ReportButton } from './results/ReportButton';
 
-/** In a shorter window the scrubber is hidden while measuring, to enlarge the image. */
+/** In a shorter window the scrubber beneath the image is hidden while measuring, to enlarge the image. */
 const MIN_SCRUBBER_WINDOW_HEIGHT = 720;
 /** Beneath the image the readout scrolls in a constant height, so that the image never moves under a finger. */
 const READOUT_HEIGHT = 112;
@@ -41,9 +41,9 @@ export function FrozenPanel({ isSideBySide, readout = <CalliperReadout /> }) {
         alwaysBounceVertical={false}
         contentContainerStyle={!isMeasuring && tw`pb-1.5`}
       >
-        {(!isMeasuring || height >= MIN_SCRUBBER_WINDOW_HEIGHT) && (
-          <CineScrubber />
-        )}
+        {(!isMeasuring ||
+          isSideBySide ||
+          height >= MIN_SCRUBBER_WINDOW_HEIGHT) && <CineScrubber />}
         {!hasStrip && <MomentSteps />}
         {isMeasuring && (
           <>
