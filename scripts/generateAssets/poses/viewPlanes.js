@@ -50,7 +50,7 @@ function getParasternalPlanes({ landmarks, flowAxes }) {
       inPlane: [
         landmarks.rightPulmonaryArtery,
         landmarks.leftPulmonaryArtery,
-        mixPoints(landmarks.rvotCenter, landmarks.lvMidLevel, 0.31),
+        mixPoints(landmarks.rvotCenter, landmarks.lvMidLevel, 0.5),
       ],
       rotationDeg: 330,
       depthMm: 130,

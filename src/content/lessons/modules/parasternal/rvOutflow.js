@@ -29,7 +29,7 @@ export const RV_OUTFLOW_LESSON = {
       picture: { viewId: 'rv-outflow' },
       paragraphs: [
         'The **outflow tract (RVOT)** is just under the chest wall. Blood passes through the thin **pulmonary valve** and dives down the right of the screen in the **main pulmonary artery**.',
-        'The grey mass on the left is the wall of the left ventricle, which the plane grazes. That is expected.',
+        'The left ventricle lies on the left, cut obliquely, so its wall looks thick and a papillary muscle seems to float in it. Measure nothing there.',
       ],
     },
     createQuiz({
