@@ -13,7 +13,8 @@ import { ModuleCard } from './list/ModuleCard';
 import { LessonPlayer } from './player/LessonPlayer';
 import { PaneHeader } from './player/PaneHeader';
 
-const INITIAL_MODULE_COUNT = 2;
+/** With the overview, the first module fills a phone's screen. */
+const INITIAL_MODULE_COUNT = 1;
 
 function DetailPane({ lesson, onOpenLesson }) {
   if (!lesson) {
