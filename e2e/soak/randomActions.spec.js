@@ -5,6 +5,7 @@ import { dragFinger } from '../support/touch';
 
 const SEED = Number(process.env.SOAK_SEED ?? 1);
 const ACTION_COUNT = 2000;
+const CONTROLS_TIMEOUT_MS = 30_000;
 const SCROLL_DISTANCE = 900;
 const TYPED_TEXTS = [
   '',
@@ -58,8 +59,18 @@ function installSoakHooks() {
     };
 }
 
+/** A sheet that is still sliding in has no control on screen. */
+async function waitForControls(page) {
+  let controls;
+  await expect(async () => {
+    controls = await listReachableControls(page);
+    expect(controls).not.toHaveLength(0);
+  }).toPass({ timeout: CONTROLS_TIMEOUT_MS });
+  return controls;
+}
+
 async function tapRandomControl(page) {
-  const { center, isInput } = pickRandomItem(await listReachableControls(page));
+  const { center, isInput } = pickRandomItem(await waitForControls(page));
   await page.touchscreen.tap(center.x, center.y);
   if (isInput) {
     await page.keyboard.press('ControlOrMeta+A');
