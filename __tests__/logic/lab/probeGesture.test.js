@@ -89,3 +89,9 @@ test('while orbiting, a drag turns the camera and leaves the probe', () => {
   expect(session.getState().cameraOrbit).not.toBeNull();
   expect(getPose()).toBe(START_POSE);
 });
+
+test('a drag before the mannequin has been measured leaves the pose alone', () => {
+  const { drag, getPose } = startGesture({ viewport: null });
+  drag(10, 0);
+  expect(getPose()).toEqual(START_POSE);
+});

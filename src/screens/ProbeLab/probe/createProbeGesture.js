@@ -27,7 +27,7 @@ function getTailDirection(state) {
  * `isOrbiting`), a two-finger twist rotates it, and a two-finger drag moves its tail.
  */
 export function createProbeGesture(session) {
-  const tailDirection = getTailDirection(session.getState());
+  let tailDirection = null;
   // 'slide' -> 'undecided' (a second finger has landed) -> 'twist' or 'tilt'.
   let phase = 'slide';
   let pendingTwistDeg = 0;
@@ -45,6 +45,7 @@ export function createProbeGesture(session) {
   }
 
   function tiltProbe(delta) {
+    tailDirection ??= getTailDirection(session.getState());
     const tailPoints = delta.x * tailDirection.x + delta.y * tailDirection.y;
     if (phase === 'tilt') {
       const { tiltDeg } = session.getState().pose;
@@ -64,7 +65,8 @@ export function createProbeGesture(session) {
     /** `delta` is the movement in points since the last call. */
     handleDrag({ delta, speedPointsPerSecond, pointerCount }) {
       const state = session.getState();
-      if (delta.x === 0 && delta.y === 0) {
+      // A finger can land on a newly mounted mannequin before its viewport has been measured.
+      if (!state.viewports.mannequin || (delta.x === 0 && delta.y === 0)) {
         return;
       }
       if (pointerCount > 1) {
