@@ -124,6 +124,7 @@ test('2,000 random actions cause no error, and storage then equals memory', asyn
     'console',
     message => message.type() === 'error' && errors.push(message.text()),
   );
+  page.on('pageerror', error => errors.push(error.stack));
   await page.addInitScript(installSoakHooks);
   await openApp();
   await page.getByTestId('tab-probe-lab').waitFor();

@@ -7,7 +7,7 @@ export const test = baseTest.extend({
   /** `openApp({ storage, query })` opens the preview as a user who has accepted the disclaimer. */
   openApp: async ({ page }, provide) => {
     const pageErrors = [];
-    page.on('pageerror', error => pageErrors.push(error.message));
+    page.on('pageerror', error => pageErrors.push(error.stack));
     await provide(({ storage, query = '' } = {}) =>
       openApp(page, `${process.env.PREVIEW_URL}/${query}`, storage),
     );

@@ -1,5 +1,8 @@
-import { render, screen } from '@testing-library/react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { act, render, screen } from '@testing-library/react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+} from 'react-native-gesture-handler';
 import { createLabSession } from '../../../src/screens/ProbeLab/session/createLabSession';
 import { LabSessionContext } from '../../../src/screens/ProbeLab/session/LabSessionContext';
 import { SteeringLayer } from '../../../src/screens/ProbeLab/tools/modes/SteeringLayer';
@@ -16,13 +19,18 @@ const LAYOUT = {
 
 /** The fake canvas never becomes ready, so the app itself never mounts this layer under Jest. */
 function renderLayer(mode) {
-  render(
+  const session = createLabSession({ mode, hasSteered: true });
+  const wrapper = ({ children }) => (
     <GestureHandlerRootView>
-      <LabSessionContext value={createLabSession({ mode, hasSteered: true })}>
-        <SteeringLayer layout={LAYOUT} />
-      </LabSessionContext>
-    </GestureHandlerRootView>,
+      <LabSessionContext value={session}>{children}</LabSessionContext>
+    </GestureHandlerRootView>
   );
+  render(<SteeringLayer layout={LAYOUT} />, { wrapper });
+}
+
+function getPanHandlers() {
+  const { gesture } = screen.UNSAFE_getByType(GestureDetector).props;
+  return gesture.toGestureArray()[0].handlers;
 }
 
 test.each([
@@ -58,4 +66,19 @@ test('a screen reader narrows the colour box no further than 12°', () => {
   renderLayer('colour');
   adjustValue('box-width', -20);
   expect(getValueText('box-width')).toBe('12°');
+});
+
+test('a drag keeps steering when the layout changes under the finger', () => {
+  renderLayer('cw');
+  getPanHandlers().onBegin({ x: 180, y: 120 });
+  screen.rerender(<SteeringLayer layout={{ ...LAYOUT, pointsPerMm: 2 }} />);
+  act(() =>
+    getPanHandlers().onChange({
+      changeX: 40,
+      changeY: 0,
+      velocityX: 900,
+      velocityY: 0,
+    }),
+  );
+  expect(getValueText('cursor-angle')).toMatch('right of centre');
 });

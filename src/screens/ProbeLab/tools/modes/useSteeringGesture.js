@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { isStripMode } from '../../../../simulator/imaging/modes/modeSettings';
 import {
@@ -37,19 +37,22 @@ function getMmPerPoint(state, layout, { velocityX, velocityY }) {
     : mmPerPoint;
 }
 
-function createGesture(session, layout, hasStrip) {
-  let applyDrag = null;
+function createGesture({ session, layout, hasStrip, dragActionRef }) {
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(ACTIVATION_DISTANCE_POINTS)
     .onBegin(event => {
-      applyDrag = chooseDragAction(session.getState(), layout, event);
+      dragActionRef.current = chooseDragAction(
+        session.getState(),
+        layout,
+        event,
+      );
     })
     .onChange(event => {
       const state = session.getState();
       const mmPerPoint = getMmPerPoint(state, layout, event);
       session.setState({
-        ...applyDrag(state, {
+        ...dragActionRef.current(state, {
           x: event.changeX * mmPerPoint,
           y: event.changeY * mmPerPoint,
         }),
@@ -76,8 +79,10 @@ function createGesture(session, layout, hasStrip) {
  */
 export function useSteeringGesture(layout, hasStrip) {
   const session = useLabSession();
+  // A change of layout replaces the gesture's callbacks, which can happen in the middle of a drag.
+  const dragActionRef = useRef(null);
   return useMemo(
-    () => createGesture(session, layout, hasStrip),
+    () => createGesture({ session, layout, hasStrip, dragActionRef }),
     [session, layout, hasStrip],
   );
 }
