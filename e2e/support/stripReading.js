@@ -132,3 +132,9 @@ export const SYSTOLE = ['qrsOnset', 'inflowOpening'];
 export const EARLY_DIASTOLE = ['inflowOpening', 'atrialOnset'];
 export const ATRIAL_SYSTOLE = ['atrialOnset', 'cycleEnd'];
 export const DIASTOLE = ['outflowClosure', 'cycleEnd'];
+
+export const setScale = (state, scaleMps, baselineShift = 0) => ({
+  ...state,
+  scalesMps: { [state.mode]: scaleMps },
+  baselineShifts: { [state.mode]: baselineShift },
+});
