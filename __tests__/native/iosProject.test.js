@@ -62,3 +62,9 @@ test('every font of the theme is embedded', () => {
     Object.values(FONT_FAMILIES).map(family => `${family}.ttf`),
   );
 });
+
+test('the build writes a source map, which keeps debug information out of the bytecode', () => {
+  expect(readFileSync('ios/.xcode.env', 'utf8')).toMatch(
+    /^export SOURCEMAP_FILE=/m,
+  );
+});
