@@ -1,3 +1,4 @@
+import { parseQuery } from './parseQuery';
 import { SYNONYM_GROUPS } from './synonyms';
 import { tokenizeText } from './tokenize';
 
@@ -6,6 +7,8 @@ const PHRASE_SCORES = { exact: 1000, namePrefix: 3, prefix: 2 };
 const FIELD_SCORES = { name: 12, aliases: 8, keywords: 4 };
 const FIELD_NAMES = Object.keys(FIELD_SCORES);
 const MIN_TYPO_WORD_LENGTH = 5;
+/** A word this short is an abbreviation before it is a prefix: "AS" is not "ASE". */
+const MAX_ABBREVIATION_LENGTH = 2;
 
 /** Delimits every word, so that `includes` can match at word boundaries. */
 const joinWords = words => ` ${words.join(' ')} `;
@@ -36,18 +39,18 @@ export function createSearchIndex(items, getFields) {
       phrases: joinWords(phrases.map(words => words.join(''))),
       name: joinWithSynonyms(phrases[0]),
       aliases: joinWithSynonyms(phrases.slice(1).flat()),
-      keywords: joinWords(tokenizeText(keywords.join(' '))),
+      keywords: joinWithSynonyms(tokenizeText(keywords.join(' '))),
     };
   });
 }
 
 /** Matches the query without its separators, so "dpdt" finds "dP/dt". */
-function scorePhrase({ phrases }, phrase) {
+function scorePhrase({ phrases }, phrase, isPrefixAllowed) {
   if (phrases.includes(` ${phrase} `)) {
     return PHRASE_SCORES.exact;
   }
   const index = phrases.indexOf(` ${phrase}`);
-  if (index === -1) {
+  if (index === -1 || !isPrefixAllowed) {
     return 0;
   }
   return index === 0 ? PHRASE_SCORES.namePrefix : PHRASE_SCORES.prefix;
@@ -76,13 +79,29 @@ function createTypoPattern(word) {
   return new RegExp(` (?:${variants.join('|')})`);
 }
 
-function createExactScorer(word) {
-  return entry => scoreWord(entry, word);
+function createPrefixScorer(term) {
+  return entry => scoreWord(entry, term);
+}
+
+function scoreWholeTerm(entry, term) {
+  const text = ` ${term} `;
+  return (
+    FIELD_SCORES[FIELD_NAMES.find(name => entry[name].includes(text))] ?? 0
+  );
+}
+
+const endsInAbbreviation = term =>
+  term.split(' ').pop().length <= MAX_ABBREVIATION_LENGTH;
+
+function createTermScorer(term) {
+  return endsInAbbreviation(term)
+    ? entry => scoreWholeTerm(entry, term)
+    : createPrefixScorer(term);
 }
 
 function createTypoScorer(word) {
   if (word.length < MIN_TYPO_WORD_LENGTH) {
-    return createExactScorer(word);
+    return createPrefixScorer(word);
   }
   const pattern = createTypoPattern(word);
   return entry =>
@@ -103,12 +122,12 @@ function scoreAllWords(entry, scorers) {
 }
 
 /** Buckets items by score, which is stable and linear in the number of items. */
-function rankItems(searchIndex, words, createScorer) {
-  const phrase = words.join('');
-  const scorers = words.map(createScorer);
+function rankItems(searchIndex, phrase, { scorers, isPrefixAllowed }) {
   const itemsByScore = new Map();
   for (const entry of searchIndex) {
-    const score = scorePhrase(entry, phrase) + scoreAllWords(entry, scorers);
+    const score =
+      scorePhrase(entry, phrase, isPrefixAllowed) +
+      scoreAllWords(entry, scorers);
     if (score > 0) {
       const items = itemsByScore.get(score) ?? [];
       items.push(entry.item);
@@ -120,21 +139,37 @@ function rankItems(searchIndex, words, createScorer) {
     .flatMap(score => itemsByScore.get(score));
 }
 
+/** The ways to match a query, strictest first: as typed, by word prefixes, then with typos. */
+function createMatchers(terms, looseTerms) {
+  return [
+    {
+      scorers: terms.map(createTermScorer),
+      isPrefixAllowed: !endsInAbbreviation(terms.join(' ')),
+    },
+    { scorers: looseTerms.map(createPrefixScorer), isPrefixAllowed: true },
+    { scorers: looseTerms.map(createTypoScorer), isPrefixAllowed: true },
+  ];
+}
+
 /**
- * Returns the matching items, best first; ties keep their content order.
- * A blank query returns every item. Typos are tolerated only when nothing
- * matches as typed.
+ * Returns the items of the strictest matcher that finds any, best first; ties
+ * keep their content order. A blank query returns every item.
  */
 export function searchItems(searchIndex, query) {
   if (query.trim() === '') {
     return searchIndex.map(({ item }) => item);
   }
-  const words = tokenizeText(query);
-  if (words.length === 0) {
+  const { phrase, terms, looseTerms } = parseQuery(query);
+  if (phrase === '') {
     return [];
   }
-  const items = rankItems(searchIndex, words, createExactScorer);
-  return items.length > 0
-    ? items
-    : rankItems(searchIndex, words, createTypoScorer);
+  const matchers = createMatchers(terms, looseTerms);
+  // The first keystroke is a prefix, never an abbreviation.
+  for (const matcher of phrase.length > 1 ? matchers : matchers.slice(1)) {
+    const items = rankItems(searchIndex, phrase, matcher);
+    if (items.length > 0) {
+      return items;
+    }
+  }
+  return [];
 }

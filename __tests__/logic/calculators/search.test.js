@@ -28,6 +28,9 @@ test.each([
   ['dpdt', 'lv-pressure-rise-rate'],
   ['qp qs', 'shunt-ratio'],
   ['remodeling', 'relative-wall-thickness'],
+  ['P1/2t', 'mitral-valve-area-pressure-half-time'],
+  ['DSI', 'aortic-dimensionless-index'],
+  ['AVA calculator', 'aortic-valve-area-vti'],
   ['bernouli', 'bernoulli-gradient'],
   ['teicholz', 'lv-ejection-fraction-teichholz'],
   ['wilknis', 'wilkins-score'],
@@ -55,7 +58,7 @@ test('a blank query returns everything', () => {
   expect(findIds(' ')).toHaveLength(70);
 });
 
-test.each(['xylophone', 'ava xylophone', '(*', '心臓'])(
+test.each(['xylophone', 'ava xylophone', '(*', '/', 's/d', '心臓'])(
   '%j finds nothing',
   query => {
     expect(findIds(query)).toEqual([]);

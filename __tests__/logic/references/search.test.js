@@ -24,20 +24,47 @@ test.each([
   ['diastolic dysfunction', 'diastolic-grading'],
   ["bull's eye", 'lv-segments'],
   ['coronary', 'lv-segments'],
+  ["E/e' ratio", 'average-e-e-prime-ratio'],
+  ['t', 'tapse'],
+  ['sPAP', 'rv-systolic-pressure'],
+  ['PWT', 'lv-posterior-wall-thickness'],
+  ['TR max PG', 'tr-peak-velocity'],
+  ['normal EF', 'lv-ejection-fraction'],
+  ['LV/RV', 'rv-lv-basal-diameter-ratio'],
 ])('"%s" ranks %s first', (query, expectedId) => {
   expect(findIds(query)[0]).toBe(expectedId);
 });
 
-test.each(["e/e'", 'E/e′', 'e/e'])(
-  '"%s" ranks the three mitral E/e′ ratios first',
+test.each(["e/e'", 'E/e′', 'e/e', 'E / e', 'e:e'])(
+  '"%s" finds only the E/e′ ratios, the mitral ones first',
   query => {
-    expect(findIds(query).slice(0, 3).sort()).toEqual([
+    expect(findIds(query)).toEqual([
       'average-e-e-prime-ratio',
-      'lateral-e-e-prime-ratio',
       'septal-e-e-prime-ratio',
+      'lateral-e-e-prime-ratio',
+      'tricuspid-e-e-prime-ratio',
     ]);
   },
 );
+
+test.each([
+  ['AS', 'aortic-stenosis'],
+  ['CO', 'cardiac-output'],
+  ["s'", 'rv-systolic-velocity'],
+  ['S/D', 'pulmonary-vein-s-d-ratio'],
+])(
+  'the abbreviation "%s" finds %s, and no word that it begins',
+  (query, expectedId) => {
+    expect(findIds(query)).toEqual([expectedId]);
+  },
+);
+
+test('two letters that abbreviate nothing match as a prefix', () => {
+  expect(findIds('ej')).toEqual([
+    'lv-ejection-fraction',
+    'rv-ejection-fraction',
+  ]);
+});
 
 test('a parameter name finds the severity tables that grade it', () => {
   expect(findIds('vena contracta')).toEqual([

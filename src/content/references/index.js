@@ -39,7 +39,7 @@ export function getRelatedReferences(calculatorId) {
 
 /** The `getFields` argument of `createSearchIndex`. */
 export function getReferenceSearchFields(reference) {
-  const { name, aliases, groupId, parameters = [] } = reference;
+  const { name, aliases, groupId, unit, parameters = [] } = reference;
   const group = REFERENCE_GROUPS.find(({ id }) => id === groupId);
   return {
     name,
@@ -47,6 +47,7 @@ export function getReferenceSearchFields(reference) {
     keywords: [
       group.title,
       getAttribution(reference),
+      unit === '' ? 'ratio' : '',
       ...parameters.map(parameter => parameter.name),
     ],
   };

@@ -4,7 +4,7 @@ export const DIASTOLE_CALCULATORS = [
   {
     id: 'mitral-e-a-ratio',
     name: 'Mitral E/A ratio',
-    aliases: ['E/A', 'mitral inflow', 'diastolic function'],
+    aliases: ['E/A', 'mitral inflow', 'diastolic function', 'diastology'],
     inputs: ['eVelocity', 'aVelocity'],
     formulaTemplate: '{eVelocity} ÷ {aVelocity}',
     calculate: ({ eVelocity, aVelocity }) => eVelocity / aVelocity,
@@ -55,6 +55,9 @@ export const DIASTOLE_CALCULATORS = [
       'E/Ea',
       'filling pressure',
       'diastolic function',
+      'TDI',
+      'diastology',
+      'HFpEF',
     ],
     inputs: ['eVelocity', 'septalEPrime', 'lateralEPrime'],
     formulaTemplate: '{eVelocity} ÷ (({septalEPrime} + {lateralEPrime}) ÷ 2)',

@@ -102,7 +102,7 @@ export const AORTIC_STENOSIS_CALCULATORS = [
   {
     id: 'aortic-dimensionless-index',
     name: 'Aortic dimensionless index',
-    aliases: ['DI', 'DVI', 'velocity ratio', 'Doppler velocity index'],
+    aliases: ['DI', 'DVI', 'velocity ratio', 'Doppler velocity index', 'DSI'],
     inputs: ['lvotVti', 'avVti'],
     formulaTemplate: '{lvotVti} ÷ {avVti}',
     calculate: ({ lvotVti, avVti }) => lvotVti / avVti,

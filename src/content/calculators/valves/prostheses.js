@@ -53,6 +53,7 @@ export const PROSTHESES_CALCULATORS = [
       'iEOA',
       'effective orifice area',
       'prosthetic valve',
+      'AVR',
     ],
     inputs: ['strokeVolume', 'prosthesisVti', 'bsa'],
     formulaTemplate: '{strokeVolume} ÷ {prosthesisVti} ÷ {bsa}',

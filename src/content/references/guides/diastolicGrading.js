@@ -1,7 +1,12 @@
 export const DIASTOLIC_GRADING = {
   id: 'diastolic-grading',
   name: 'Grading diastolic function',
-  aliases: ['diastolic dysfunction', 'diastology', 'LA pressure algorithm'],
+  aliases: [
+    'diastolic dysfunction',
+    'diastology',
+    'LA pressure algorithm',
+    'HFpEF',
+  ],
   summary: 'Three steps in sinus rhythm',
   steps: [
     {

@@ -4,7 +4,7 @@ export const DIASTOLIC_TISSUE_DOPPLER = [
   {
     id: 'septal-e-prime',
     name: 'Septal e′',
-    aliases: ["e'", 'e prime', "medial e'"],
+    aliases: ["e'", 'e prime', "medial e'", 'TDI', 'septal e'],
     unit: 'cm/s',
     ranges: [
       { normal: '(6, ∞)' },
@@ -22,7 +22,7 @@ export const DIASTOLIC_TISSUE_DOPPLER = [
   {
     id: 'lateral-e-prime',
     name: 'Lateral e′',
-    aliases: ["e'", 'e prime'],
+    aliases: ["e'", 'e prime', 'TDI'],
     unit: 'cm/s',
     ranges: [
       { normal: '(7, ∞)' },
@@ -40,7 +40,7 @@ export const DIASTOLIC_TISSUE_DOPPLER = [
   {
     id: 'average-e-prime',
     name: 'Average e′',
-    aliases: ["e'", 'e prime'],
+    aliases: ["e'", 'e prime', 'TDI'],
     unit: 'cm/s',
     ranges: [
       { normal: '(6.5, ∞)' },

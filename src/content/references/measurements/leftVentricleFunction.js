@@ -2,7 +2,7 @@ export const LEFT_VENTRICLE_FUNCTION = [
   {
     id: 'lv-ejection-fraction',
     name: 'LV ejection fraction',
-    aliases: ['LVEF', 'EF', 'Simpson'],
+    aliases: ['LVEF', 'EF', 'Simpson', 'biplane'],
     unit: '%',
     ranges: [
       {

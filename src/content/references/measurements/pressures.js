@@ -23,7 +23,7 @@ export const PRESSURES = [
   {
     id: 'tr-peak-velocity',
     name: 'TR peak velocity',
-    aliases: ['TRV', 'TR Vmax'],
+    aliases: ['TRV', 'TR Vmax', 'TR peak gradient'],
     unit: 'm/s',
     ranges: [
       {
@@ -52,7 +52,7 @@ export const PRESSURES = [
   {
     id: 'rv-systolic-pressure',
     name: 'RV systolic pressure',
-    aliases: ['RVSP', 'PASP'],
+    aliases: ['RVSP', 'PASP', 'PAP', 'sPAP'],
     unit: 'mmHg',
     ranges: [
       {

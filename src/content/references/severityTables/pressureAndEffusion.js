@@ -29,7 +29,7 @@ export const PRESSURE_AND_EFFUSION_TABLES = [
   {
     id: 'pericardial-effusion',
     name: 'Pericardial effusion size',
-    aliases: ['pericardium', 'fluid'],
+    aliases: ['pericardium', 'fluid', 'PE'],
     parameters: [
       {
         name: 'Echo-free space at end-diastole',

@@ -2,7 +2,7 @@ export const STENOSIS_TABLES = [
   {
     id: 'aortic-stenosis',
     name: 'Aortic stenosis',
-    aliases: ['AS', 'aortic valve'],
+    aliases: ['AS', 'aortic valve', 'DI', 'DSI', 'dimensionless index'],
     parameters: [
       {
         name: 'Peak velocity',
