@@ -149,3 +149,15 @@ test('no side of a disease threshold is labelled or coloured as normal', () => {
     ),
   ).toEqual([]);
 });
+
+test.each([
+  ['tapse', 13],
+  ['rv-systolic-velocity', 7.2],
+])(
+  '%s of exactly %d is moderate, as in the corrected ASE 2025 table',
+  (referenceId, value) => {
+    expect(findBand(getMeasurementBands(referenceId), value).label).toBe(
+      'Moderate',
+    );
+  },
+);

@@ -173,23 +173,23 @@ export const DIASTOLIC_FLOW = [
     name: 'Tricuspid E/e′',
     aliases: ["RV E/e'"],
     unit: '',
-    ranges: [{ normal: '(-∞, 6]' }],
+    ranges: [{ normal: '(-∞, 6)' }],
     method:
       'Divide the tricuspid E velocity by e′ at the lateral tricuspid annulus.',
-    limits:
-      'It is not valid with significant TR. This limit comes from the 2010 and 2015 guidelines, and the 2025 one may differ.',
-    sourceIds: ['ase-eacvi-2015-chamber', 'ase-2010-right-heart'],
+    limits: 'It is not valid with significant TR.',
+    superseded: 'In 2010 and 2015 a ratio of exactly 6 was still normal.',
+    sourceIds: ['ase-2025-right-heart', 'ase-2010-right-heart'],
   },
   {
     id: 'tricuspid-e-a-ratio',
     name: 'Tricuspid E/A ratio',
     aliases: ['RV diastolic function'],
     unit: '',
-    ranges: [{ normal: '[0.8, 2.0]' }],
+    ranges: [{ normal: '[0.8, 2.1]' }],
     method:
       'Place the PW sample at the tricuspid leaflet tips. At end-expiration, divide the peak E velocity by the peak A velocity.',
     limits: 'The ratio varies with breathing and falls with age.',
-    sourceIds: ['ase-eacvi-2015-chamber'],
+    sourceIds: ['ase-2025-right-heart'],
   },
   {
     id: 'tricuspid-deceleration-time',

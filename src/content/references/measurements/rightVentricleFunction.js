@@ -11,8 +11,8 @@ export const RIGHT_VENTRICLE_FUNCTION = [
         normal: '(17, ∞)',
         partitions: {
           Severe: '(-∞, 10]',
-          Moderate: '(10, 13)',
-          Mild: '[13, 17]',
+          Moderate: '(10, 13]',
+          Mild: '(13, 17]',
         },
       },
     ],
@@ -34,8 +34,8 @@ export const RIGHT_VENTRICLE_FUNCTION = [
         normal: '(9.5, ∞)',
         partitions: {
           Severe: '(-∞, 5.0]',
-          Moderate: '(5.0, 7.2)',
-          Mild: '[7.2, 9.5]',
+          Moderate: '(5.0, 7.2]',
+          Mild: '(7.2, 9.5]',
         },
       },
     ],
