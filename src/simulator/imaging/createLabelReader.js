@@ -5,6 +5,15 @@ import { LABEL_SHADER } from './shaders/labelShader';
 
 const DEFAULT_ROW_COUNT = 80;
 
+/**
+ * Returns one channel of RGBA `pixels`. Converting 32-bit words to bytes keeps the first byte of each,
+ * in native code; a loop takes a third of the frame's budget without a JIT.
+ */
+function extractChannel(pixels, channelIndex) {
+  const shiftedPixels = pixels.slice().copyWithin(0, channelIndex);
+  return new Uint8Array(new Uint32Array(shiftedPixels.buffer));
+}
+
 /** Reads back the names of the tissues in a pipeline's last image; see labelMap.js. */
 export function createLabelReader(renderer, pipelineUniforms) {
   const target = createTarget(1, 1, NearestFilter);
@@ -38,20 +47,14 @@ export function createLabelReader(renderer, pipelineUniforms) {
     );
     renderer.setRenderTarget(null);
 
-    const structureIndices = new Uint8Array(cellCount);
-    const shadowFlags = new Uint8Array(cellCount);
-    for (let cell = 0; cell < cellCount; cell++) {
-      structureIndices[cell] = pixels[4 * cell];
-      shadowFlags[cell] = pixels[4 * cell + 1] / 255;
-    }
     const depthMm = uniforms.uDepth.value;
     return {
       columnCount,
       rowCount,
       depthMm,
       cellSizeMm: depthMm / rowCount,
-      structureIndices,
-      shadowFlags,
+      structureIndices: extractChannel(pixels, 0),
+      shadowFlags: extractChannel(pixels, 1),
     };
   }
 

@@ -3,10 +3,12 @@ import {
   getLabelBounds,
 } from '../../../components/media/labelBounds';
 import {
+  STRUCTURES,
   getStructure,
-  getStructureIndex,
 } from '../../../simulator/anatomy/structures';
+import { getCellCenter } from '../../../simulator/imaging/labelMap';
 import { isInsideSector } from '../../../simulator/imaging/sectorGeometry';
+import { isNearInterior, listAnchors } from './labelAnchors';
 import { getStructureRegions } from './structureRegions';
 
 /**
@@ -24,8 +26,6 @@ const LABELLED_OTHER_IDS = ['liver', 'pericardial-effusion'];
 // A label on one of these thin walls would appear to name the cavity beside it.
 const UNLABELLED_WALL_IDS = ['atrial-wall', 'aortic-wall', 'rv-free-wall'];
 const LABEL_GAP = 3;
-/** A label moves when its clearance falls below this fraction of the structure's largest. */
-const MINIMUM_CLEARANCE_FRACTION = 0.4;
 /** A label stays until the area falls below this fraction of the minimum, so that it cannot flicker. */
 const KEPT_AREA_FRACTION = 0.6;
 /** Thin leaflets drop out for part of each beat: about one second of label maps. */
@@ -40,40 +40,12 @@ const isLabelled = ({ id, kind }) =>
 const getRule = structureId =>
   LABEL_RULES[structureId === 'lvot' ? 'wall' : getStructure(structureId).kind];
 
-const comparePriority = (firstId, secondId) =>
-  getRule(firstId).priority - getRule(secondId).priority ||
-  getStructureIndex(firstId) - getStructureIndex(secondId);
-
-/** The cells far enough from the structure's edge to carry its label. */
-function getInteriorCells(cells) {
-  const largestClearance = cells.reduce(
-    (largest, { clearance }) => Math.max(largest, clearance),
-    0,
+const LABELLED_IDS_BY_PRIORITY = STRUCTURES.filter(isLabelled)
+  .map(({ id }) => id)
+  .sort(
+    (firstId, secondId) =>
+      getRule(firstId).priority - getRule(secondId).priority,
   );
-  return cells.filter(
-    ({ clearance }) =>
-      clearance >= MINIMUM_CLEARANCE_FRACTION * largestClearance,
-  );
-}
-
-/** Deepest first; among equals, nearest to the centroid first. */
-function sortByPreference(cells) {
-  const getMean = axis =>
-    cells.reduce((sum, cell) => sum + cell[axis], 0) / cells.length;
-  const centroid = { x: getMean('x'), y: getMean('y') };
-  return cells
-    .map(({ x, y, clearance }) => ({
-      x,
-      y,
-      clearance,
-      distanceMm: Math.hypot(x - centroid.x, y - centroid.y),
-    }))
-    .sort(
-      (first, second) =>
-        second.clearance - first.clearance ||
-        first.distanceMm - second.distanceMm,
-    );
-}
 
 /**
  * Chooses a label for each visible structure: `[{ structureId, text, x, y, missedMapCount }]` in image mm.
@@ -84,7 +56,7 @@ export function placeLabels(
   labelMap,
   { pointsPerMm, previousLabels = [], isPlaneUnchanged = false },
 ) {
-  const regions = getStructureRegions(labelMap, isLabelled);
+  const regions = getStructureRegions(labelMap);
   const labels = [];
   const occupiedBounds = [];
 
@@ -112,48 +84,45 @@ export function placeLabels(
     return isFree;
   }
 
-  function getCellsIfLargeEnough(structureId, areaFraction = 1) {
-    const cells = regions.get(structureId) ?? [];
-    const areaMm2 = cells.length * labelMap.cellSizeMm ** 2;
-    return areaMm2 >= areaFraction * getRule(structureId).minimumAreaMm2
-      ? cells
-      : [];
-  }
+  function placeLabel(structureId, previousLabel) {
+    const { minimumAreaMm2, maximumDriftMm } = getRule(structureId);
+    const region = regions.get(structureId);
+    const areaFraction = (region?.areaMm2 ?? 0) / minimumAreaMm2;
+    const anchors =
+      areaFraction >= KEPT_AREA_FRACTION ? listAnchors(labelMap, region) : [];
 
-  function keepLabel(label) {
-    const { structureId, missedMapCount } = label;
-    const { maximumDriftMm } = getRule(structureId);
-    const cells = getCellsIfLargeEnough(structureId, KEPT_AREA_FRACTION);
-    const isOnStructure = getInteriorCells(cells).some(
-      ({ x, y }) => Math.hypot(x - label.x, y - label.y) <= maximumDriftMm,
-    );
-    if (isOnStructure) {
-      return addLabelIfFree(structureId, label);
+    function keepLabel({ x, y, missedMapCount }) {
+      const isOnStructure =
+        anchors.length > 0 &&
+        isNearInterior(labelMap, region, {
+          anchors,
+          x,
+          y,
+          radiusMm: maximumDriftMm,
+        });
+      if (isOnStructure) {
+        return addLabelIfFree(structureId, { x, y });
+      }
+      return (
+        isPlaneUnchanged &&
+        missedMapCount < MAXIMUM_MISSED_MAP_COUNT &&
+        addLabelIfFree(structureId, { x, y }, missedMapCount + 1)
+      );
     }
-    return (
-      isPlaneUnchanged &&
-      missedMapCount < MAXIMUM_MISSED_MAP_COUNT &&
-      addLabelIfFree(structureId, label, missedMapCount + 1)
-    );
-  }
 
-  function createLabel(structureId) {
-    const cells = getCellsIfLargeEnough(structureId);
-    sortByPreference(getInteriorCells(cells)).some(cell =>
-      addLabelIfFree(structureId, cell),
-    );
+    const isKept = previousLabel && keepLabel(previousLabel);
+    if (!isKept && areaFraction >= 1) {
+      anchors.some(({ column, row }) =>
+        addLabelIfFree(structureId, getCellCenter(labelMap, column, row)),
+      );
+    }
   }
 
   const previousLabelsById = new Map(
     previousLabels.map(label => [label.structureId, label]),
   );
-  [...new Set([...previousLabelsById.keys(), ...regions.keys()])]
-    .sort(comparePriority)
-    .forEach(structureId => {
-      const previousLabel = previousLabelsById.get(structureId);
-      if (!previousLabel || !keepLabel(previousLabel)) {
-        createLabel(structureId);
-      }
-    });
+  LABELLED_IDS_BY_PRIORITY.forEach(structureId =>
+    placeLabel(structureId, previousLabelsById.get(structureId)),
+  );
   return labels;
 }

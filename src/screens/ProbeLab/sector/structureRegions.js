@@ -1,61 +1,70 @@
+// A region is the unshadowed part of one structure in a label map, as horizontal runs of cells.
+// There are about a tenth as many runs as cells, which keeps a label map within a frame's time without a JIT.
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { STRUCTURES } from '../../../simulator/anatomy/structures';
-import { getCellCenter } from '../../../simulator/imaging/labelMap';
 
-/**
- * For each unshadowed cell, the city-block distance in cells to the edge of its structure (1 on the edge).
- * Shadowed cells and the map's outer cells get 0.
- */
-function computeClearances(labelMap) {
-  const { columnCount, structureIndices, shadowFlags } = labelMap;
-  const clearances = new Uint8Array(structureIndices.length);
-  const firstIndex = columnCount;
-  const lastIndex = clearances.length - columnCount - 1;
-  const getClearanceVia = (index, neighbourIndex) =>
-    structureIndices[neighbourIndex] === structureIndices[index]
-      ? clearances[neighbourIndex] + 1
-      : 1;
-
-  for (let index = firstIndex; index <= lastIndex; index++) {
-    if (structureIndices[index] !== 0 && !shadowFlags[index]) {
-      clearances[index] = Math.min(
-        getClearanceVia(index, index - 1),
-        getClearanceVia(index, index - columnCount),
+function findStructureRegions(labelMap) {
+  const { columnCount, rowCount, cellSizeMm, structureIndices, shadowFlags } =
+    labelMap;
+  const regions = STRUCTURES.map(() => ({ areaMm2: 0, runs: [] }));
+  for (let row = 0; row < rowCount; row++) {
+    const rowStart = row * columnCount;
+    const rowEnd = rowStart + columnCount;
+    let cell = rowStart;
+    while (cell < rowEnd) {
+      const runStart = cell;
+      const structureIndex = structureIndices[cell];
+      const shadowFlag = shadowFlags[cell];
+      do {
+        cell++;
+      } while (
+        cell < rowEnd &&
+        structureIndices[cell] === structureIndex &&
+        shadowFlags[cell] === shadowFlag
       );
-    }
-  }
-  for (let index = lastIndex; index >= firstIndex; index--) {
-    if (clearances[index] > 1) {
-      clearances[index] = Math.min(
-        clearances[index],
-        getClearanceVia(index, index + 1),
-        getClearanceVia(index, index + columnCount),
-      );
-    }
-  }
-  return clearances;
-}
-
-/**
- * Groups the unshadowed cells of the structures that `isIncluded` accepts.
- * Returns a Map from structure id to `[{ x, y, clearance }]`, in image mm and cells.
- */
-export function getStructureRegions(labelMap, isIncluded) {
-  const { columnCount, structureIndices } = labelMap;
-  const clearances = computeClearances(labelMap);
-  const cellLists = STRUCTURES.map(structure =>
-    isIncluded(structure) ? [] : null,
-  );
-  for (let index = 0; index < clearances.length; index++) {
-    const cells = cellLists[structureIndices[index]];
-    if (cells && clearances[index] > 0) {
-      const row = Math.floor(index / columnCount);
-      const { x, y } = getCellCenter(labelMap, index % columnCount, row);
-      cells.push({ x, y, clearance: clearances[index] });
+      if (structureIndex !== 0 && shadowFlag === 0) {
+        const region = regions[structureIndex];
+        region.areaMm2 += (cell - runStart) * cellSizeMm * cellSizeMm;
+        region.runs.push({
+          row,
+          firstColumn: runStart - rowStart,
+          lastColumn: cell - 1 - rowStart,
+        });
+      }
     }
   }
   return new Map(
-    cellLists.flatMap((cells, structureIndex) =>
-      cells?.length ? [[STRUCTURES[structureIndex].id, cells]] : [],
-    ),
+    regions
+      .map((region, structureIndex) => [STRUCTURES[structureIndex].id, region])
+      .filter(([, region]) => region.runs.length > 0),
   );
+}
+
+/**
+ * Returns a Map from structure id to `{ areaMm2, runs: [{ row, firstColumn, lastColumn }] }`.
+ * The labels and the checklist share one result for each `labelMap`.
+ */
+export const getStructureRegions = weakMapMemoize(findStructureRegions);
+
+/** The distance in cells from a cell of `run` to its region's edge, along its row or its column: 1 on the edge. */
+export function measureClearance(labelMap, run, column) {
+  const { columnCount, structureIndices, shadowFlags } = labelMap;
+  const cell = run.row * columnCount + column;
+  const structureIndex = structureIndices[cell];
+  const rowClearance =
+    1 + Math.min(column - run.firstColumn, run.lastColumn - column);
+  let clearance = 1;
+  let upperCell = cell - columnCount;
+  let lowerCell = cell + columnCount;
+  while (
+    clearance < rowClearance &&
+    structureIndices[upperCell] === structureIndex &&
+    structureIndices[lowerCell] === structureIndex &&
+    shadowFlags[upperCell] + shadowFlags[lowerCell] === 0
+  ) {
+    clearance++;
+    upperCell -= columnCount;
+    lowerCell += columnCount;
+  }
+  return clearance;
 }

@@ -1,4 +1,4 @@
-import { summariseLabelMap } from '../../../simulator/imaging/labelMap';
+import { getStructureRegions } from '../sector/structureRegions';
 
 /** A smaller cross-section, at the edge of the plane, is not recognisable. */
 const MINIMUM_VISIBLE_AREA_MM2 = 12;
@@ -17,8 +17,8 @@ export function trackVisibleStructures(
   const carriedEntries = [...(isPlaneUnchanged ? previousMissedCounts : [])]
     .map(([structureId, missedCount]) => [structureId, missedCount + 1])
     .filter(([, missedCount]) => missedCount <= MAXIMUM_MISSED_MAP_COUNT);
-  const visibleEntries = Object.entries(summariseLabelMap(labelMap))
-    .filter(([, summary]) => summary.visibleAreaMm2 >= MINIMUM_VISIBLE_AREA_MM2)
+  const visibleEntries = [...getStructureRegions(labelMap)]
+    .filter(([, region]) => region.areaMm2 >= MINIMUM_VISIBLE_AREA_MM2)
     .map(([structureId]) => [structureId, 0]);
   return new Map([...carriedEntries, ...visibleEntries]);
 }

@@ -15,7 +15,7 @@ const compileLayer = ({ distance, label, labelField }) =>
     labelField ?? formatStructureIndex(label)
   };`;
 
-/** Names the tissue of the last image on a Cartesian grid. Output: (structure index / 255, 1 if shadowed). */
+/** Names the tissue of the last image on a Cartesian grid. Output bytes: structure index, 1 if shadowed. */
 export const LABEL_SHADER = /* glsl */ `
 ${COMMON_GLSL}${SCAN_GLSL}${FIELD_SAMPLERS_GLSL}
 uniform sampler2D uGainMap, uThinStructures;
@@ -39,5 +39,5 @@ void main() {
   if (thinStructureIndex > .5 && heartBlood < 0. && muscleBands > 0.) structureIndex = thinStructureIndex;
 
   float isShadowed = step(.5, textureLod(uGainMap, fieldUv, 0.).a);
-  outColor = polar == unclamped ? vec4(structureIndex / 255., isShadowed, 0., 1.) : vec4(0., 0., 0., 1.);
+  outColor = polar == unclamped ? vec4(structureIndex / 255., isShadowed / 255., 0., 1.) : vec4(0., 0., 0., 1.);
 }`;
