@@ -179,6 +179,24 @@ describe('the calculators', () => {
     expect(getOffer(store, 'strokeVolume')?.value).toBe(expectedValue);
   });
 
+  test.each([
+    ['areaFourChamber', 'areaTwoChamber'],
+    ['areaTwoChamber', 'areaFourChamber'],
+  ])('get the shorter LA length of %s and a later session’s %s', (...ids) => {
+    const store = createStore();
+    const lengths = ids.map(
+      id => getMeasuredValues(performStudy([id], { store }).results).laLength,
+    );
+    expect(lengths[0]).not.toBe(lengths[1]);
+    expect(getOffer(store, 'laLength').value).toBe(Math.min(...lengths));
+  });
+
+  test('lose the LA length with the last trace of the atrium', () => {
+    const { session, store } = performStudy(['areaFourChamber']);
+    clearShownCallipers(session);
+    expect(getOffer(store, 'laLength')).toBeUndefined();
+  });
+
   test('keep the values of an earlier task on the same patient only', () => {
     const { store } = performStudy(['lvidd']);
     performStudy(['lvids'], { store });

@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 /**
  * Values that one calculator, or a measuring tool, offers to the calculators.
  * Held in memory only. Maps a measurement id to its values, newest first and
- * one per origin: `{ value, origin: { id, name }, isSimulated, exact?, caseId? }`.
+ * one per origin: `{ value, origin: { id, name }, isSimulated, exact?, caseId?, tracedLaLength? }`.
  * `value` is in the measurement's base unit; `exact` is `{ value, unit }` as typed.
  */
 export const sharedValuesSlice = createSlice({

@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import {
   selectSharedValues,
   shareValue,
@@ -6,6 +7,7 @@ import {
 } from '../../../../../redux/features/sharedValuesSlice';
 import {
   getCalculatorValues,
+  getMeasuredValues,
   listResults,
 } from '../../../../../simulator/measurement/report';
 
@@ -13,27 +15,40 @@ const ORIGIN = { id: 'probe-lab', name: 'Probe Lab' };
 
 const isFromLab = ({ origin }) => origin.id === ORIGIN.id;
 
-const hasValuesOfOtherCase = (store, caseId) =>
-  Object.values(selectSharedValues(store.getState()))
-    .flat()
-    .some(entry => isFromLab(entry) && entry.caseId !== caseId);
+const listLabEntries = store =>
+  Object.values(selectSharedValues(store.getState())).flat().filter(isFromLab);
 
-/** An unchanged value is not shared again, which would make it the newest offer. */
-function shareChangedValues(store, values, caseId) {
-  const sharedValues = selectSharedValues(store.getState());
-  Object.entries(values).forEach(([measurementId, value]) => {
-    if (sharedValues[measurementId]?.find(isFromLab)?.value !== value) {
-      store.dispatch(
-        shareValue({
-          measurementId,
-          value,
-          caseId,
-          origin: ORIGIN,
-          isSimulated: true,
-        }),
-      );
-    }
-  });
+const hasValuesOfOtherCase = (store, caseId) =>
+  listLabEntries(store).some(entry => entry.caseId !== caseId);
+
+const withdrawLabValue = (store, measurementId) =>
+  store.dispatch(withdrawValue({ measurementId, originId: ORIGIN.id }));
+
+/** An unchanged entry is not shared again, which would make it the newest offer. */
+function shareLabValue(store, measurementId, fields) {
+  const entry = { ...fields, origin: ORIGIN, isSimulated: true };
+  const sharedEntries = selectSharedValues(store.getState())[measurementId];
+  if (!shallowEqual(sharedEntries?.find(isFromLab), entry)) {
+    store.dispatch(shareValue({ measurementId, ...entry }));
+  }
+}
+
+/** The LA length of the trace named `measurementId`; undefined for any other measurement. */
+const findTracedLaLength = (results, measurementId) =>
+  getMeasuredValues(
+    results.filter(({ definition }) => definition.id === measurementId),
+  ).laLength;
+
+/** The area-length method takes the shorter length of two traces, which may come from two sessions. */
+function shareShortestLaLength(store, caseId) {
+  const lengths = listLabEntries(store)
+    .map(({ tracedLaLength }) => tracedLaLength)
+    .filter(Boolean);
+  if (lengths.length > 0) {
+    shareLabValue(store, 'laLength', { value: Math.min(...lengths), caseId });
+  } else {
+    withdrawLabValue(store, 'laLength');
+  }
 }
 
 /**
@@ -61,10 +76,19 @@ export function shareMeasurements(session, store) {
     }
     Object.keys(previousValues)
       .filter(measurementId => !(measurementId in values))
-      .forEach(measurementId =>
-        store.dispatch(withdrawValue({ measurementId, originId: ORIGIN.id })),
+      .forEach(measurementId => withdrawLabValue(store, measurementId));
+    Object.entries(values)
+      .filter(([measurementId]) => measurementId !== 'laLength')
+      .forEach(([measurementId, value]) =>
+        shareLabValue(store, measurementId, {
+          value,
+          caseId,
+          tracedLaLength: findTracedLaLength(results, measurementId),
+        }),
       );
-    shareChangedValues(store, values, caseId);
+    if (results.length > 0 || 'laLength' in previousValues) {
+      shareShortestLaLength(store, caseId);
+    }
     previousCallipers = callipers;
     previousCaseId = caseId;
     previousValues = values;
