@@ -1,7 +1,7 @@
 import { MathUtils } from 'three';
 import { getViewTarget, VIEWS } from '../../../src/content/views';
 import { createInitialLabState } from '../../../src/screens/ProbeLab/session/labState';
-import { slidePose } from '../../../src/simulator/probe/pose';
+import { slidePose, START_POSE } from '../../../src/simulator/probe/pose';
 import { getProbeFrame } from '../../../src/simulator/probe/probeFrame';
 import {
   convertDragToSkinOffset,
@@ -34,14 +34,29 @@ function getEdgeDistance(state, position) {
 }
 
 test.each([SMALL_PHONE, TABLET])(
-  'every window is visible whichever view is selected, at $width by $height',
+  'the probe is visible at every window whichever view is selected, at $width by $height',
   viewport => {
     const edgeDistances = VIEW_IDS.flatMap(viewId =>
-      VIEWS.map(({ targetPosition }) =>
-        getEdgeDistance(createState(viewId, {}, viewport), targetPosition),
-      ),
+      VIEW_IDS.map(otherViewId => {
+        const { pose } = getViewTarget(otherViewId);
+        const state = createState(viewId, { pose }, viewport);
+        return getEdgeDistance(state, pose.position);
+      }),
     );
     expect(Math.min(...edgeDistances)).toBeGreaterThan(8);
+  },
+);
+
+test.each(VIEW_IDS)(
+  'a short viewport keeps one closer framing from the start pose to %s',
+  viewId => {
+    const framing = getFraming(createState(viewId));
+    expect(framing.halfHeightMm).toBeLessThan(
+      getFraming(createState(viewId, {}, TABLET)).halfHeightMm,
+    );
+    expect(getFraming(createState(viewId, { pose: START_POSE }))).toEqual(
+      framing,
+    );
   },
 );
 

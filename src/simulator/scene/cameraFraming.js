@@ -31,6 +31,16 @@ const FRAMINGS_BY_WINDOW = {
   suprasternal: { azimuthDeg: 14, elevationDeg: 20, y: 62, halfHeightMm: 192 },
 };
 
+/** A shorter viewport, in points, is framed on the selected window instead of the whole chest. */
+const MIN_CHEST_VIEWPORT_HEIGHT = 230;
+/** Each also contains the start pose, so that the camera is still on the way from there to the window. */
+const CLOSE_FRAMINGS_BY_WINDOW = {
+  parasternal: { x: 14, y: 68, halfWidthMm: 150, halfHeightMm: 122 },
+  apical: { x: 50, y: 34, halfWidthMm: 150, halfHeightMm: 128 },
+  subcostal: { x: 14, y: -36, halfWidthMm: 150, halfHeightMm: 136 },
+  suprasternal: { x: 14, y: 122, halfWidthMm: 150, halfHeightMm: 132 },
+};
+
 /** Of the two sides of a scan plane, See inside shows the one that faces this direction. */
 const PREFERRED_SIDE = new Vector3(0.35, 0.3, 1);
 /** Turns the camera from the plane's normal towards the front, where the chest is recognisable and the skin is not edge-on. */
@@ -68,6 +78,19 @@ function getInsideRadiusMm(focus, { x, y, z }) {
   return MINIMUM_INSIDE_RADIUS_MM + stepCount * RADIUS_STEP_MM;
 }
 
+const isProbeInside = ({ x, y, halfWidthMm, halfHeightMm }, position) =>
+  Math.abs(position.x - x) < halfWidthMm - PROBE_MARGIN_MM &&
+  Math.abs(position.y - y) < halfHeightMm - PROBE_MARGIN_MM;
+
+/** Null if the viewport has room for the whole chest, or if the close framing would lose the probe. */
+function findCloseFraming({ viewports, pose }, windowId) {
+  const closeFraming = CLOSE_FRAMINGS_BY_WINDOW[windowId];
+  return viewports.mannequin.height < MIN_CHEST_VIEWPORT_HEIGHT &&
+    isProbeInside(closeFraming, pose.position)
+    ? closeFraming
+    : null;
+}
+
 /** Writes into `framing` where the camera comes to rest for a lab state. */
 export function getFraming(state, framing = {}) {
   const target = getViewTarget(state.viewId, state.caseId);
@@ -76,6 +99,7 @@ export function getFraming(state, framing = {}) {
       framing,
       CHEST_FRAMING,
       FRAMINGS_BY_WINDOW[target.windowId],
+      findCloseFraming(state, target.windowId),
     );
   }
   Object.assign(framing, getPlaneFraming(target), state.cameraOrbit);
