@@ -97,6 +97,14 @@ test.describe('on a 360 x 640 phone', () => {
     }
   });
 
+  test('the mannequin and the sliders have room for a finger', async ({
+    page,
+  }) => {
+    const getBox = testId => page.getByTestId(testId).boundingBox();
+    expect((await getBox('mannequin')).height).toBeGreaterThanOrEqual(170);
+    expect((await getBox('tilt-slider')).width).toBeGreaterThanOrEqual(150);
+  });
+
   test('the whole lab is on screen, and two fingers twist or tilt the probe without sliding it', async ({
     page,
   }) => {

@@ -18,7 +18,8 @@ import { SHELL_SCENES } from './scenes/shell';
 const disableGl = scene => ({ query: '?gl=off', ...scene });
 const markAsLab = scene => ({ isLab: true, ...scene });
 
-// A scene is { name, storage?, query?, isLab?, prepare(page) }.
+// A scene is { name, storage?, query?, isLab?, prepare(page), beforeCapture?(page) }. `beforeCapture` runs at
+// each device size, for a state that expires.
 const SCENES = [
   ...SHELL_SCENES.map(disableGl),
   ...PROBE_LAB_SCENES.map(markAsLab),
@@ -66,6 +67,7 @@ async function captureDevice({ page, scene, deviceName, colorSchemes }) {
   for (const colorScheme of colorSchemes) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(SETTLE_MS);
+    await scene.beforeCapture?.(page);
     const outputPath = path.join(
       OUTPUT_DIRECTORY,
       `${scene.name}.${deviceName}.${colorScheme}.png`,

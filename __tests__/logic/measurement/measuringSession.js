@@ -21,12 +21,13 @@ import { sampleSpline } from '../../../src/simulator/measurement/polyline';
 
 export const FREEZE_TIME_SECONDS = 20;
 
-/** A lab whose image has the size that it has on a 360 pt phone. */
+/** The size that a frozen image has on a 360 pt phone. */
+export const PHONE_VIEWPORTS = {
+  sector: { x: 0, y: 0, width: 360, height: 280 },
+};
+
 export const createPhoneSession = overrides =>
-  createLabSession({
-    viewports: { sector: { x: 0, y: 0, width: 360, height: 280 } },
-    ...overrides,
-  });
+  createLabSession({ viewports: PHONE_VIEWPORTS, ...overrides });
 
 /** Drags one finger through `touches`, in viewport points. */
 export function dragThrough(session, [start, ...touches]) {

@@ -131,6 +131,36 @@ describe('teaching aids', () => {
     expect(await readPrefs(storage)).toMatchObject({ hasSeenGestureTip: true });
   });
 
+  test('the gesture tip outlasts the first slide, and ends with the first match', async () => {
+    const prefs = { ...RETURNING_USER_PREFS, hasSeenGestureTip: false };
+    await renderApp({ storedValues: { prefs } });
+    adjustValue('probe-position-x', -10);
+    expect(screen.getByTestId('gesture-tip')).toBeOnTheScreen();
+    adjustProbeToView('plax');
+    expect(screen.queryByTestId('gesture-tip')).toBeNull();
+  });
+
+  test('the hint says how far to go only while the meter reads 0%', async () => {
+    await renderApp();
+    adjustProbeToView('plax');
+    adjustValue('rotation-slider', -90);
+    expect(screen.getByText('Rotate clockwise · 90°')).toBeOnTheScreen();
+    adjustValue('rotation-slider', 80);
+    expect(screen.getByTestId('probe-hint')).toHaveTextContent(
+      'Rotate clockwise',
+    );
+    expect(screen.queryByText(/clockwise ·/)).toBeNull();
+  });
+
+  test('Adjust leaves the probe controls on screen on a tablet only', async () => {
+    await renderApp();
+    await pressTestId('adjust-button');
+    expect(screen.queryByTestId('mannequin')).toBeNull();
+    resizeWindow(1024, 1366);
+    expect(screen.getByTestId('mannequin')).toBeOnTheScreen();
+    expect(screen.getByTestId('adjust-panel')).toBeOnTheScreen();
+  });
+
   test('the guide gives the marker direction, and ticks nothing before there is an image', async () => {
     await renderApp();
     await pressTestId('guide-button');

@@ -6,6 +6,7 @@ import {
   takeMeasurement,
 } from '../../../e2e/support/measuring';
 import { showView, waitForLabReady } from '../../../e2e/support/probeLab';
+import { selectMode } from '../../../e2e/support/scanner';
 import { tapTestIds } from '../../../e2e/support/touch';
 
 const createPracticeScene = (name, viewId, performSteps) => ({
@@ -55,6 +56,20 @@ export const MEASURING_SCENES = [
   createPracticeScene('report', 'plax', async page => {
     await measureLv(page);
     await tapTestIds(page, ['report-button']);
+  }),
+  createPracticeScene('report-empty', 'plax', page =>
+    tapTestIds(page, ['calliper-button', 'report-button']),
+  ),
+  createPracticeScene('no-names', 'rv-inflow', page =>
+    tapTestIds(page, [
+      'calliper-button',
+      'calliper-tool-border',
+      'calliper-place',
+    ]),
+  ),
+  createPracticeScene('spectrum', 'apical-4-chamber', async page => {
+    await selectMode(page, 'pw');
+    await tapTestIds(page, ['calliper-button', 'calliper-place']);
   }),
   createPracticeScene('border', 'apical-4-chamber', async page => {
     await tapTestIds(page, ['calliper-button']);

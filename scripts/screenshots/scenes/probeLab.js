@@ -36,6 +36,20 @@ function createTaskScene(name, [lessonId, stepId], performTask) {
 const PROBE_TASK = ['plax', 'fix-plax'];
 const FINAL_CHECK = ['final-check', 'apical-round'];
 
+/** The second round asks for the 2-chamber view, and is given `secondViewId`. */
+const createDebriefScene = (name, secondViewId) =>
+  createTaskScene(name, FINAL_CHECK, async page => {
+    for (const viewId of [
+      'apical-4-chamber',
+      secondViewId,
+      'apical-3-chamber',
+    ]) {
+      await dragProbeToView(page, viewId);
+      await page.getByTestId('check-done').tap();
+    }
+    await page.getByTestId('check-debrief').waitFor();
+  });
+
 export const PROBE_LAB_SCENES = [
   {
     name: 'lab-first-use',
@@ -60,10 +74,16 @@ export const PROBE_LAB_SCENES = [
     testIds: ['labels-toggle'],
     readyTestId: 'live-label-left-ventricle',
   }),
-  createViewScene('lab-tap-to-name', {
-    testIds: ['sector-image'],
-    readyTestId: 'structure-name',
-  }),
+  {
+    ...createViewScene('lab-tap-to-name', {
+      testIds: [],
+      readyTestId: 'sector-image',
+    }),
+    async beforeCapture(page) {
+      await page.getByTestId('sector-image').tap();
+      await page.getByTestId('structure-name').waitFor();
+    },
+  },
   createViewScene('lab-see-inside', {
     testIds: ['see-inside-toggle', 'orbit-toggle'],
     readyTestId: 'reset-camera',
@@ -75,6 +95,11 @@ export const PROBE_LAB_SCENES = [
   createViewScene('lab-adjust', {
     testIds: ['adjust-button'],
     readyTestId: 'adjust-panel',
+  }),
+  createViewScene('lab-hints-off', {
+    viewId: 'subcostal-4-chamber',
+    testIds: ['adjust-button', 'hints-switch', 'tool-panel-close'],
+    readyTestId: 'match-score',
   }),
   createViewScene('lab-credits', {
     testIds: ['compare-button', 'lab-info'],
@@ -116,20 +141,28 @@ export const PROBE_LAB_SCENES = [
     },
   },
   createTaskScene('lab-task', PROBE_TASK),
+  createTaskScene('lab-task-long-title', [
+    'marker-and-screen',
+    'turn-the-marker',
+  ]),
+  createTaskScene('lab-task-instructions', PROBE_TASK, page =>
+    tapTestIds(page, ['task-instructions']),
+  ),
+  createTaskScene(
+    'lab-task-passed-scanning',
+    ['regurgitation', 'arch-flow'],
+    async page => {
+      await dragProbeToView(page, 'suprasternal', {
+        caseId: 'aortic-regurgitation',
+      });
+      await page.getByTestId('task-passed').waitFor();
+    },
+  ),
   createTaskScene('lab-task-passed', PROBE_TASK, async page => {
     await dragProbeToView(page, 'plax');
     await page.getByTestId('task-passed').waitFor();
   }),
   createTaskScene('lab-final-check', FINAL_CHECK),
-  createTaskScene('lab-final-check-debrief', FINAL_CHECK, async page => {
-    for (const viewId of [
-      'apical-4-chamber',
-      'apical-4-chamber',
-      'apical-3-chamber',
-    ]) {
-      await dragProbeToView(page, viewId);
-      await page.getByTestId('check-done').tap();
-    }
-    await page.getByTestId('check-debrief').waitFor();
-  }),
+  createDebriefScene('lab-final-check-debrief', 'apical-4-chamber'),
+  createDebriefScene('lab-final-check-passed', 'apical-2-chamber'),
 ];

@@ -99,6 +99,12 @@ export const SCANNER_SCENES = [
     siteId: 'tricuspid-regurgitation',
   }),
   createModeScene('tdi', { viewId: A4C, mode: 'tdi' }),
+  createModeScene('compare-normal-heart', {
+    caseId: 'hypertensive-heart',
+    viewId: 'rv-inflow',
+    mode: '2d',
+    testIds: ['compare-button'],
+  }),
   createModeScene('compare', {
     caseId: 'severe-aortic-stenosis',
     viewId: 'apical-5-chamber',

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import tw from 'twrnc';
 import { Button } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import {
   selectPreferences,
@@ -24,7 +25,7 @@ import {
 import { useLabSelector, useLabSession } from './session/LabSessionContext';
 
 /** Depth, gain, rock, Sniff and the hints switch. */
-export function AdjustPanel() {
+export function AdjustPanel({ style }) {
   const session = useLabSession();
   const dispatch = useDispatch();
   const { areHintsEnabled } = useSelector(selectPreferences);
@@ -35,26 +36,37 @@ export function AdjustPanel() {
     [session],
   );
   return (
-    <ToolPanel testID="adjust-panel" title="Adjust" onClose={closePanel}>
+    <ToolPanel
+      testID="adjust-panel"
+      title="Adjust"
+      onClose={closePanel}
+      style={style}
+    >
       <View style={tw`pl-4 pr-1`}>
         <StepSlider control={DEPTH_CONTROL} />
         <StepSlider control={GAIN_CONTROL} />
         {isFreePractice && <StepSlider control={ROCK_CONTROL} />}
-        <Button
-          testID="sniff-button"
-          label="Sniff"
-          accessibilityHint="The patient sniffs, which collapses a normal IVC"
-          icon={Wind}
-          variant="secondary"
-          isCompact
-          onPress={() => startSniff(session)}
-          style={tw`my-1 mr-3`}
-        />
       </View>
+      <ListRow
+        title="Breathing"
+        subtitle="A sniff collapses a normal IVC"
+        trailing={
+          <Button
+            testID="sniff-button"
+            label="Sniff"
+            icon={Wind}
+            variant="secondary"
+            isCompact
+            onPress={() => startSniff(session)}
+            style={tw`mr-1`}
+          />
+        }
+      />
       {hasGuidance && (
         <SwitchRow
           testID="hints-switch"
           title="Hints"
+          subtitle="The next move, beside the meter"
           value={areHintsEnabled}
           onValueChange={isEnabled =>
             dispatch(updatePreferences({ areHintsEnabled: isEnabled }))

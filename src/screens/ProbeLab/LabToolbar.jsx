@@ -7,21 +7,21 @@ import { LabelsButton } from './parts/LabelsButton';
 import { openCompare } from './session/labActions';
 import {
   selectHasGuidance,
-  selectHasScannerTools,
   selectIsFreePractice,
 } from './session/labSelectors';
 import { useLabSelector, useLabSession } from './session/LabSessionContext';
+import { InstructionsButton } from './task/InstructionsButton';
 import { MeasureButtons } from './tools/measure/MeasureButtons';
 import { ModePicker } from './tools/modes/ModePicker';
 
 const BUTTON_STYLE = tw`max-w-26 grow`;
 
 /** The one toolbar, directly beneath the image that its tools act on. It scrolls at large font scales. */
-export function LabToolbar() {
+export function LabToolbar({ instructions }) {
   const session = useLabSession();
   const isAdjusting = useLabSelector(state => state.isAdjusting);
   const hasGuidance = useLabSelector(selectHasGuidance);
-  const hasScannerTools = useLabSelector(selectHasScannerTools);
+  const hasScannerTools = useLabSelector(state => state.hasScannerTools);
   const isFreePractice = useLabSelector(selectIsFreePractice);
   return (
     <ScrollView
@@ -42,6 +42,9 @@ export function LabToolbar() {
       {hasScannerTools && <ModePicker style={BUTTON_STYLE} />}
       {hasScannerTools && <MeasureButtons style={BUTTON_STYLE} />}
       {hasGuidance && <LabelsButton style={BUTTON_STYLE} />}
+      {instructions && (
+        <InstructionsButton {...instructions} style={BUTTON_STYLE} />
+      )}
       {isFreePractice && (
         <ToolButton
           testID="compare-button"

@@ -20,18 +20,27 @@ import { GuidePanel } from './sheets/GuidePanel';
 import { FrozenPanel } from './tools/measure/FrozenPanel';
 import { ModeBar } from './tools/modes/ModeBar';
 
-/** What stands beneath or beside the image: a tool's panel if one is open, otherwise the probe controls. */
-function LabControls({ layout, viewports, meter, panel, readout }) {
+/** `panel` if there is one, the cine loop of a frozen image, or otherwise the probe controls. */
+function MainControls({
+  layout,
+  viewports,
+  meter,
+  panel,
+  readout,
+  instructions,
+}) {
   const isFrozen = useLabSelector(selectIsFrozen);
-  const isAdjusting = useLabSelector(state => state.isAdjusting);
-  if (isAdjusting) {
-    return <AdjustPanel />;
-  }
   if (panel) {
     return panel;
   }
   if (isFrozen) {
-    return <FrozenPanel isSideBySide={layout.isSideBySide} readout={readout} />;
+    return (
+      <FrozenPanel
+        isSideBySide={layout.isSideBySide}
+        readout={readout}
+        instructions={instructions}
+      />
+    );
   }
   return (
     <>
@@ -45,6 +54,22 @@ function LabControls({ layout, viewports, meter, panel, readout }) {
   );
 }
 
+/** What stands beneath or beside the image. Adjust replaces the main controls unless both fit. */
+function LabControls(props) {
+  const isAdjusting = useLabSelector(state => state.isAdjusting);
+  const { hasRoomForAdjustPanel } = props.layout;
+  return (
+    <>
+      {isAdjusting && (
+        <AdjustPanel
+          style={hasRoomForAdjustPanel ? tw`mb-1.5 max-h-1/2` : tw`grow`}
+        />
+      )}
+      {(!isAdjusting || hasRoomForAdjustPanel) && <MainControls {...props} />}
+    </>
+  );
+}
+
 /** Everything above the canvas. Every layout has the same tree, so that a change of layout remounts nothing. */
 export function LabWorkspace({ viewports, header, ...slots }) {
   const isComparing = useLabSelector(state => state.isComparing);
@@ -53,6 +78,7 @@ export function LabWorkspace({ viewports, header, ...slots }) {
     isImageEnlarged: useLabSelector(selectIsImageEnlarged) || isChecklistShown,
     hasSecondPane: isComparing || isChecklistShown,
     hasGuidance: useLabSelector(selectHasGuidance),
+    hasPanel: Boolean(slots.panel),
     hasModeBar: useLabSelector(state => state.mode !== '2d'),
   });
   return (
@@ -67,7 +93,7 @@ export function LabWorkspace({ viewports, header, ...slots }) {
               <ChecklistPanel style={layout.checklistStyle} />
             )}
           </View>
-          {!isComparing && <LabToolbar />}
+          {!isComparing && <LabToolbar instructions={slots.instructions} />}
           {layout.guidePosition === 'belowImage' && (
             <GuidePanel style={layout.guideStyle} />
           )}

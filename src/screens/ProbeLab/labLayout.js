@@ -1,12 +1,14 @@
 import { SECTOR_ASPECT_RATIO } from '../../simulator/imaging/sectorGeometry';
 
 /** The meter and both sliders, in points at a font scale of 1. */
-const PROBE_CONTROLS_HEIGHT = 146;
-const HEADER_HEIGHT = 48;
+const PROBE_CONTROLS_HEIGHT = 142;
+const HEADER_HEIGHT = 44;
 const TOOLBAR_HEIGHT = 47;
 const MAX_CONTROLS_FONT_SCALE = 1.5;
 /** The image's share of the room that it divides with the mannequin. */
 const IMAGE_SHARE = 0.56;
+/** In a short upright window the mannequin needs half of it to be dragged. */
+const SHORT_WINDOW_IMAGE_SHARE = 0.5;
 const WIDE_IMAGE_SHARE = 0.66;
 /** On a phone held sideways, this leaves the measuring tools as much width as they have upright. */
 const PHONE_WIDE_IMAGE_SHARE = 0.59;
@@ -15,11 +17,11 @@ const PORTRAIT_GUIDE_SHARE = 0.42;
 const LANDSCAPE_GUIDE_SHARE = 0.28;
 const GUTTER = 8;
 /** In a shorter window the mode bar, a full mannequin and a readable image do not all fit. */
-const MIN_HEIGHT_FOR_MODE_BAR = 760;
+const MIN_TALL_WINDOW_HEIGHT = 760;
 /** A real clip's sector fills only part of its frame and has a credit line, so it needs more room for the same scale. */
 const REFERENCE_FLEX = 1.35;
 
-function getStackedLayout({ width, fontScale }, { isImageEnlarged }) {
+function getStackedLayout({ width, height, fontScale }, { isImageEnlarged }) {
   if (isImageEnlarged) {
     return {
       imagingStyle: { flex: 1 },
@@ -28,14 +30,16 @@ function getStackedLayout({ width, fontScale }, { isImageEnlarged }) {
   }
   const controlsFontScale = Math.min(fontScale, MAX_CONTROLS_FONT_SCALE);
   const barsHeight = HEADER_HEIGHT * controlsFontScale + TOOLBAR_HEIGHT;
+  const imageShare =
+    height < MIN_TALL_WINDOW_HEIGHT ? SHORT_WINDOW_IMAGE_SHARE : IMAGE_SHARE;
   return {
     imagingStyle: {
-      flexGrow: IMAGE_SHARE * 100,
+      flexGrow: imageShare * 100,
       flexBasis: barsHeight,
       maxHeight: width / SECTOR_ASPECT_RATIO + barsHeight,
     },
     controlsStyle: {
-      flexGrow: (1 - IMAGE_SHARE) * 100,
+      flexGrow: (1 - imageShare) * 100,
       flexBasis: PROBE_CONTROLS_HEIGHT * controlsFontScale,
     },
   };
@@ -50,7 +54,7 @@ function getSideBySideLayout(
   const imageShare = isImageEnlarged ? wideShare : IMAGE_SHARE;
   return {
     imagingStyle: { width: `${imageShare * 100}%` },
-    controlsStyle: { flex: 1 },
+    controlsStyle: { flex: 1, paddingTop: GUTTER / 2 },
     guideStyle:
       guidePosition === 'belowBoth'
         ? { height: PORTRAIT_GUIDE_SHARE * height, marginRight: GUTTER }
@@ -69,16 +73,19 @@ function getGuidePosition(windowSize, { isImageEnlarged, hasGuidance }) {
 /**
  * How the lab divides the window. `isImageEnlarged` gives the image the larger part of the screen, for Compare
  * and for measuring; held upright, the mannequin then shrinks to a touch pad beside the sliders.
- * `hasSecondPane` means that the reference clip or the checklist shares the image's room.
+ * `hasSecondPane` means that the reference clip or the checklist shares the image's room, and `hasPanel` that
+ * a task's result stands in for the probe controls.
  */
 export function getLabLayout(
   windowSize,
-  { hasGuidance, hasModeBar, hasSecondPane, ...options },
+  { hasGuidance, hasModeBar, hasPanel, hasSecondPane, ...options },
 ) {
   const { isLandscape, isPhoneLandscape, height } = windowSize;
   const isImageEnlarged =
     options.isImageEnlarged ||
-    Boolean(hasModeBar && !isLandscape && height < MIN_HEIGHT_FOR_MODE_BAR);
+    ((hasModeBar || hasPanel) &&
+      !isLandscape &&
+      height < MIN_TALL_WINDOW_HEIGHT);
   const guidePosition = getGuidePosition(windowSize, {
     isImageEnlarged,
     hasGuidance,
@@ -89,6 +96,7 @@ export function getLabLayout(
   return {
     isSideBySide,
     guidePosition,
+    hasRoomForAdjustPanel: windowSize.isTablet && isSideBySide,
     isProbePanelCompact: isImageEnlarged && !isSideBySide,
     imagesStyle: { flex: 1, flexDirection: areImagesInRow ? 'row' : 'column' },
     referenceStyle: areImagesInRow

@@ -15,7 +15,9 @@ import { StepButton } from './StepButton';
 const LABEL_WIDTH = 62;
 const VALUE_WIDTH = 88;
 /** In a narrower row the value moves under the label, to leave the slider room. */
-const MIN_INLINE_WIDTH = 322;
+const MIN_INLINE_WIDTH = 400;
+/** In a narrower row the value also loses its detail. */
+const MIN_DETAIL_WIDTH = 290;
 
 /**
  * One session value with a slider and two step buttons. `control` describes it:
@@ -46,7 +48,10 @@ export function StepSlider({ control }) {
     [control, session, minimum, maximum, step],
   );
 
-  const isInline = !size || size.width >= MIN_INLINE_WIDTH * fontScale;
+  const rowWidth = (size?.width ?? MIN_DETAIL_WIDTH) / fontScale;
+  const isInline = rowWidth >= MIN_INLINE_WIDTH;
+  const hasDetailUnderLabel = !isInline && rowWidth >= MIN_DETAIL_WIDTH;
+  const labelWidth = hasDetailUnderLabel ? VALUE_WIDTH : LABEL_WIDTH;
   const valueText = [control.formatValue(value), control.formatDetail?.(value)]
     .filter(Boolean)
     .join(' · ');
@@ -73,11 +78,18 @@ export function StepSlider({ control }) {
 
   return (
     <View onLayout={handleLayout} style={tw`flex-row items-center`}>
-      <View style={{ minWidth: LABEL_WIDTH * fontScale }}>
-        <AppText aria-hidden variant="label" tone="muted">
+      <View style={tw.style('py-0.5', { minWidth: labelWidth * fontScale })}>
+        <AppText
+          aria-hidden
+          variant={isInline ? 'label' : 'caption'}
+          tone="muted"
+        >
           {label}
         </AppText>
-        {!isInline && renderValue(control.formatValue(value))}
+        {!isInline &&
+          renderValue(
+            hasDetailUnderLabel ? valueText : control.formatValue(value),
+          )}
       </View>
       {renderStepButton(-1, 'Decrease')}
       <View

@@ -5,11 +5,11 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { useBackAction } from './useBackAction';
 
-/** A card that stands in place of the probe controls. Unlike a sheet, it never covers or dims the image. */
-export function ToolPanel({ title, onClose, children, testID }) {
+/** A card that stands among the probe controls, or in their place. Unlike a sheet, it never covers or dims the image. */
+export function ToolPanel({ title, onClose, children, style, testID }) {
   useBackAction(onClose);
   return (
-    <Card testID={testID} style={tw`shrink grow`}>
+    <Card testID={testID} style={[tw`shrink overflow-hidden`, style]}>
       <View style={tw`flex-row items-center pl-4 pr-1`}>
         <AppText
           variant="bodyStrong"
@@ -26,7 +26,12 @@ export function ToolPanel({ title, onClose, children, testID }) {
           onPress={onClose}
         />
       </View>
-      <ScrollView alwaysBounceVertical={false}>{children}</ScrollView>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={tw`grow justify-evenly`}
+      >
+        {children}
+      </ScrollView>
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { useTheme } from '../../../context/ThemeContext';
 import { updatePreferences } from '../../../redux/features/preferencesSlice';
+import { selectIsMatched } from '../session/labSelectors';
 import { useLabSession } from '../session/LabSessionContext';
 
 const GESTURES = [
@@ -18,8 +19,8 @@ const GESTURES = [
   { Icon: MoveVertical, text: 'Two fingers: tilt' },
 ];
 const MAX_FONT_SCALE = 1.3;
-/** The tip is dismissed once the probe has moved this far. */
-const DISMISS_DISTANCE_MM = 15;
+/** The tip stays until the first match, or until the probe has moved this far, towards the windows that it covers. */
+const DISMISS_DISTANCE_MM = 50;
 
 /** Explains the gestures on first use. Touches pass through it to the mannequin. */
 export function GestureTip() {
@@ -34,8 +35,10 @@ export function GestureTip() {
   useEffect(() => {
     const start = session.getState().pose.position;
     return session.subscribe(() => {
-      const { x, y } = session.getState().pose.position;
-      if (Math.hypot(x - start.x, y - start.y) > DISMISS_DISTANCE_MM) {
+      const state = session.getState();
+      const { x, y } = state.pose.position;
+      const distanceMm = Math.hypot(x - start.x, y - start.y);
+      if (distanceMm > DISMISS_DISTANCE_MM || selectIsMatched(state)) {
         dismissTip();
       }
     });

@@ -3,18 +3,38 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
 import tw from 'twrnc';
+import { AppText } from '../../../components/AppText';
+import { useTheme } from '../../../context/ThemeContext';
 import { useWindowSize } from '../../../hooks/useWindowSize';
 import { selectPreferences } from '../../../redux/features/preferencesSlice';
-import { useLabSession } from '../session/LabSessionContext';
+import { selectIsReady } from '../session/labSelectors';
+import { useLabSelector, useLabSession } from '../session/LabSessionContext';
 import { GestureTip } from './GestureTip';
 import { MannequinButtons } from './MannequinButtons';
 import { SlideAdjuster } from './SlideAdjuster';
 import { useProbeGestures } from './useProbeGestures';
 
+function LoadingPlaceholder() {
+  const { colors } = useTheme();
+  return (
+    <View
+      pointerEvents="none"
+      style={tw.style('absolute inset-0 items-center justify-center', {
+        backgroundColor: colors.background,
+      })}
+    >
+      <AppText variant="caption" tone="muted">
+        Preparing the mannequin…
+      </AppText>
+    </View>
+  );
+}
+
 /** The transparent touch surface over the 3D mannequin. A compact one has no room for buttons. */
 export function MannequinPanel({ viewportProps, isCompact }) {
   const session = useLabSession();
   const gestures = useProbeGestures(session);
+  const isReady = useLabSelector(selectIsReady);
   const { hasSeenGestureTip } = useSelector(selectPreferences);
   const compactStyle = useWindowSize().isTablet ? tw`h-48 w-72` : tw`w-28`;
 
@@ -39,6 +59,7 @@ export function MannequinPanel({ viewportProps, isCompact }) {
           </View>
         </GestureDetector>
       </View>
+      {!isReady && !isCompact && <LoadingPlaceholder />}
       {!isCompact && (
         <View pointerEvents="box-none" style={tw`absolute inset-1`}>
           <MannequinButtons />

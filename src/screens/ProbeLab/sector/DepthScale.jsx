@@ -2,7 +2,7 @@ import { Circle, G, Line, Text } from 'react-native-svg';
 import { useTheme } from '../../../context/ThemeContext';
 import { MARKER_COLOR } from '../../../simulator/scene/sceneColors';
 import { FONT_FAMILIES } from '../../../theme/typography';
-import { getDepthTicks, getEdgePoint } from './depthTicks';
+import { getDepthTicks, getEdgePoint, NUMBER_INTERVAL_MM } from './depthTicks';
 
 // Offsets in points outside the sector's edge.
 const TICK_START = 3;
@@ -14,8 +14,8 @@ const NUMBER_FONT_SIZE = 12;
 const NUMBER_BASELINE_OFFSET = 4;
 /** The least distance from a number's centre to the viewport's side. */
 const NUMBER_EDGE_MARGIN = 14;
-/** At a smaller scale, numbers 5 cm apart would overlap. */
-const MIN_NUMBERED_POINTS_PER_MM = 0.55;
+/** The least distance along the edge between two numbers, in points. */
+const MIN_NUMBER_SPACING = 27;
 const MARKER_OFFSET = { x: 26, y: 6 };
 const MARKER_RADIUS = 4.5;
 
@@ -34,6 +34,8 @@ function Tick({ layout, depthCm, rangeMm, isNumbered }) {
   const number = getEdgePoint(layout, rangeMm, NUMBER_OFFSET);
   // A number that would cross the viewport's side moves up the edge instead.
   const overflow = Math.max(number.x + NUMBER_EDGE_MARGIN - layout.width, 0);
+  const numberSpacing =
+    NUMBER_INTERVAL_MM * layout.pointsPerMm - Math.SQRT2 * overflow;
   return (
     <>
       <Line
@@ -44,7 +46,7 @@ function Tick({ layout, depthCm, rangeMm, isNumbered }) {
         stroke={isNumbered ? colors.textMuted : colors.borderStrong}
         strokeWidth={1.25}
       />
-      {isNumbered && layout.pointsPerMm >= MIN_NUMBERED_POINTS_PER_MM && (
+      {isNumbered && numberSpacing >= MIN_NUMBER_SPACING && (
         <Text
           x={number.x - overflow}
           y={number.y - overflow + NUMBER_BASELINE_OFFSET}

@@ -6,6 +6,7 @@ import {
 } from '../../../simulator/imaging/sectorGeometry';
 
 const TICKS_PER_NUMBER = 5;
+export const NUMBER_INTERVAL_MM = TICKS_PER_NUMBER * MM_PER_CM;
 
 /** The viewport point `offsetPoints` outside the sector's right edge, at `rangeMm` from the apex. */
 export function getEdgePoint(layout, rangeMm, offsetPoints) {

@@ -9,18 +9,15 @@ export const selectTarget = state => getViewTarget(state.viewId, state.caseId);
 export const selectMatchScore = state =>
   getMatchScore(state.pose, selectTarget(state));
 
+export const selectIsMatched = state =>
+  selectMatchScore(state) >= state.requiredMatch;
+
 export const selectIsFrozen = state => state.frozenTimeSeconds !== null;
 
 export const selectIsReady = state => state.status === 'ready';
 
 /** Show me, rock, Compare and the view picker belong to free practice, not to lesson tasks. */
 export const selectIsFreePractice = state => state.activity === 'practice';
-
-/** Modes, Freeze and the callipers would only distract from a task whose only aim is to find a view. */
-export const selectHasScannerTools = state =>
-  selectIsFreePractice(state) ||
-  state.activity === 'measurementTask' ||
-  state.hasTaskScannerTools;
 
 /** The final check hides the meter, the hints, the labels and the guide. */
 export const selectHasGuidance = state => state.activity !== 'finalCheck';

@@ -12,8 +12,8 @@ export function createInitialLabState() {
   return {
     /** 'practice' in the Probe Lab tab, otherwise the kind of the lesson step. */
     activity: 'practice',
-    /** Set by a probe task that also asks for a mode, such as colour. */
-    hasTaskScannerTools: false,
+    /** Modes, Freeze and the callipers. They would only distract from a task whose aim is to find a view. */
+    hasScannerTools: true,
     viewId: DEFAULT_VIEW_ID,
     caseId: DEFAULT_CASE_ID,
     /** True while an unknown case awaits its answer. */

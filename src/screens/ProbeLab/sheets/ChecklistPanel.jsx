@@ -20,8 +20,8 @@ export function ChecklistPanel({ style }) {
   useBackAction(unpinChecklist);
   return (
     <Card style={[tw`mx-2 my-1 overflow-hidden`, style]}>
-      <ScrollView contentContainerStyle={tw`pb-1.5 pl-3`}>
-        <LandmarkChecklist landmarks={landmarks} />
+      <ScrollView contentContainerStyle={tw`pb-1.5 pl-3 pr-1`}>
+        <LandmarkChecklist landmarks={landmarks} isCompact />
       </ScrollView>
       <IconButton
         testID="checklist-close"

@@ -13,18 +13,14 @@ import { trackVisibleStructures } from './trackVisibleStructures';
 /** Above this, "Interventricular" does not fit half of a phone's width. */
 const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
 
-const Landmark = memo(function LandmarkRow({ label, isVisible }) {
+const Landmark = memo(function LandmarkRow({ label, isVisible, style }) {
   const { colors } = useTheme();
-  const hasTwoColumns = useWindowSize().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
   const Icon = isVisible ? CircleCheck : Circle;
   return (
     <View
       accessible
       accessibilityLabel={`${label}: ${isVisible ? 'in' : 'not in'} the image`}
-      style={tw.style(
-        'flex-row gap-1.5 py-1 pr-1',
-        hasTwoColumns ? 'w-1/2' : 'w-full',
-      )}
+      style={[tw`max-w-full flex-row gap-1.5 py-1`, style]}
     >
       <Icon
         size={18}
@@ -33,7 +29,7 @@ const Landmark = memo(function LandmarkRow({ label, isVisible }) {
       <AppText
         variant="label"
         tone={isVisible ? 'default' : 'muted'}
-        style={tw`flex-1 text-[13px] leading-[18px]`}
+        style={tw`shrink text-[13px] leading-[18px]`}
       >
         {label}
       </AppText>
@@ -41,8 +37,13 @@ const Landmark = memo(function LandmarkRow({ label, isVisible }) {
   );
 });
 
-/** Ticks each landmark while any of its structures is in the plane and unshadowed. */
-export function LandmarkChecklist({ landmarks }) {
+/**
+ * Ticks each landmark while any of its structures is in the plane and unshadowed.
+ * `isCompact` wraps the landmarks like words, which takes fewer rows than columns do.
+ */
+export function LandmarkChecklist({ landmarks, isCompact }) {
+  const hasTwoColumns = useWindowSize().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
+  const columnStyle = hasTwoColumns ? tw`w-1/2 pr-1` : tw`w-full`;
   const visibleStructures = useLabelMap(trackVisibleStructures);
   const isVisible = ({ structureIds }) =>
     structureIds.some(structureId => visibleStructures?.has(structureId));
@@ -53,12 +54,13 @@ export function LandmarkChecklist({ landmarks }) {
         title={`In your image: ${visibleCount} of ${landmarks.length}`}
         style={tw`px-0 pb-1 pt-3`}
       />
-      <View style={tw`flex-row flex-wrap`}>
+      <View style={tw.style('flex-row flex-wrap', isCompact && 'gap-x-2.5')}>
         {landmarks.map(landmark => (
           <Landmark
             key={landmark.label}
             label={landmark.label}
             isVisible={isVisible(landmark)}
+            style={!isCompact && columnStyle}
           />
         ))}
       </View>

@@ -14,20 +14,20 @@ import { useIsTaskOnScreen } from './useIsTaskOnScreen';
 import { useStopwatch } from './useStopwatch';
 
 /** Disabled until the probe moves, so that a double tap cannot also submit the next round. */
-function DoneRow({ onDone }) {
+function DoneRow({ isFinished, onDone }) {
   const hasMoved = useLabSelector(state => state.pose !== state.startPose);
   return (
-    <View style={tw`flex-row items-center gap-3 px-3 py-1`}>
+    <View style={tw`flex-row items-center gap-2 py-1 pl-3 pr-1`}>
       <AppText variant="label" tone="muted" style={tw`flex-1`}>
-        Press Done when you would record it
+        Press Done when you have the view
       </AppText>
       <Button
         testID="check-done"
         label="Done"
         isCompact
-        disabled={!hasMoved}
+        disabled={!hasMoved || isFinished}
         onPress={onDone}
-        style={tw`min-w-24`}
+        style={tw`min-w-20`}
       />
     </View>
   );
@@ -39,6 +39,7 @@ export function FinalCheck({ step, onPass }) {
   const [session] = useState(() =>
     createLabSession({
       activity: kind,
+      hasScannerTools: false,
       requiredMatch,
       ...createRoundState(step, rounds[0]),
     }),
@@ -77,7 +78,10 @@ export function FinalCheck({ step, onPass }) {
       session={session}
       header={
         isFinished ? (
-          <TaskBanner title={step.title} subtitle="Finished" />
+          <>
+            <TaskBanner title={step.title} subtitle="Finished" />
+            <CheckDebrief results={results} onRetry={retryMissedRounds} />
+          </>
         ) : (
           <TaskBanner
             title={getView(rounds[roundIndex].targetViewId).name}
@@ -85,12 +89,8 @@ export function FinalCheck({ step, onPass }) {
           />
         )
       }
-      meter={<DoneRow onDone={finishRound} />}
-      panel={
-        isFinished ? (
-          <CheckDebrief results={results} onRetry={retryMissedRounds} />
-        ) : null
-      }
+      instructions={{ title: step.title, body: step.body }}
+      meter={<DoneRow isFinished={isFinished} onDone={finishRound} />}
     />
   );
 }

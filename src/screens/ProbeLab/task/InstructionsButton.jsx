@@ -1,19 +1,21 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState } from 'react';
 import { BottomSheet } from '../../../components/BottomSheet';
-import { IconButton } from '../../../components/IconButton';
+import { ToolButton } from '../../../components/ToolButton';
 import { LessonMarkdown } from '../../Lessons/steps/LessonMarkdown';
 
 /** Shows the lesson step's text in a sheet, because leaving the task would discard the learner's work. */
-export function InstructionsButton({ title, body }) {
+export function InstructionsButton({ title, body, style }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton
+      <ToolButton
         testID="task-instructions"
         icon={BookOpen}
-        accessibilityLabel="Read the instructions"
+        label="Task"
+        accessibilityLabel="Task instructions"
         onPress={() => setIsOpen(true)}
+        style={style}
       />
       <BottomSheet
         isVisible={isOpen}

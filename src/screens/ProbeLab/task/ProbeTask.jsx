@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { getView } from '../../../content/views';
 import { Lab } from '../Lab';
 import { createLabSession } from '../session/createLabSession';
-import { selectMatchScore } from '../session/labSelectors';
+import { selectIsMatched } from '../session/labSelectors';
 import { createTaskState } from './createTaskState';
 import { HoldRing } from './HoldRing';
 import { TaskBanner } from './TaskBanner';
@@ -11,15 +11,13 @@ import { TaskPassedRow } from './TaskPassedRow';
 import { useIsTaskOnScreen } from './useIsTaskOnScreen';
 import { watchHold } from './watchHold';
 
-const isOnTarget = state => selectMatchScore(state) >= state.requiredMatch;
-
 /** Passes when the match stays at the step's `requiredMatch` or more for one second. */
 export function ProbeTask({ step, onPass }) {
   const { kind, title, targetViewId, requiredMatch } = step;
   const [session] = useState(() =>
     createLabSession({
       activity: kind,
-      hasTaskScannerTools: step.hasScannerTools,
+      hasScannerTools: Boolean(step.hasScannerTools),
       requiredMatch,
       ...createTaskState(step),
     }),
@@ -33,7 +31,7 @@ export function ProbeTask({ step, onPass }) {
       return undefined;
     }
     return watchHold(session, {
-      isOnTarget,
+      isOnTarget: selectIsMatched,
       onHoldingChange: isHolding =>
         setHoldStartTimeMs(isHolding ? performance.now() : null),
       onComplete() {
@@ -55,13 +53,13 @@ export function ProbeTask({ step, onPass }) {
       header={
         <TaskBanner
           title={title}
-          instructions={step.body}
           subtitle={`${shortName} · hold at ${requiredMatch}%`}
           tone={isPassed ? 'success' : 'accent'}
         >
           <HoldRing holdStartTimeMs={holdStartTimeMs} isPassed={isPassed} />
         </TaskBanner>
       }
+      instructions={{ title, body: step.body }}
       meter={isPassed ? <TaskPassedRow /> : null}
       panel={
         isPassed && !step.hasScannerTools ? (

@@ -6,25 +6,18 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { useTheme } from '../../../context/ThemeContext';
 import { getToneColors } from '../../../theme/palette';
-import { InstructionsButton } from './InstructionsButton';
 
 const MAX_FONT_SCALE = 1.4;
 
-/** The lab's header during a lesson task. `instructions` is Markdown, and `children` stand at its right end. */
-export function TaskBanner({
-  title,
-  subtitle,
-  instructions,
-  tone = 'accent',
-  children,
-}) {
+/** The lab's header during a lesson task. `children` stand at its right end. */
+export function TaskBanner({ title, subtitle, tone = 'accent', children }) {
   const navigation = useNavigation();
   const { background } = getToneColors(useTheme().colors, tone);
   return (
     <View
       testID="task-banner"
       style={tw.style(
-        'mx-2 my-1 flex-row items-center gap-1 rounded-2xl py-1 pl-0.5 pr-2',
+        'mx-2 my-1 flex-row items-center rounded-2xl py-0.5 pr-1.5',
         { backgroundColor: background },
       )}
     >
@@ -34,8 +27,12 @@ export function TaskBanner({
         accessibilityLabel="Leave the task"
         onPress={navigation.goBack}
       />
-      <View accessible accessibilityRole="header" style={tw`flex-1`}>
-        <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <View accessible accessibilityRole="header" style={tw`flex-1 pr-1`}>
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={tw`text-sm`}
+        >
           {title}
         </AppText>
         <AppText
@@ -46,7 +43,6 @@ export function TaskBanner({
           {subtitle}
         </AppText>
       </View>
-      {instructions && <InstructionsButton title={title} body={instructions} />}
       {children}
     </View>
   );

@@ -4,31 +4,50 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, ScrollView } from 'react-native';
 import tw from 'twrnc';
 import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
+import { ListRow } from '../../../components/ListRow';
+import { useWindowSize } from '../../../hooks/useWindowSize';
 
-/** Replaces the probe controls once a task is passed, and announces the pass. */
-export function TaskPassedPanel({ message }) {
+const PASSED_PROPS = {
+  icon: CircleCheck,
+  tone: 'success',
+  title: 'Task passed',
+};
+
+/**
+ * Replaces the probe controls once a task is passed, and announces the pass.
+ * Beneath the image, `isCompact` leaves the measured image its size.
+ */
+export function TaskPassedPanel({ message, isCompact }) {
   const navigation = useNavigation();
+  const { isLandscape } = useWindowSize();
   useEffect(
     () => AccessibilityInfo.announceForAccessibility(`Task passed. ${message}`),
     [message],
   );
+  const renderButton = style => (
+    <Button
+      testID="task-continue"
+      label="Back to lesson"
+      onPress={navigation.goBack}
+      style={style}
+    />
+  );
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={tw`grow`}>
-      <EmptyState
-        testID="task-passed"
-        icon={CircleCheck}
-        tone="success"
-        title="Task passed"
-        message={message}
-        style={tw`py-4`}
-      >
-        <Button
-          testID="task-continue"
-          label="Back to lesson"
-          onPress={navigation.goBack}
-        />
-      </EmptyState>
-    </ScrollView>
+    <Card testID="task-passed" style={tw`shrink grow overflow-hidden`}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={tw`grow`}>
+        {isCompact && !isLandscape ? (
+          <>
+            <ListRow accessible subtitle={message} {...PASSED_PROPS} />
+            {renderButton(tw`mx-3 mb-3`)}
+          </>
+        ) : (
+          <EmptyState message={message} style={tw`py-4`} {...PASSED_PROPS}>
+            {renderButton()}
+          </EmptyState>
+        )}
+      </ScrollView>
+    </Card>
   );
 }

@@ -15,7 +15,7 @@ export function TaskPassedRow() {
   return (
     <View
       testID="task-passed"
-      style={tw`flex-row items-center gap-3 px-3 py-1`}
+      style={tw`flex-row items-center gap-2 py-1 pl-3 pr-1`}
     >
       <AppText variant="bodyStrong" tone="success" style={tw`flex-1`}>
         Task passed

@@ -39,7 +39,7 @@ export function PatientSummary({ clinicalCase }) {
         <Badge label="Simulated patient" style={tw`self-center`} />
       </View>
       <AppText>{presentation}</AppText>
-      <View style={[styles.well, tw`flex-row flex-wrap px-1 py-1.5`]}>
+      <View style={[styles.well, tw`mt-1 flex-row flex-wrap px-1 py-1.5`]}>
         {listObservations(clinicalCase, unitSystem).map(([label, value]) => (
           <View
             key={label}

@@ -5,6 +5,7 @@ import { Card } from '../../../../components/Card';
 import { useTheme } from '../../../../context/ThemeContext';
 import { useWindowSize } from '../../../../hooks/useWindowSize';
 import { isStripMode } from '../../../../simulator/imaging/modes/modeSettings';
+import { LessonMarkdown } from '../../../Lessons/steps/LessonMarkdown';
 import { useBackAction } from '../../parts/useBackAction';
 import { selectIsFreePractice } from '../../session/labSelectors';
 import { useLabSelector, useLabSession } from '../../session/LabSessionContext';
@@ -22,15 +23,22 @@ const MIN_SCRUBBER_WINDOW_HEIGHT = 720;
 const READOUT_HEIGHT = 112;
 const MAX_READOUT_FONT_SCALE = 1.5;
 
-/** Stands in for the probe controls while the image is frozen. `readout` replaces the calliper's readout. */
-export function FrozenPanel({ isSideBySide, readout = <CalliperReadout /> }) {
+/**
+ * Stands in for the probe controls while the image is frozen. `readout` replaces the calliper's readout.
+ * Beside the image it also has room for the report, or for a task's `instructions`.
+ */
+export function FrozenPanel({
+  isSideBySide,
+  readout = <CalliperReadout />,
+  instructions,
+}) {
   const session = useLabSession();
   const { styles } = useTheme();
   const { height, fontScale, isTablet } = useWindowSize();
   const isMeasuring = useLabSelector(state => state.isMeasuring);
   const hasStrip = useLabSelector(state => isStripMode(state.mode));
   const hasReport = useLabSelector(selectIsFreePractice);
-  const isReportInline = isTablet && isSideBySide;
+  const isReportInline = isSideBySide && (isTablet || !isMeasuring);
   useBackAction(useCallback(() => unfreezeImage(session), [session]));
   const readoutHeight =
     READOUT_HEIGHT * Math.min(fontScale, MAX_READOUT_FONT_SCALE);
@@ -39,7 +47,7 @@ export function FrozenPanel({ isSideBySide, readout = <CalliperReadout /> }) {
     <Card testID="frozen-panel" style={tw`shrink grow overflow-hidden`}>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={!isMeasuring && tw`pb-1.5`}
+        contentContainerStyle={tw.style('grow', !isMeasuring && 'pb-1.5')}
       >
         {(!isMeasuring ||
           isSideBySide ||
@@ -56,7 +64,7 @@ export function FrozenPanel({ isSideBySide, readout = <CalliperReadout /> }) {
               alwaysBounceVertical={false}
               style={
                 isSideBySide
-                  ? { minHeight: readoutHeight }
+                  ? tw.style('grow-0', { minHeight: readoutHeight })
                   : { height: readoutHeight }
               }
               contentContainerStyle={tw`grow justify-center`}
@@ -66,9 +74,17 @@ export function FrozenPanel({ isSideBySide, readout = <CalliperReadout /> }) {
           </>
         )}
         {hasReport && isReportInline && (
-          <View style={tw`px-3 pb-3`}>
+          <View style={tw`grow px-3 pb-1.5 pt-2`}>
             <Report />
           </View>
+        )}
+        {instructions && isSideBySide && (
+          <>
+            <View style={[styles.divider, tw`mt-1.5`]} />
+            <View style={tw`px-4 pt-3`}>
+              <LessonMarkdown body={instructions.body} />
+            </View>
+          </>
         )}
       </ScrollView>
     </Card>

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Wind from 'lucide-react-native/icons/wind';
 import { useCallback, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import tw from 'twrnc';
 import { Card } from '../../../../components/Card';
 import { IconButton } from '../../../../components/IconButton';
@@ -63,8 +63,13 @@ function ModeControls({ mode }) {
   if (openControl) {
     return <OpenControl control={openControl} onClose={closeControl} />;
   }
+  // The row scrolls at large font scales.
   return (
-    <>
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      contentContainerStyle={tw`grow`}
+    >
       {isFreePractice && <SiteButton />}
       {controls.map(control => (
         <ControlButton
@@ -82,7 +87,7 @@ function ModeControls({ mode }) {
           style={tw`grow`}
         />
       )}
-    </>
+    </ScrollView>
   );
 }
 

@@ -15,7 +15,7 @@ export function SettingButton({
   return (
     <Touchable
       accessibilityLabel={`${label}: ${valueText}`}
-      style={[tw`grow items-center justify-center px-0.5`, style]}
+      style={[tw`grow items-center justify-center px-1`, style]}
       {...touchableProps}
     >
       {!isLabelHidden && (

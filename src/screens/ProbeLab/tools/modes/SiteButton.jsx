@@ -4,25 +4,31 @@ import { AppText } from '../../../../components/AppText';
 import { BottomSheet } from '../../../../components/BottomSheet';
 import { RowGroup } from '../../../../components/RowGroup';
 import { useWindowSize } from '../../../../hooks/useWindowSize';
+import { isSpectralMode } from '../../../../simulator/imaging/modes/modeSettings';
 import { useLabSelector, useLabSession } from '../../session/LabSessionContext';
 import { OptionRow } from '../OptionRow';
 import { listSites, moveToSite } from './modeActions';
 import { SettingButton } from './SettingButton';
 
-/** The longest site name, in characters, that a phone's mode bar fits on one line. */
-const MAX_ONE_LINE_LENGTH = { portrait: 16, landscape: 12 };
+/** The longest site name, in characters, that a phone's mode bar fits on one line beside a spectrum's settings. */
+const MAX_ONE_LINE_LENGTH = { portrait: 15, landscape: 12 };
+/** The other modes have at least one setting fewer, which frees this many characters. */
+const SETTING_LENGTH = 8;
+/** The width of a name on two lines, in points at a font scale of 1. */
+const TWO_LINE_WIDTH = 96;
 
 /** The named site that the cursor or box is on, and a sheet of the others in this view. */
 export function SiteButton() {
   const session = useLabSession();
   const siteId = useLabSelector(state => state.isOnSite && state.siteId);
+  const mode = useLabSelector(state => state.mode);
   const sites = listSites({
     caseId: useLabSelector(state => state.caseId),
     isCaseHidden: useLabSelector(state => state.isCaseHidden),
     viewId: useLabSelector(state => state.viewId),
-    mode: useLabSelector(state => state.mode),
+    mode,
   });
-  const { isLandscape, isTablet } = useWindowSize();
+  const { isLandscape, isTablet, fontScale } = useWindowSize();
   const [isOpen, setIsOpen] = useState(false);
   if (sites.length === 0) {
     return null;
@@ -30,7 +36,11 @@ export function SiteButton() {
 
   const valueText = sites.find(({ id }) => id === siteId)?.name ?? 'Choose';
   const maxNameLength =
-    MAX_ONE_LINE_LENGTH[isLandscape ? 'landscape' : 'portrait'];
+    MAX_ONE_LINE_LENGTH[isLandscape ? 'landscape' : 'portrait'] +
+    (isSpectralMode(mode) ? 0 : SETTING_LENGTH);
+
+  const isLabelHidden =
+    !isTablet && valueText.length * fontScale > maxNameLength;
 
   function chooseSite(chosenSiteId) {
     setIsOpen(false);
@@ -43,9 +53,9 @@ export function SiteButton() {
         testID="mode-control-site"
         label="Site"
         valueText={valueText}
-        isLabelHidden={!isTablet && valueText.length > maxNameLength}
+        isLabelHidden={isLabelHidden}
         onPress={() => setIsOpen(true)}
-        style={tw`shrink`}
+        style={isLabelHidden && { width: TWO_LINE_WIDTH * fontScale }}
       />
       <BottomSheet
         isVisible={isOpen}

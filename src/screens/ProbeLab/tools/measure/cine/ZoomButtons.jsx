@@ -3,6 +3,7 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { View } from 'react-native';
 import tw from 'twrnc';
 import { IconButton } from '../../../../../components/IconButton';
+import { isStripMode } from '../../../../../simulator/imaging/modes/modeSettings';
 import {
   useLabSelector,
   useLabSession,
@@ -24,11 +25,13 @@ function ZoomButton({ sign, ...buttonProps }) {
   );
 }
 
-/** In the bottom right corner of the sector's rectangle. Zoom out appears once there is something to undo. */
+/** In the bottom corners of the sector's rectangle. Zoom out appears once there is something to undo. */
 export function ZoomButtons({ layout }) {
   const canZoomOut = useLabSelector(
     state => findNextZoom(state, -1) !== undefined,
   );
+  // Side by side, the two would cover the depth scale of a strip's small sector.
+  const hasStrip = useLabSelector(state => isStripMode(state.mode));
   return (
     <View
       pointerEvents="box-none"
@@ -43,6 +46,7 @@ export function ZoomButtons({ layout }) {
           sign={-1}
           icon={ZoomOut}
           accessibilityLabel="Zoom out"
+          style={hasStrip && tw`mr-auto`}
         />
       )}
       <ZoomButton

@@ -76,6 +76,7 @@ export function Report({ onLeave }) {
         icon={Ruler}
         title="No measurements yet"
         message="Measure something and name it. It will appear here with its normal range and its true value."
+        style={tw`px-2 py-3`}
       />
     );
   }

@@ -30,7 +30,6 @@ function MeasurementBanner({ step, isPassed }) {
   return (
     <TaskBanner
       title={step.title}
-      instructions={step.body}
       subtitle={isPassed ? 'Measured' : nextAction}
       tone={isPassed ? 'success' : 'accent'}
     >
@@ -70,7 +69,7 @@ export function MeasurementTask({ step, onPass }) {
   function passTask() {
     // Naming the calliper offers its value to the calculators.
     nameActiveCalliper(session, step.measurementId);
-    session.setState({ isMeasuring: false });
+    session.setState({ isMeasuring: false, hasScannerTools: false });
     setPassedCalliper(selectActiveCalliper(session.getState()));
     onPass();
   }
@@ -81,10 +80,14 @@ export function MeasurementTask({ step, onPass }) {
       header={
         <MeasurementBanner step={step} isPassed={passedCalliper !== null} />
       }
+      instructions={{ title: step.title, body: step.body }}
       readout={<TaskReadout onPass={passTask} />}
       panel={
         passedCalliper && (
-          <TaskPassedPanel message={describePass(passedCalliper, unitSystem)} />
+          <TaskPassedPanel
+            message={describePass(passedCalliper, unitSystem)}
+            isCompact
+          />
         )
       }
     />
