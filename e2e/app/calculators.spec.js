@@ -81,7 +81,7 @@ test('a tablet shows the list beside the calculator', async ({
   await openApp();
   await searchCalculators(page, '');
   await page.setViewportSize(DEVICES.tablet.viewport);
-  await page.getByText('Choose a calculator').waitFor();
+  await page.getByTestId('calculator-input-height').waitFor();
   await page.getByTestId('calculator-row-lv-mass-index').tap();
   await expect(page.getByTestId('calculator-input-lvidd')).toBeInViewport();
   await expect(

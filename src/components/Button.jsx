@@ -34,7 +34,7 @@ export function Button({
       accessibilityLabel={label}
       disabled={disabled}
       style={[
-        tw`flex-row items-center justify-center gap-2 rounded-xl py-2`,
+        tw`max-w-full flex-row items-center justify-center gap-2 rounded-xl py-2`,
         isCompact ? tw`px-3` : tw`min-h-12 px-5`,
         // A disabled button's label can say what unlocks it, so it is not dimmed.
         tw.style('opacity-100', { backgroundColor }),

@@ -4,8 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import tw from 'twrnc';
 import { DISCLAIMER } from '../content/notices';
-import { AppText } from './AppText';
-import { IconTile } from './IconTile';
+import { IconParagraph } from './IconParagraph';
 
 const POINTS = [
   {
@@ -31,16 +30,8 @@ const POINTS = [
 export function DisclaimerPoints() {
   return (
     <View style={tw`gap-4`}>
-      {POINTS.map(({ icon, tone, title, text }) => (
-        <View key={title} style={tw`flex-row gap-3`}>
-          <IconTile icon={icon} tone={tone} />
-          <View style={tw`flex-1 gap-0.5`}>
-            <AppText variant="bodyStrong">{title}</AppText>
-            <AppText variant="caption" tone="muted">
-              {text}
-            </AppText>
-          </View>
-        </View>
+      {POINTS.map(point => (
+        <IconParagraph key={point.title} {...point} />
       ))}
     </View>
   );

@@ -31,7 +31,9 @@ export function EmptyState({
         </AppText>
       )}
       {children && (
-        <View style={tw`mt-3 flex-row flex-wrap justify-center gap-3`}>
+        <View
+          style={tw`mt-3 max-w-full flex-row flex-wrap justify-center gap-3`}
+        >
           {children}
         </View>
       )}

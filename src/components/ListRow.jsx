@@ -2,9 +2,18 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import tw from 'twrnc';
 import { useTheme } from '../context/ThemeContext';
+import { useWindowSize } from '../hooks/useWindowSize';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
+
+/** With larger text, a long word needs the icon's room. */
+const MAX_ICON_FONT_SCALE = 1.5;
+
+function RowIcon(tileProps) {
+  const { fontScale } = useWindowSize();
+  return fontScale <= MAX_ICON_FONT_SCALE && <IconTile {...tileProps} />;
+}
 
 /** `trailing` lies outside the row's touch target, so that it can be a control of its own. */
 export function ListRow({
@@ -38,7 +47,7 @@ export function ListRow({
         )}
         {...touchableProps}
       >
-        {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+        {icon ? <RowIcon icon={icon} tone={tone} /> : leading}
         <View style={tw`flex-1 gap-0.5`}>
           <AppText variant="bodyStrong">{title}</AppText>
           {subtitle ? (

@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { RETURNING_USER_PREFS } from '../../../dev/fixtures/storedPreferences';
 import { openTab, pressTestId, renderApp } from '../../support/renderApp';
 
@@ -37,6 +38,14 @@ describe('reference list', () => {
     await openList();
     searchList('zzz');
     expect(screen.getByText('No matches.')).toBeOnTheScreen();
+  });
+
+  test('a search that only a calculator matches offers that calculator', async () => {
+    await openList();
+    searchList('Qp/Qs');
+    expect(screen.getByText('No matches.')).toBeOnTheScreen();
+    await pressTestId('other-match-shunt-ratio');
+    expect(screen.getByTestId('calculator-input-rvotVti')).toBeOnTheScreen();
   });
 
   test('a starred reference appears under Favourites in the Calculators tab', async () => {
@@ -109,6 +118,16 @@ describe('reference detail', () => {
     await pressTestId('segment-10');
     expect(screen.getByTestId('selected-segment')).toHaveTextContent(
       /10 · Mid inferior.*supplied by the RCA/,
+    );
+  });
+
+  test('choosing a segment announces its name and artery', async () => {
+    await openDetail('lv-segments', 'segments');
+    await pressTestId('segment-10');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining(
+        '10 · Mid inferior. Usually supplied by the RCA.',
+      ),
     );
   });
 });

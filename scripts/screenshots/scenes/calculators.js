@@ -41,6 +41,22 @@ export const CALCULATOR_SCENES = [
     name: 'calculators-no-matches',
     prepare: page => searchCalculators(page, 'kidney'),
   },
+  {
+    name: 'calculators-found-in-references',
+    prepare: page => searchCalculators(page, 'vena contracta'),
+  },
+  {
+    name: 'calculators-no-matches-in-category',
+    async prepare(page) {
+      await searchCalculators(page, 'pisa');
+      await page.getByTestId('calculator-group-chamber-size').tap();
+    },
+  },
+  createDetailScene(
+    'long-name',
+    'mean-pulmonary-pressure-acceleration-time',
+    {},
+  ),
   createDetailScene('result', 'aortic-valve-area-vti', CONTINUITY_VALUES),
   createDetailScene(
     'formula',

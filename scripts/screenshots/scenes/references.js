@@ -51,8 +51,8 @@ const DETAIL_SCENES = [
   },
   {
     name: 'alternative-units',
-    referenceId: 'rv-basal-diameter',
-    query: 'RVD1',
+    referenceId: 'lv-septal-thickness',
+    query: 'IVSd',
     storage: { prefs: { ...RETURNING_USER_PREFS, unitSystem: 'alternative' } },
   },
   {
@@ -66,6 +66,11 @@ const DETAIL_SCENES = [
     name: 'severity-regurgitation',
     referenceId: 'mitral-regurgitation',
     query: 'MR',
+  },
+  {
+    name: 'long-name',
+    referenceId: 'rv-performance-index-tissue',
+    query: 'RIMP',
   },
   { name: 'signs', referenceId: 'tamponade-signs', query: 'tamponade' },
   { name: 'steps', referenceId: 'diastolic-grading', query: 'diastolic' },
@@ -81,5 +86,10 @@ export const REFERENCE_SCENES = [
   },
   { name: 'references-search', prepare: page => searchList(page, 'e/e') },
   { name: 'references-no-matches', prepare: page => searchList(page, 'zzz') },
+  {
+    name: 'references-found-in-calculators',
+    prepare: page => searchList(page, 'Qp/Qs'),
+  },
+  { name: 'references-age-rows', prepare: page => searchList(page, "e'") },
   ...DETAIL_SCENES.map(createDetailScene),
 ];

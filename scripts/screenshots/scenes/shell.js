@@ -12,6 +12,7 @@ const createSettingsScene = (name, steps, options) => ({
 const byTestId = testId => page => page.getByTestId(testId);
 const byRole = (role, name) => page => page.getByRole(role, { name });
 
+const UNREADABLE_STORAGE = { progress: { schemaVersion: 2 } };
 const LICENCES = byTestId('settings-licences');
 const SOURCE_LINK = byRole('link', 'Source page');
 
@@ -22,15 +23,29 @@ export const SHELL_SCENES = [
     prepare: page => page.getByTestId('disclaimer-accept').waitFor(),
   },
   createSettingsScene('settings', []),
-  createSettingsScene('settings-storage-warning', [], {
-    storage: { progress: { schemaVersion: 2 } },
-  }),
+  {
+    name: 'shell-storage-toast',
+    storage: UNREADABLE_STORAGE,
+    prepare: page => page.getByTestId('tab-calculators').tap(),
+  },
+  {
+    name: 'settings-storage-warning',
+    storage: UNREADABLE_STORAGE,
+    async prepare(page) {
+      await page.getByTestId('tab-settings').tap();
+      await page.getByTestId('toast').waitFor({ state: 'detached' });
+    },
+  },
   createSettingsScene('settings-reset', [byTestId('settings-reset-progress')]),
   createSettingsScene('settings-about', [byTestId('settings-about')]),
   createSettingsScene('settings-licences', [LICENCES]),
   createSettingsScene('settings-literature', [
     LICENCES,
     byRole('radio', 'Literature'),
+  ]),
+  createSettingsScene('settings-libraries', [
+    LICENCES,
+    byRole('radio', 'Libraries'),
   ]),
   createSettingsScene('settings-library', [
     LICENCES,

@@ -8,6 +8,7 @@ import {
 import { appendUnit, formatExactNumber } from '../../calculation/formatting';
 import { useTheme } from '../../context/ThemeContext';
 import { AppText } from '../AppText';
+import { BandRow } from './BandRow';
 import { BandSwatch } from './BandSwatch';
 
 function Marker({ position }) {
@@ -53,32 +54,17 @@ function LimitLabels({ bands, decimals }) {
 
 function LegendRow({ band, rangeText, isCurrent }) {
   const { styles } = useTheme();
-  const textProps = isCurrent ? { variant: 'label' } : { variant: 'caption' };
   return (
-    <View
-      accessible
+    <BandRow
+      band={band}
+      rangeText={rangeText}
+      isCurrent={isCurrent}
       accessibilityLabel={`${band.label}, ${rangeText}${
         isCurrent ? ', contains this result' : ''
       }`}
       testID={isCurrent ? 'band-current' : undefined}
-      style={[
-        tw`-mx-2 flex-row items-center gap-2 px-2 py-1.5`,
-        isCurrent && styles.well,
-      ]}
-    >
-      <BandSwatch tone={band.tone} />
-      <AppText {...textProps} style={tw`flex-1`}>
-        {band.label}
-      </AppText>
-      <AppText
-        {...textProps}
-        tone={isCurrent ? 'default' : 'muted'}
-        isTabular
-        style={tw`max-w-3/5 text-right`}
-      >
-        {rangeText}
-      </AppText>
-    </View>
+      style={[tw`-mx-2 px-2 py-1.5`, isCurrent && styles.well]}
+    />
   );
 }
 

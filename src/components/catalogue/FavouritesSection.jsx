@@ -1,47 +1,48 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Star from 'lucide-react-native/icons/star';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import tw from 'twrnc';
-import { getCalculator } from '../../content/calculators';
-import { getReference } from '../../content/references';
 import { selectFavourites } from '../../redux/features/favouritesSlice';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
 import { RowGroup } from '../RowGroup';
 import { SectionHeader } from '../SectionHeader';
-import { CalculatorRow } from './CalculatorRow';
+import { CatalogueRow } from './CatalogueRow';
+import { CATALOGUES } from './catalogues';
 import { FavouriteToggle } from './FavouriteToggle';
-import { ReferenceRow } from './ReferenceRow';
+import { useOpenItem } from './useOpenItem';
 
-const ITEM_GETTERS = { calculator: getCalculator, reference: getReference };
-
-function FavouriteRow({ itemType, item, onOpenCalculator, onOpenReference }) {
-  // The same item is also in the list below, so these test ids differ from that row's.
-  const rowProps = {
-    testID: `favourite-row-${itemType}-${item.id}`,
-    trailing: (
-      <FavouriteToggle
-        testID={`favourite-remove-${itemType}-${item.id}`}
-        itemType={itemType}
-        itemId={item.id}
-        name={item.name}
-      />
-    ),
-  };
-  return itemType === 'calculator' ? (
-    <CalculatorRow calculator={item} onPress={onOpenCalculator} {...rowProps} />
-  ) : (
-    <ReferenceRow reference={item} onPress={onOpenReference} {...rowProps} />
+// The same item is also in the list below, so these test ids differ from that row's.
+function FavouriteRow({ itemType, item, ...rowProps }) {
+  return (
+    <CatalogueRow
+      testID={`favourite-row-${itemType}-${item.id}`}
+      itemType={itemType}
+      item={item}
+      // A calculator's row has an icon, so this aligns the two kinds.
+      {...(itemType === 'reference' && { icon: BookOpen })}
+      trailing={
+        <FavouriteToggle
+          testID={`favourite-remove-${itemType}-${item.id}`}
+          itemType={itemType}
+          itemId={item.id}
+          name={item.name}
+        />
+      }
+      {...rowProps}
+    />
   );
 }
 
-/** The starred calculators and references. Each handler receives the item's id. */
-export function FavouritesSection({ onOpenCalculator, onOpenReference }) {
+/** The starred calculators and references. `selectedId` and `onOpenItem` apply to those of `listItemType`. */
+export function FavouritesSection({ listItemType, selectedId, onOpenItem }) {
+  const openOtherItem = useOpenItem(CATALOGUES[listItemType].otherItemType);
   const favourites = useSelector(selectFavourites)
     .map(({ itemType, itemId }) => ({
       itemType,
-      item: ITEM_GETTERS[itemType](itemId),
+      item: CATALOGUES[itemType].getItem(itemId),
     }))
     .filter(({ item }) => item);
   return (
@@ -61,8 +62,8 @@ export function FavouritesSection({ onOpenCalculator, onOpenReference }) {
               key={`${itemType}:${item.id}`}
               itemType={itemType}
               item={item}
-              onOpenCalculator={onOpenCalculator}
-              onOpenReference={onOpenReference}
+              isSelected={itemType === listItemType && item.id === selectedId}
+              onPress={itemType === listItemType ? onOpenItem : openOtherItem}
             />
           ))}
         </RowGroup>

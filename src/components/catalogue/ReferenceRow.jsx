@@ -12,7 +12,26 @@ import { AppText } from '../AppText';
 import { ListRow } from '../ListRow';
 import { FavouriteToggle } from './FavouriteToggle';
 
+/** Men and women can share a line; age groups are easier to scan in a column. */
+const MAX_INLINE_RANGE_COUNT = 2;
+
+function RangeColumn({ rangeRows }) {
+  return rangeRows.map(({ label, text }) => (
+    <View key={label} style={tw`flex-row flex-wrap items-baseline gap-x-2`}>
+      <AppText variant="caption" tone="muted" style={tw`min-w-22`}>
+        {label}
+      </AppText>
+      <AppText variant="label" isTabular>
+        {text}
+      </AppText>
+    </View>
+  ));
+}
+
 function RangeRows({ rangeRows, isThreshold }) {
+  if (rangeRows.length > MAX_INLINE_RANGE_COUNT) {
+    return <RangeColumn rangeRows={rangeRows} />;
+  }
   return (
     <View style={tw`flex-row flex-wrap gap-x-3 gap-y-0.5`}>
       {rangeRows.map(({ label, text }) => (

@@ -5,7 +5,11 @@ import tw from 'twrnc';
 import { MAX_FONT_SCALE } from '../../context/FontScaleLimitContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useFocusRing } from '../../hooks/useFocusRing';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { IconButton } from '../IconButton';
+
+/** Larger text has room for one word of the placeholder. */
+const MAX_PLACEHOLDER_FONT_SCALE = 1.5;
 
 export function SearchField({
   value,
@@ -16,6 +20,7 @@ export function SearchField({
 }) {
   const { colors, colorScheme, styles } = useTheme();
   const { focusCallbacks, getRingStyle } = useFocusRing();
+  const { fontScale } = useWindowSize();
   return (
     <View style={[tw`justify-center`, style]}>
       <TextInput
@@ -23,7 +28,9 @@ export function SearchField({
         accessibilityLabel={placeholder}
         value={value}
         onChangeText={onChangeText}
-        placeholder={placeholder}
+        placeholder={
+          fontScale > MAX_PLACEHOLDER_FONT_SCALE ? 'Search' : placeholder
+        }
         placeholderTextColor={colors.textMuted}
         keyboardAppearance={colorScheme}
         autoCapitalize="none"

@@ -1,16 +1,15 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef, useState } from 'react';
-import { FlatList, ScrollView, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import tw from 'twrnc';
 import { useTheme } from '../../context/ThemeContext';
 import { useContentInsets } from '../../hooks/useContentInsets';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { createSearchIndex, searchItems } from '../../search/search';
 import { pluralize } from '../../utils/text';
-import { Button } from '../Button';
-import { Chip } from '../Chip';
-import { EmptyState } from '../EmptyState';
 import { SectionHeader } from '../SectionHeader';
+import { CATALOGUES } from './catalogues';
+import { GroupChips } from './GroupChips';
+import { NoMatches } from './NoMatches';
 import { SearchField } from './SearchField';
 
 const ALL_GROUPS = { id: 'all', title: 'All' };
@@ -58,25 +57,20 @@ function CardSlice({ title, isLast, children }) {
 /**
  * A search field, a chip for each group, and a virtualised list.
  *
- * @param groups a constant list of `{ id, title, items }`; each item has an `id`
- * @param getSearchFields the `getFields` argument of `createSearchIndex`
  * @param header shown above the rows while there is no query or chosen group
  * @param itemType 'calculator' or 'reference', the prefix of the test ids
  */
-export function SearchableList({
-  groups,
-  getSearchFields,
-  renderRow,
-  header,
-  itemType,
-  placeholder,
-}) {
+export function SearchableList({ itemType, renderRow, header }) {
+  const {
+    title: catalogueTitle,
+    groups,
+    getSearchFields,
+  } = CATALOGUES[itemType];
   const [query, setQuery] = useState('');
   const [groupId, setGroupId] = useState(ALL_GROUPS.id);
   const listRef = useRef(null);
   const { paddingLeft, paddingRight } = useContentInsets();
   const { isPhoneLandscape } = useWindowSize();
-  const isFilterInOneRow = isPhoneLandscape;
   const isGroupChosen = groupId !== ALL_GROUPS.id;
   const visibleGroups = useMemo(
     () => groups.filter(({ id }) => !isGroupChosen || id === groupId),
@@ -100,43 +94,30 @@ export function SearchableList({
   return (
     <View style={tw`flex-1`}>
       <View
-        style={isFilterInOneRow ? tw`flex-row items-center py-1` : tw`pt-3`}
+        style={isPhoneLandscape ? tw`flex-row items-center py-1` : tw`pt-3`}
       >
         <View
           style={[
             { paddingLeft },
-            isFilterInOneRow ? tw`mr-2 w-2/5` : { paddingRight },
+            isPhoneLandscape ? tw`mr-2 w-2/5` : { paddingRight },
           ]}
         >
           <SearchField
             testID={`${itemType}-search-input`}
-            placeholder={placeholder}
+            placeholder={`Search ${catalogueTitle.toLowerCase()}`}
             value={query}
             onChangeText={text => updateFilter(text, groupId)}
           />
         </View>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            tw`gap-2 py-1`,
-            { paddingRight },
-            !isFilterInOneRow && { paddingLeft },
-          ]}
-        >
-          {[ALL_GROUPS, ...groups].map(({ id, title }) => (
-            <Chip
-              key={id}
-              testID={`${itemType}-group-${id}`}
-              label={title}
-              isSelected={id === groupId}
-              onPress={() =>
-                updateFilter(query, id === groupId ? ALL_GROUPS.id : id)
-              }
-            />
-          ))}
-        </ScrollView>
+        <GroupChips
+          itemType={itemType}
+          groups={[ALL_GROUPS, ...groups]}
+          selectedId={groupId}
+          onPress={id =>
+            updateFilter(query, id === groupId ? ALL_GROUPS.id : id)
+          }
+          style={[{ paddingRight }, !isPhoneLandscape && { paddingLeft }]}
+        />
       </View>
       <FlatList
         ref={listRef}
@@ -150,19 +131,15 @@ export function SearchableList({
           query.trim() === '' && !isGroupChosen ? header : null
         }
         ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            title="No matches."
-            message="Try an abbreviation or a shorter word."
-          >
-            {isGroupChosen && (
-              <Button
-                label="Search all categories"
-                variant="secondary"
-                onPress={() => updateFilter(query, ALL_GROUPS.id)}
-              />
-            )}
-          </EmptyState>
+          <NoMatches
+            itemType={itemType}
+            query={query}
+            onSearchAll={
+              isGroupChosen
+                ? () => updateFilter(query, ALL_GROUPS.id)
+                : undefined
+            }
+          />
         }
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

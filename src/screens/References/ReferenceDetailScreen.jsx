@@ -1,21 +1,9 @@
-import { useLayoutEffect } from 'react';
-import { FavouriteToggle } from '../../components/catalogue/FavouriteToggle';
+import { useItemHeader } from '../../components/catalogue/useItemHeader';
 import { getReference } from '../../content/references';
 import { ReferenceDetail } from './detail/ReferenceDetail';
 
-function getHeaderOptions({ id, name }) {
-  return {
-    title: name,
-    headerRight: () => (
-      <FavouriteToggle itemType="reference" itemId={id} name={name} />
-    ),
-  };
-}
-
-export function ReferenceDetailScreen({ navigation, route }) {
+export function ReferenceDetailScreen({ route }) {
   const reference = getReference(route.params.referenceId);
-  useLayoutEffect(() => {
-    navigation.setOptions(getHeaderOptions(reference));
-  }, [navigation, reference]);
+  useItemHeader('reference', reference);
   return <ReferenceDetail key={reference.id} reference={reference} />;
 }

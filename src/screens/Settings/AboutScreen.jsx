@@ -6,7 +6,7 @@ import { AppLogo } from '../../components/AppLogo';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { DisclaimerPoints } from '../../components/DisclaimerPoints';
-import { ListRow } from '../../components/ListRow';
+import { IconParagraph } from '../../components/IconParagraph';
 import { RowGroup } from '../../components/RowGroup';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -28,14 +28,14 @@ export function AboutView({ children }) {
         <DisclaimerPoints />
       </Card>
       <SectionHeader title="Privacy" />
-      <RowGroup>
-        <ListRow
+      <Card style={tw`p-4`}>
+        <IconParagraph
           icon={ShieldCheck}
           tone="success"
           title="Nothing is collected"
-          subtitle={PRIVACY_STATEMENT}
+          text={PRIVACY_STATEMENT}
         />
-      </RowGroup>
+      </Card>
       <SectionHeader title="Limits of the simulation" />
       <RowGroup>
         {SIMULATION_LIMITS.map(limit => (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import tw from 'twrnc';
 import { Card } from '../../../components/Card';
 import { FontScaleLimitContext } from '../../../context/FontScaleLimitContext';
@@ -18,6 +18,7 @@ import { useCalculatorForm } from './useCalculatorForm';
 
 /** The pinned result must leave a field visible above the keyboard. */
 const RESULT_FONT_SCALE_LIMIT = 1.4;
+const SIDE_PANE_PADDING = 16;
 
 /**
  * The result is pinned above the form, or beside it on a phone in landscape,
@@ -27,32 +28,67 @@ export function CalculatorDetail({ calculator, heading }) {
   const { inputs, bandSets } = calculator;
   const { colors, styles } = useTheme();
   const { isPhoneLandscape } = useWindowSize();
-  const { paddingLeft, paddingRight } = useContentInsets();
+  const { paddingLeft, paddingRight, paddingBottom } = useContentInsets();
   const form = useCalculatorForm(calculator);
   const [bandSet, setBandSet] = useState(
     bandSets.find(candidate => !getBandSetLabel(candidate)),
   );
-  const isResultBeside = isPhoneLandscape;
+  const ranges = bandSets.length > 0 && (
+    <BandSection
+      calculator={calculator}
+      bandSet={bandSet}
+      value={form.result.value}
+      onSelect={setBandSet}
+    />
+  );
+  const formula = (
+    <FormulaSection
+      calculator={calculator}
+      values={form.values}
+      result={form.result}
+    />
+  );
+  // In landscape, the first section after the form fills the room under the result.
+  const sideSection = isPhoneLandscape ? ranges || formula : null;
+  const panePadding = {
+    paddingLeft,
+    paddingRight: isPhoneLandscape ? SIDE_PANE_PADDING : paddingRight,
+  };
 
   return (
-    <View style={[styles.screen, isResultBeside && tw`flex-row`]}>
+    <View style={[styles.screen, isPhoneLandscape && tw`flex-row`]}>
       <View
-        style={[
-          tw`items-center pb-1.5 pt-2`,
-          isResultBeside
-            ? tw`w-2/5 border-r pr-4`
-            : [tw`border-b`, { paddingRight }],
-          {
-            paddingLeft,
-            backgroundColor: colors.surface,
-            borderColor: colors.border,
-          },
-        ]}
+        style={
+          isPhoneLandscape && [
+            tw`w-9/20 border-r`,
+            { borderColor: colors.border },
+          ]
+        }
       >
-        {heading}
-        <FontScaleLimitContext value={RESULT_FONT_SCALE_LIMIT}>
-          <ResultPanel calculator={calculator} form={form} bandSet={bandSet} />
-        </FontScaleLimitContext>
+        <View
+          style={[
+            tw`items-center border-b pb-1 pt-2`,
+            panePadding,
+            { backgroundColor: colors.surface, borderColor: colors.border },
+          ]}
+        >
+          {heading}
+          <FontScaleLimitContext value={RESULT_FONT_SCALE_LIMIT}>
+            <ResultPanel
+              calculator={calculator}
+              form={form}
+              bandSet={bandSet}
+            />
+          </FontScaleLimitContext>
+        </View>
+        {sideSection && (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[panePadding, { paddingBottom }]}
+          >
+            {sideSection}
+          </ScrollView>
+        )}
       </View>
       <KeyboardAwareScroll>
         <Card style={tw`gap-3.5 p-4`}>
@@ -66,19 +102,8 @@ export function CalculatorDetail({ calculator, heading }) {
           ))}
         </Card>
         <SharedValuesNotice />
-        {bandSets.length > 0 && (
-          <BandSection
-            calculator={calculator}
-            bandSet={bandSet}
-            value={form.result.value}
-            onSelect={setBandSet}
-          />
-        )}
-        <FormulaSection
-          calculator={calculator}
-          values={form.values}
-          result={form.result}
-        />
+        {ranges !== sideSection && ranges}
+        {formula !== sideSection && formula}
         <CalculatorNotes calculator={calculator} />
       </KeyboardAwareScroll>
     </View>

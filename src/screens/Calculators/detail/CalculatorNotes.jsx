@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
@@ -7,6 +6,7 @@ import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ReferenceRow } from '../../../components/catalogue/ReferenceRow';
+import { useOpenItem } from '../../../components/catalogue/useOpenItem';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SourceList } from '../../../components/SourceList';
@@ -30,10 +30,8 @@ function NoteList({ notes, icon: Icon, color }) {
 
 function CalculatorNotesView({ calculator }) {
   const { colors } = useTheme();
-  const navigation = useNavigation();
   const references = getRelatedReferences(calculator.id);
-  const openReference = referenceId =>
-    navigation.navigate('ReferenceDetail', { referenceId });
+  const openReference = useOpenItem('reference');
   return (
     <>
       <SectionHeader title="How to acquire" />

@@ -26,7 +26,7 @@ function useAnnouncement(message) {
 }
 
 export function ResultPanel({ calculator, form, bandSet }) {
-  const { text, unit, note, tone, announcement } = describeResult(
+  const { text, unit, note, noteTone, tone, announcement } = describeResult(
     calculator,
     form,
     bandSet,
@@ -40,7 +40,7 @@ export function ResultPanel({ calculator, form, bandSet }) {
   }[status];
 
   return (
-    <View style={tw`w-full max-w-180 gap-0.5`}>
+    <View style={tw`w-full max-w-180 gap-1`}>
       <View style={tw`flex-row items-center gap-2`}>
         <View
           accessible
@@ -78,7 +78,7 @@ export function ResultPanel({ calculator, form, bandSet }) {
         <AppText
           testID="calculator-result-note"
           variant="label"
-          tone={status === 'incomplete' ? 'muted' : 'default'}
+          tone={noteTone}
           style={tw`flex-1`}
         >
           {note}

@@ -1,19 +1,19 @@
-import { View } from 'react-native';
 import tw from 'twrnc';
 import { getUnitOptions } from '../../../calculation/units';
 import { AppText } from '../../../components/AppText';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { useTheme } from '../../../context/ThemeContext';
 import { useWindowSize } from '../../../hooks/useWindowSize';
 
 // In points; the second is at a font scale of 1. The width is explicit because Yoga, unlike CSS,
 // stretches a content-sized row of growing segments over all the available space.
 const PADDING_WIDTH = 48;
 const TEXT_WIDTH = 92;
+/** A fixed unit is as wide as a picker, so that the fields align, until that would push it under its field. */
+const MAX_ALIGNED_FONT_SCALE = 1.15;
 
 export function UnitPicker({ input, unit, onChange }) {
-  const { styles } = useTheme();
-  const width = PADDING_WIDTH + TEXT_WIDTH * useWindowSize().fontScale;
+  const { fontScale } = useWindowSize();
+  const width = PADDING_WIDTH + TEXT_WIDTH * fontScale;
   const options = getUnitOptions(input).map(option => ({
     value: option,
     label: option,
@@ -21,18 +21,13 @@ export function UnitPicker({ input, unit, onChange }) {
   }));
   if (options.length === 1) {
     return (
-      <View
+      <AppText
         testID={options[0].testID}
-        style={[
-          styles.well,
-          { width },
-          tw`min-h-11 items-center justify-center px-3`,
-        ]}
+        tone="muted"
+        style={[tw`pl-1`, fontScale <= MAX_ALIGNED_FONT_SCALE && { width }]}
       >
-        <AppText variant="label" tone="muted">
-          {unit}
-        </AppText>
-      </View>
+        {unit}
+      </AppText>
     );
   }
   return (

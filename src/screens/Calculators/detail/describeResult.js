@@ -11,6 +11,7 @@ function describeIncomplete({ inputs }, readings) {
     return {
       text: '—',
       note: `Check: ${label}`,
+      noteTone: 'error',
       announcement: `${label}. ${readings[key].error}`,
     };
   }
@@ -22,6 +23,7 @@ function describeIncomplete({ inputs }, readings) {
   return {
     text: '—',
     note: `Enter ${count} ${pluralize(blankCount, 'value')}.`,
+    noteTone: 'muted',
   };
 }
 
@@ -31,7 +33,7 @@ function getNoteWithoutBand({ bandSets }) {
     : 'This result is not graded.';
 }
 
-/** Returns `{ text, note, unit?, tone?, announcement? }` for the result panel. */
+/** Returns `{ text, note, noteTone?, unit?, tone?, announcement? }` for the result panel. */
 export function describeResult(calculator, { result, readings }, bandSet) {
   if (result.status === 'incomplete') {
     return describeIncomplete(calculator, readings);

@@ -71,9 +71,11 @@ export function Bullseye({ segments, selectedSegment, onSelect }) {
   // The limit is on a wrapper, because Yoga applies aspectRatio before maxWidth.
   return (
     <View
-      style={tw.style('w-full self-center', {
-        maxWidth: isPhoneLandscape ? LANDSCAPE_PHONE_WIDTH : MAX_WIDTH,
-      })}
+      style={
+        isPhoneLandscape
+          ? { width: LANDSCAPE_PHONE_WIDTH }
+          : tw.style('w-full self-center', { maxWidth: MAX_WIDTH })
+      }
     >
       <View style={tw`aspect-square`}>
         <Svg

@@ -11,12 +11,16 @@ import {
   getThresholdBands,
 } from '../../../content/references/bands';
 import { getDisplayUnit } from '../../../content/references/displayUnits';
+import { useWindowSize } from '../../../hooks/useWindowSize';
 import { RangeComparison } from './RangeComparison';
 import { useDisplayUnits } from './useDisplayUnits';
 
-function BandCard({ title, text, bands, unit, children }) {
+/** In points at a font scale of 1. The cards for men and women share a row if each gets this width. */
+const MIN_CARD_WIDTH = 270;
+
+function BandCard({ title, text, bands, unit, style, children }) {
   return (
-    <Card style={tw`gap-3 p-4`}>
+    <Card style={[tw`gap-3 p-4`, style]}>
       <View accessible style={tw`gap-0.5`}>
         <AppText variant="overline" tone="muted">
           {title}
@@ -34,6 +38,7 @@ function BandCard({ title, text, bands, unit, children }) {
 /** The limits of a measurement: a threshold, one bar for each range, or ranges on a shared axis. */
 export function MeasurementCard({ reference }) {
   const { unitSystem } = useDisplayUnits();
+  const { fontScale } = useWindowSize();
   const { ranges, threshold } = reference;
   const rangeRows = getRangeRows(reference, unitSystem);
   const unit = getDisplayUnit(reference, unitSystem);
@@ -57,13 +62,20 @@ export function MeasurementCard({ reference }) {
   if (ranges.length > 1 && isUngraded) {
     return <RangeComparison ranges={ranges} rangeRows={rangeRows} />;
   }
-  return rangeRows.map(({ label, text }, index) => (
-    <BandCard
-      key={label ?? text}
-      title={label ? `Normal range · ${label}` : 'Normal range'}
-      text={text}
-      bands={getRangeBands(ranges[index], reference, unitSystem)}
-      unit={unit}
-    />
-  ));
+  return (
+    <View style={tw`flex-row flex-wrap gap-3`}>
+      {rangeRows.map(({ label, text }, index) => (
+        <BandCard
+          key={label ?? text}
+          title={label ? `Normal range · ${label}` : 'Normal range'}
+          text={text}
+          bands={getRangeBands(ranges[index], reference, unitSystem)}
+          unit={unit}
+          style={tw.style('max-w-full grow', {
+            width: MIN_CARD_WIDTH * fontScale,
+          })}
+        />
+      ))}
+    </View>
+  );
 }

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { CalculatorRow } from '../../../components/catalogue/CalculatorRow';
+import { useOpenItem } from '../../../components/catalogue/useOpenItem';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SourceList } from '../../../components/SourceList';
@@ -18,9 +18,7 @@ const TEXT_SECTIONS = [
 ];
 
 function RelatedCalculators({ calculatorIds }) {
-  const navigation = useNavigation();
-  const openCalculator = calculatorId =>
-    navigation.navigate('CalculatorDetail', { calculatorId });
+  const openCalculator = useOpenItem('calculator');
   return (
     <>
       <SectionHeader title="Related calculators" />

@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { useTheme } from '../../../context/ThemeContext';
+import { useWindowSize } from '../../../hooks/useWindowSize';
 import { TERRITORY_COLORS } from '../../../theme/territoryColors';
 import { Bullseye } from './Bullseye';
 
@@ -33,29 +34,54 @@ function TerritoryRow({ territory, segments }) {
   );
 }
 
+function describeSegment({ number, name, territoryId, viewNames }) {
+  return {
+    title: `${number} · ${name}`,
+    supply: `Usually supplied by the ${territoryId}`,
+    views: `Seen in: ${viewNames.join(', ')}`,
+  };
+}
+
 export function SegmentMap({ reference: { segments, territories } }) {
   const { styles } = useTheme();
+  const { isPhoneLandscape } = useWindowSize();
   const [selectedSegment, setSelectedSegment] = useState(segments[0]);
-  const { number, name, territoryId, viewNames } = selectedSegment;
+  const { title, supply, views } = describeSegment(selectedSegment);
+
+  // iOS has no live regions.
+  function selectSegment(segment) {
+    setSelectedSegment(segment);
+    AccessibilityInfo.announceForAccessibility(
+      Object.values(describeSegment(segment)).join('. '),
+    );
+  }
+
   return (
     <>
-      <Card style={tw`gap-3 p-2`}>
+      <Card
+        style={tw.style(
+          'gap-3 p-2',
+          isPhoneLandscape && 'flex-row items-center px-4',
+        )}
+      >
         <Bullseye
           segments={segments}
           selectedSegment={selectedSegment}
-          onSelect={setSelectedSegment}
+          onSelect={selectSegment}
         />
         <View
           testID="selected-segment"
           accessible
-          aria-live="polite"
-          style={[styles.well, tw`gap-0.5 p-3`]}
+          style={[
+            styles.well,
+            tw.style('gap-0.5 p-3', isPhoneLandscape && 'flex-1'),
+          ]}
         >
-          <AppText variant="heading">{`${number} · ${name}`}</AppText>
-          <AppText>{`Usually supplied by the ${territoryId}`}</AppText>
-          <AppText variant="caption" tone="muted">{`Seen in: ${viewNames.join(
-            ', ',
-          )}`}</AppText>
+          <AppText variant="heading">{title}</AppText>
+          <AppText>{supply}</AppText>
+          <AppText variant="caption" tone="muted">
+            {views}
+          </AppText>
         </View>
       </Card>
       <RowGroup>

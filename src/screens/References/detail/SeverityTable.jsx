@@ -3,6 +3,7 @@ import tw from 'twrnc';
 import { formatBandRange } from '../../../calculation/bands';
 import { appendUnit } from '../../../calculation/formatting';
 import { AppText } from '../../../components/AppText';
+import { BandRow } from '../../../components/catalogue/BandRow';
 import { BandSwatch } from '../../../components/catalogue/BandSwatch';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -16,17 +17,24 @@ const MIN_WIDTH_FOR_COLUMNS = 600;
 
 function GradeCell({ band, unit, isColumn }) {
   const rangeText = formatBandRange(band, band.decimals);
+  const accessibilityLabel = `${band.label}: ${appendUnit(rangeText, unit)}`;
+  if (!isColumn) {
+    return (
+      <BandRow
+        band={band}
+        rangeText={rangeText}
+        accessibilityLabel={accessibilityLabel}
+      />
+    );
+  }
   return (
     <View
       accessible
-      accessibilityLabel={`${band.label}: ${appendUnit(rangeText, unit)}`}
-      style={isColumn ? tw`flex-1 gap-1` : tw`flex-row items-center gap-2`}
+      accessibilityLabel={accessibilityLabel}
+      style={tw`flex-1 gap-1`}
     >
-      <BandSwatch
-        tone={band.tone}
-        style={isColumn ? tw`mb-0.5 h-1.5` : undefined}
-      />
-      <AppText variant="caption" tone="muted" style={!isColumn && tw`flex-1`}>
+      <BandSwatch tone={band.tone} style={tw`mb-0.5 h-1.5`} />
+      <AppText variant="caption" tone="muted">
         {band.label}
       </AppText>
       <AppText variant="label" isTabular>

@@ -1,0 +1,37 @@
+import {
+  CALCULATOR_CATEGORIES,
+  calculators,
+  getCalculator,
+  getCalculatorSearchFields,
+} from '../../content/calculators';
+import {
+  getReference,
+  getReferenceSearchFields,
+  REFERENCE_GROUPS,
+} from '../../content/references';
+
+/** What the two tabs differ in, keyed by item type. A group is `{ id, title, items }`. */
+export const CATALOGUES = {
+  calculator: {
+    title: 'Calculators',
+    groups: CALCULATOR_CATEGORIES.map(({ id, title }) => ({
+      id,
+      title,
+      items: calculators.filter(calculator => calculator.category === id),
+    })),
+    getItem: getCalculator,
+    getSearchFields: getCalculatorSearchFields,
+    routeName: 'CalculatorDetail',
+    paramName: 'calculatorId',
+    otherItemType: 'reference',
+  },
+  reference: {
+    title: 'References',
+    groups: REFERENCE_GROUPS,
+    getItem: getReference,
+    getSearchFields: getReferenceSearchFields,
+    routeName: 'ReferenceDetail',
+    paramName: 'referenceId',
+    otherItemType: 'calculator',
+  },
+};
