@@ -1,7 +1,9 @@
+import { LESSON_STILLS } from '../../../scripts/generateAssets/media/lessonStills';
 import { LESSONS } from '../../../src/content/lessons';
 import { getCallipers } from '../../../src/content/lessons/callipers';
 import { getPictureMediaId } from '../../../src/content/lessons/pictureMedia';
 import { getMediaAsset } from '../../../src/content/media';
+import { VIEWS } from '../../../src/content/views';
 import { getClipOverlay } from '../../../src/content/views/overlays';
 import { getGroundTruth } from '../../../src/simulator/anatomy/groundTruth';
 import { findInvalidPaths, STEPS } from './courseSteps';
@@ -9,10 +11,9 @@ import { findInvalidPaths, STEPS } from './courseSteps';
 const ASSET_MODULE = 1;
 
 const PICTURES = [
-  ...STEPS.filter(step => step.picture).map(({ picture, path }) => ({
-    ...picture,
-    path,
-  })),
+  ...STEPS.filter(step => step.picture).flatMap(({ picture, path }) =>
+    (picture.options ?? [picture]).map(option => ({ ...option, path })),
+  ),
   ...LESSONS.map(({ id, thumbnail }) => ({
     ...thumbnail,
     path: `${id}/thumbnail`,
@@ -24,16 +25,23 @@ const bundleClinicalMedia = mediaId => ({
 });
 
 test('with no clinical media, every picture shows a committed asset', () => {
-  const hasAssets = picture =>
-    (picture.options ?? [picture]).every(
-      option => getMediaAsset(getPictureMediaId(option, {}))?.appAuthored,
-    );
+  const hasAsset = picture =>
+    getMediaAsset(getPictureMediaId(picture, {}))?.appAuthored;
   expect(
     findInvalidPaths(
       PICTURES.filter(picture => !picture.illustrationId),
-      hasAssets,
+      hasAsset,
     ),
   ).toEqual([]);
+});
+
+test('every generated lesson still and cutaway is shown by a lesson', () => {
+  const shownIds = PICTURES.map(picture => picture.mediaId);
+  const generatedIds = [
+    ...LESSON_STILLS.map(({ id }) => id),
+    ...VIEWS.map(({ id }) => `scan-plane-${id}`),
+  ];
+  expect(generatedIds.filter(id => !shownIds.includes(id))).toEqual([]);
 });
 
 test('every clinical media id is in the manifest', () => {

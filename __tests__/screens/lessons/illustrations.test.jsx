@@ -11,7 +11,7 @@ const VALID_PATH = /^M[MLHVCSQTAZ\d\s,.e-]+$/i;
 test('the lessons name exactly the illustrations that exist', () => {
   const pictures = LESSONS.flatMap(({ thumbnail, steps }) => [
     thumbnail,
-    ...steps.map(step => step.picture),
+    ...steps.flatMap(({ picture }) => picture?.options ?? picture),
   ]);
   const namedIds = pictures.flatMap(picture => picture?.illustrationId ?? []);
   expect(new Set(namedIds)).toEqual(new Set(ILLUSTRATIONS.map(({ id }) => id)));

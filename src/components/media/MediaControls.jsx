@@ -17,13 +17,12 @@ export function MediaControls({
   isVertical,
 }) {
   const { isPaused, isHalfSpeed, areLabelsOn } = settings;
+  if (!hasPlayback && !hasLabelsSwitch) {
+    return null;
+  }
   return (
     <View
-      style={
-        isVertical
-          ? tw`absolute inset-y-0 right-1 justify-center`
-          : tw`flex-row justify-center gap-4`
-      }
+      style={tw.style('justify-center', isVertical ? 'pr-1' : 'flex-row gap-4')}
     >
       {hasPlayback && (
         <>

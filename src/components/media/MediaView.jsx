@@ -11,6 +11,7 @@ import { FontScaleLimitContext } from '../../context/FontScaleLimitContext';
 import { usePlatform } from '../../context/PlatformContext';
 import { ThemeProvider } from '../../context/ThemeContext';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { LoopingClip } from './LoopingClip';
@@ -20,20 +21,29 @@ import { MediaPlaceholder } from './MediaPlaceholder';
 
 const DEFAULT_ASPECT_RATIO = 4 / 3;
 const HALF_SPEED_RATE = 0.5;
-/** A view wider than this has room for the controls beside the letterboxed frame. */
+/** In a wider view, the frame is larger with the controls beside it than under it. */
 const SIDE_CONTROLS_ASPECT_RATIO = 1.3;
 const MAX_CAPTION_FONT_SCALE = 1.3;
-const INITIAL_SETTINGS = {
-  isPaused: false,
-  isHalfSpeed: false,
-  areLabelsOn: true,
-};
 
 function getKindCaption({ appAuthored, type }) {
   if (appAuthored) {
     return 'Simulated reference';
   }
   return type === 'clip' ? 'Clinical clip' : 'Clinical image';
+}
+
+/** Returns the settings and a function that toggles one by name. With reduced motion, a clip starts paused. */
+function useMediaSettings() {
+  const [userSettings, setUserSettings] = useState({});
+  const settings = {
+    isPaused: useReducedMotion(),
+    isHalfSpeed: false,
+    areLabelsOn: true,
+    ...userSettings,
+  };
+  const toggleSetting = name =>
+    setUserSettings({ ...userSettings, [name]: !settings[name] });
+  return [settings, toggleSetting];
 }
 
 function MediaPlayer({
@@ -46,9 +56,10 @@ function MediaPlayer({
   accessibilityLabel,
   testID,
   style,
+  children,
 }) {
   const { clinicalMedia } = usePlatform();
-  const [settings, setSettings] = useState(INITIAL_SETTINGS);
+  const [settings, toggleSetting] = useMediaSettings();
   const [hasFailed, setHasFailed] = useState(false);
   const [viewSize, handleViewLayout] = useMeasuredSize();
   const [frameSize, handleFrameLayout] = useMeasuredSize();
@@ -69,11 +80,11 @@ function MediaPlayer({
   const handleError = () => setHasFailed(true);
 
   return (
-    <View
-      onLayout={handleViewLayout}
-      style={[tw`bg-black`, isFilling && tw`flex-1`, style]}
-    >
-      <View style={isFilling && tw`flex-1`}>
+    <View style={[tw`bg-black`, isFilling && tw`flex-1`, style]}>
+      <View
+        onLayout={handleViewLayout}
+        style={tw.style(isFilling && 'flex-1', hasSideControls && 'flex-row')}
+      >
         <View
           testID={testID}
           onLayout={handleFrameLayout}
@@ -114,6 +125,7 @@ function MediaPlayer({
                 isUnnamed={isMarked}
               />
             )}
+          {isAvailable && children}
           {asset && (
             <FontScaleLimitContext value={MAX_CAPTION_FONT_SCALE}>
               <Badge
@@ -126,9 +138,7 @@ function MediaPlayer({
         </View>
         <MediaControls
           settings={settings}
-          onToggle={name =>
-            setSettings({ ...settings, [name]: !settings[name] })
-          }
+          onToggle={toggleSetting}
           hasPlayback={isAvailable && isClip}
           hasLabelsSwitch={
             hasLabels && !isMarked && areLabelsVisible === undefined
@@ -158,6 +168,7 @@ function MediaPlayer({
  * - `markedStructureId`: rings that one structure without naming it.
  * - `isActive`: false releases the video player, for a page that is not on screen.
  * - `isFilling`: fills the parent and letterboxes, instead of taking the media's aspect ratio.
+ * - `children`: further layers over the frame.
  */
 export function MediaView(props) {
   return (

@@ -6,10 +6,7 @@ const DEFAULT_REQUIRED_MATCH = 80;
 const id = z.string().regex(/^[a-z0-9-]+$/);
 const text = z.string().min(1);
 
-const pictureSchema = z.union([
-  z.strictObject({ illustrationId: id }),
-  // The view's clinical clip if it is bundled, and its simulated loop otherwise.
-  z.strictObject({ viewId: id }),
+const singlePictureSchemas = [
   z.strictObject({
     mediaId: id,
     // Replaces mediaId if it is bundled.
@@ -18,8 +15,19 @@ const pictureSchema = z.union([
     // Ground-truth lengths to draw as callipers.
     lengthIds: z.array(text).optional(),
   }),
+  z.strictObject({ illustrationId: id }),
+  // The view's clinical clip if it is bundled, and its simulated loop otherwise.
+  z.strictObject({ viewId: id }),
+];
+
+const optionSchema = z.union(
+  singlePictureSchemas.map(schema => schema.extend({ label: text })),
+);
+
+const pictureSchema = z.union([
+  ...singlePictureSchemas,
   z.strictObject({
-    options: z.array(z.strictObject({ label: text, mediaId: id })).min(2),
+    options: z.array(optionSchema).min(2),
     isLabelled: z.boolean().optional(),
   }),
 ]);

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
+import tw from 'twrnc';
 import {
   AreLabelsVisibleContext,
   useIllustrationColors,
@@ -11,7 +12,12 @@ import { ILLUSTRATIONS } from './drawings';
 const WIDTH = 320;
 const HEIGHT = 240;
 
-function IllustrationView({ illustrationId, isThumbnail = false }) {
+/** With `isFilling` it is letterboxed in its parent, instead of taking its own aspect ratio. */
+function IllustrationView({
+  illustrationId,
+  isThumbnail = false,
+  isFilling = false,
+}) {
   const colors = useIllustrationColors();
   const { Drawing, description } = ILLUSTRATIONS.find(
     ({ id }) => id === illustrationId,
@@ -21,13 +27,18 @@ function IllustrationView({ illustrationId, isThumbnail = false }) {
       accessible={!isThumbnail}
       accessibilityRole="image"
       accessibilityLabel={description}
-      style={{
-        aspectRatio: WIDTH / HEIGHT,
-        backgroundColor: isThumbnail ? colors.panel : colors.ground,
-      }}
+      style={[
+        isFilling ? tw`flex-1` : { aspectRatio: WIDTH / HEIGHT },
+        { backgroundColor: isThumbnail ? colors.panel : colors.ground },
+      ]}
     >
       <AreLabelsVisibleContext value={!isThumbnail}>
-        <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+        <Svg
+          width="100%"
+          height="100%"
+          style={tw`absolute`}
+          viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        >
           <Drawing />
         </Svg>
       </AreLabelsVisibleContext>

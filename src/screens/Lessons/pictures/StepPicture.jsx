@@ -5,49 +5,45 @@ import { Card } from '../../../components/Card';
 import { MediaView } from '../../../components/media/MediaView';
 import { getPictureMediaId } from '../../../content/lessons/pictureMedia';
 import { usePlatform } from '../../../context/PlatformContext';
+import { useWindowSize } from '../../../hooks/useWindowSize';
 import { Illustration } from '../illustrations/Illustration';
 import { TrueCallipers } from './TrueCallipers';
-import { ComparisonPicture } from './ComparisonPicture';
 
-/** With `isQuestion`, no label names anything in the picture. */
+/**
+ * One illustration, still or clip. Without `hasLabels` nothing in it is named. `mediaProps` are passed to MediaView.
+ * On a phone in landscape it fills its column, so that it never scrolls.
+ */
 export function StepPicture({
   picture,
-  description,
   clinicalNote,
-  isActive,
-  isQuestion = false,
+  hasLabels,
+  ...mediaProps
 }) {
   const { clinicalMedia } = usePlatform();
-  if (picture.illustrationId) {
+  const isFilling = useWindowSize().isPhoneLandscape;
+  const { illustrationId, lengthIds, markedStructureId } = picture;
+  const cardStyle = tw.style('overflow-hidden', isFilling && 'flex-1');
+  if (illustrationId) {
     return (
-      <Card style={tw`overflow-hidden`}>
-        <Illustration illustrationId={picture.illustrationId} />
+      <Card style={cardStyle}>
+        <Illustration illustrationId={illustrationId} isFilling={isFilling} />
       </Card>
     );
   }
-  if (picture.options) {
-    return (
-      <ComparisonPicture
-        {...picture}
-        description={description}
-        isActive={isActive}
-      />
-    );
-  }
-  const { lengthIds } = picture;
   const mediaId = getPictureMediaId(picture, clinicalMedia);
   return (
-    <View style={tw`gap-2`}>
-      <Card style={tw`overflow-hidden`}>
+    <View style={tw.style('gap-2', isFilling && 'flex-1')}>
+      <Card style={cardStyle}>
         <MediaView
           testID="lesson-media"
           mediaId={mediaId}
-          accessibilityLabel={description}
-          markedStructureId={picture.markedStructureId}
-          areLabelsVisible={isQuestion || lengthIds ? false : undefined}
-          isActive={isActive}
-        />
-        {lengthIds && <TrueCallipers picture={picture} />}
+          markedStructureId={markedStructureId}
+          areLabelsVisible={hasLabels ? undefined : false}
+          isFilling={isFilling}
+          {...mediaProps}
+        >
+          {lengthIds && <TrueCallipers picture={picture} />}
+        </MediaView>
       </Card>
       {clinicalNote && mediaId === picture.clinicalMediaId && (
         <AppText variant="caption" tone="muted">

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { Image, View } from 'react-native';
 import tw from 'twrnc';
 import { getMediaAsset } from '../../../content/media';
@@ -7,6 +8,8 @@ const ASPECT_RATIO = 4 / 3;
 
 /** `picture` names an illustration or an app-authored image. It is decorative. */
 export function Thumbnail({ picture, style }) {
+  // A drawing has dozens of SVG elements, so it is rendered after the list's first paint.
+  const illustrationId = useDeferredValue(picture.illustrationId, null);
   return (
     <View
       aria-hidden
@@ -15,9 +18,10 @@ export function Thumbnail({ picture, style }) {
         style,
       ]}
     >
-      {picture.illustrationId ? (
-        <Illustration illustrationId={picture.illustrationId} isThumbnail />
-      ) : (
+      {illustrationId && (
+        <Illustration illustrationId={illustrationId} isThumbnail />
+      )}
+      {picture.mediaId && (
         <Image
           source={getMediaAsset(picture.mediaId)?.source}
           style={tw`absolute h-full w-full bg-black`}

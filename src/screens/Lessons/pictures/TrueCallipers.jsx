@@ -10,17 +10,14 @@ const HEIGHT = 260;
 const CROSS = 'm-4 0 h8 m-4 -4 v8';
 const DASH_PATTERN = [3, 3];
 
-/** The ground-truth callipers of `picture`, as a layer over its still. */
+/** The ground-truth callipers of `picture`, as a layer that is letterboxed like its still. */
 export function TrueCallipers({ picture }) {
   const { aspectRatio } = getClipOverlay(picture.mediaId);
   const width = HEIGHT * aspectRatio;
   return (
     <View
       testID="lesson-callipers"
-      style={tw.style('absolute top-0 w-full', {
-        aspectRatio,
-        pointerEvents: 'none',
-      })}
+      style={tw.style('absolute inset-0', { pointerEvents: 'none' })}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${HEIGHT}`}>
         {getCallipers(picture).map(({ lengthId, endPoints }) => {

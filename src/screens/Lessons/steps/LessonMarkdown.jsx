@@ -3,6 +3,7 @@ import { memo } from 'react';
 import Markdown, { MarkdownIt } from 'react-native-markdown-display';
 import tw from 'twrnc';
 import { useTheme } from '../../../context/ThemeContext';
+import { useWindowSize } from '../../../hooks/useWindowSize';
 import { FONT_FAMILIES } from '../../../theme/typography';
 import { preventLineBreaks } from '../../../utils/text';
 
@@ -12,7 +13,10 @@ const PARSER = MarkdownIt().disable('image');
 // A line must not break between these.
 const NUMBER_AND_UNIT = /\d (o’clock|[cm]m|m\/s|mL|MHz)/g;
 
-function createMarkdownStyles(colors) {
+const PHONE_TEXT_STYLE = { fontSize: 16, lineHeight: 24, gap: 10 };
+const TABLET_TEXT_STYLE = { fontSize: 19, lineHeight: 29, gap: 14 };
+
+function createMarkdownStyles(colors, isTablet) {
   const listMarker = tw.style('ml-1 mr-2.5', {
     color: colors.accent,
     fontFamily: FONT_FAMILIES.bold,
@@ -21,9 +25,7 @@ function createMarkdownStyles(colors) {
     body: {
       color: colors.text,
       fontFamily: FONT_FAMILIES.regular,
-      fontSize: 16,
-      lineHeight: 24,
-      gap: 10,
+      ...(isTablet ? TABLET_TEXT_STYLE : PHONE_TEXT_STYLE),
     },
     paragraph: tw`my-0`,
     strong: { fontFamily: FONT_FAMILIES.semibold, fontWeight: 'normal' },
@@ -37,6 +39,7 @@ function createMarkdownStyles(colors) {
 
 function LessonMarkdownView({ body }) {
   const { colors } = useTheme();
+  const { isTablet } = useWindowSize();
   const navigation = useNavigation();
 
   function openLink(url) {
@@ -48,7 +51,7 @@ function LessonMarkdownView({ body }) {
   return (
     <Markdown
       markdownit={PARSER}
-      style={createMarkdownStyles(colors)}
+      style={createMarkdownStyles(colors, isTablet)}
       onLinkPress={openLink}
     >
       {body.replace(NUMBER_AND_UNIT, preventLineBreaks)}

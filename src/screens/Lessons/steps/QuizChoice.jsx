@@ -6,7 +6,10 @@ import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { useTheme } from '../../../context/ThemeContext';
+import { useWindowSize } from '../../../hooks/useWindowSize';
 import { getToneColors } from '../../../theme/palette';
+
+const TABLET_TEXT_STYLE = { fontSize: 18, lineHeight: 24 };
 
 /** `explanation` is given only to the choice tried last. */
 export function QuizChoice({
@@ -19,6 +22,8 @@ export function QuizChoice({
   ...touchableProps
 }) {
   const { colors, styles } = useTheme();
+  const { isTablet } = useWindowSize();
+  const textStyle = isTablet && TABLET_TEXT_STYLE;
   const tone = isCorrect ? 'success' : 'error';
   const { foreground, background } = getToneColors(colors, tone);
   const TriedIcon = isCorrect ? CircleCheck : CircleX;
@@ -30,7 +35,7 @@ export function QuizChoice({
         .join('. ')}
       style={[
         styles.card,
-        tw`flex-row gap-3 rounded-xl p-3`,
+        tw.style('flex-row gap-3 rounded-xl', isTablet ? 'p-4' : 'p-3'),
         isTried && { borderColor: foreground },
         explanation && { backgroundColor: background },
       ]}
@@ -42,13 +47,15 @@ export function QuizChoice({
         <Circle size={22} strokeWidth={1.5} color={colors.borderStrong} />
       )}
       <View style={tw`flex-1 gap-1`}>
-        <AppText>{text}</AppText>
+        <AppText style={textStyle}>{text}</AppText>
         {explanation && (
           <>
-            <AppText variant="bodyStrong" tone={tone}>
+            <AppText variant="bodyStrong" tone={tone} style={textStyle}>
               {verdict}
             </AppText>
-            <AppText testID="quiz-explanation">{explanation}</AppText>
+            <AppText testID="quiz-explanation" style={textStyle}>
+              {explanation}
+            </AppText>
           </>
         )}
       </View>

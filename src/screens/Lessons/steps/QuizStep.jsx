@@ -68,9 +68,9 @@ export function QuizStep({ lessonId, step, isActive }) {
         picture && (
           <StepPicture
             picture={picture}
-            description="The image in question"
+            accessibilityLabel="The image in question"
             isActive={isActive}
-            isQuestion={!isSolved}
+            hasLabels={isSolved}
           />
         )
       }

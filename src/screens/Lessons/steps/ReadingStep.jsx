@@ -1,26 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { ReferenceRow } from '../../../components/catalogue/ReferenceRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { getReference } from '../../../content/references';
 import { LabelKey } from '../pictures/LabelKey';
+import { PictureSwitch } from '../pictures/PictureSwitch';
 import { StepPicture } from '../pictures/StepPicture';
 import { StepLayout } from './StepLayout';
 import { WorkedExample } from './WorkedExample';
 
 export function ReadingStep({ step, isActive }) {
   const navigation = useNavigation();
-  const { picture, clinicalNote, example, referenceIds } = step;
+  const [optionIndex, setOptionIndex] = useState(0);
+  const { title, clinicalNote, example, referenceIds } = step;
+  const {
+    options,
+    lengthIds,
+    isLabelled = !options && !lengthIds,
+  } = step.picture ?? {};
+  const picture = options ? options[optionIndex] : step.picture;
   const openReference = referenceId =>
     navigation.navigate('ReferenceDetail', { referenceId });
   return (
     <StepLayout
       step={step}
+      pictureSwitch={
+        options && (
+          <PictureSwitch
+            options={options}
+            optionIndex={optionIndex}
+            onChange={setOptionIndex}
+          />
+        )
+      }
       picture={
         picture && (
           <StepPicture
             picture={picture}
-            description={step.title}
+            accessibilityLabel={options ? `${title}: ${picture.label}` : title}
             clinicalNote={clinicalNote}
+            hasLabels={isLabelled}
             isActive={isActive}
           />
         )
@@ -38,7 +57,7 @@ export function ReadingStep({ step, isActive }) {
           ))}
         </RowGroup>
       )}
-      {picture && <LabelKey picture={picture} />}
+      {picture && isLabelled && <LabelKey picture={picture} />}
     </StepLayout>
   );
 }

@@ -4,11 +4,15 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { DEFAULT_CASE_ID, getCase } from '../../../content/cases';
 import { getView } from '../../../content/views';
+import { useWindowSize } from '../../../hooks/useWindowSize';
 import { Thumbnail } from '../pictures/Thumbnail';
 
-function CaptionedStill({ mediaId, caption }) {
+// A window this tall has room for a full-width still above the pair, with the task's button still on screen.
+const LARGE_STILL_MIN_HEIGHT = 1300;
+
+function CaptionedStill({ mediaId, caption, style = tw`flex-1` }) {
   return (
-    <View style={tw`flex-1 gap-1`}>
+    <View style={[tw`gap-1`, style]}>
       <Thumbnail picture={{ mediaId }} />
       <AppText variant="caption" tone="muted" style={tw`text-center`}>
         {caption}
@@ -21,6 +25,15 @@ function CaptionedStill({ mediaId, caption }) {
 export function TargetView({ viewId, caseId }) {
   const view = getView(viewId);
   const isNormal = caseId === DEFAULT_CASE_ID;
+  const hasLargeStill = useWindowSize().height >= LARGE_STILL_MIN_HEIGHT;
+  const viewStill = {
+    mediaId: view.stillId,
+    caption: isNormal ? 'Simulated view' : 'In a normal heart',
+  };
+  const scanPlaneStill = {
+    mediaId: `scan-plane-${viewId}`,
+    caption: 'Inside',
+  };
   return (
     <Card style={tw`gap-2 p-3`}>
       <View>
@@ -31,12 +44,10 @@ export function TargetView({ viewId, caseId }) {
           }`}</AppText>
         )}
       </View>
+      {hasLargeStill && <CaptionedStill {...viewStill} style={tw`w-full`} />}
       <View style={tw`flex-row gap-2`}>
         <CaptionedStill mediaId={`probe-position-${viewId}`} caption="Probe" />
-        <CaptionedStill
-          mediaId={view.stillId}
-          caption={isNormal ? 'Simulated view' : 'In a normal heart'}
-        />
+        <CaptionedStill {...(hasLargeStill ? scanPlaneStill : viewStill)} />
       </View>
     </Card>
   );

@@ -34,9 +34,11 @@ export function TaskActions({ lessonId, step, goal }) {
           navigation.navigate('LessonTask', { lessonId, stepId: step.id })
         }
       />
-      <AppText variant="caption" tone="muted" style={tw`text-center`}>
-        {goal}
-      </AppText>
+      {!isPassed && (
+        <AppText variant="caption" tone="muted" style={tw`text-center`}>
+          {goal}
+        </AppText>
+      )}
     </>
   );
 }

@@ -25,7 +25,7 @@ export function ProbeTaskStep({ lessonId, step }) {
       lessonId={lessonId}
       step={step}
       overline="Your turn"
-      goal={`Reach a match of ${step.requiredMatch}% or more, and hold it for one second.`}
+      goal={`Hold a match of ${step.requiredMatch}% or more for one second.`}
     />
   );
 }
@@ -36,7 +36,7 @@ export function MeasurementTaskStep({ lessonId, step }) {
       lessonId={lessonId}
       step={step}
       overline="Your turn to measure"
-      goal="The lab checks your view, your frame, where you measured and the value."
+      goal="The lab checks view, frame, position and value."
     />
   );
 }

@@ -11,7 +11,13 @@ export const APICAL_2_CHAMBER_LESSON = {
       id: 'planes',
       kind: 'media',
       title: 'Three planes on one axis',
-      picture: { illustrationId: 'apical-planes' },
+      picture: {
+        options: [
+          { label: 'Planes', illustrationId: 'apical-planes' },
+          { label: 'Probe', mediaId: 'probe-position-apical-2-chamber' },
+          { label: 'Inside', mediaId: 'scan-plane-apical-2-chamber' },
+        ],
+      },
       paragraphs: [
         'Seen from the apex, the ventricle is a ring. The 4-chamber plane crosses only two of its six walls.',
         'Rotate about **60° anticlockwise** and you cross two more: the **anterior** and **inferior** walls. That is the 2-chamber view, with the marker near 12 o’clock.',
@@ -58,7 +64,7 @@ export const APICAL_2_CHAMBER_LESSON = {
         {
           text: 'Inferoseptal',
           explanation:
-            'That takes this place in the 4-chamber view, where the right ventricle lies beyond it.',
+            'That is the wall on screen left in the 4-chamber view, with the right ventricle beyond it.',
         },
         {
           text: 'Anterolateral',
@@ -69,11 +75,17 @@ export const APICAL_2_CHAMBER_LESSON = {
     }),
     {
       id: 'keep-length',
-      kind: 'text',
+      kind: 'media',
       title: 'Keep the length as you turn',
+      picture: {
+        options: [
+          { label: '2-chamber', mediaId: 'apical-2-chamber-still' },
+          { label: '4-chamber', mediaId: 'apical-4-chamber-still' },
+        ],
+      },
       paragraphs: [
         'The probe’s face is oblong. Turned across the ribs it fits the space less well, and tends to ride up on to the side of the apex.',
-        'Compare the ventricle’s length with the 4-chamber view. They should agree to within about **10%**, because the two are combined for ejection fraction.',
+        'Compare the ventricle’s length with the 4-chamber view. They should agree to within about **10%**, because the two are combined for **ejection fraction**, the share of its blood that the ventricle pumps out in a beat.',
         'If the anterior wall is lost in lung, try a small breath in or out, and hold.',
       ],
     },

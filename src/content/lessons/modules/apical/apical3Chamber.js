@@ -55,7 +55,7 @@ export const APICAL_3_CHAMBER_LESSON = {
       picture: { viewId: 'apical-3-chamber' },
       paragraphs: [
         'Blood enters along the inferolateral wall, turns at the apex and leaves along the septum. Only the **anterior mitral leaflet** separates the two streams.',
-        'That makes this the view for seeing the leaflet drawn into the outflow tract in hypertrophic cardiomyopathy, and a second chance to line up on an aortic jet.',
+        'That makes this the view for seeing the leaflet drawn into the outflow tract when the septum is abnormally thick (hypertrophic cardiomyopathy), and a second chance to line up on an aortic jet.',
       ],
     },
     createQuiz({

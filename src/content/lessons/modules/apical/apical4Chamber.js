@@ -18,7 +18,7 @@ export const APICAL_4_CHAMBER_LESSON = {
         ],
       },
       paragraphs: [
-        'Feel for the apex beat, usually in the fifth space, and start a little **lower and further out**. In a woman, go under the breast, not through it.',
+        'Feel for the apex beat, usually in the fifth space, and start a little **lower and further out**. In a woman, explain first, then scan under the breast, not through it.',
         'Point the marker to the patient’s **left**, at 2 to 3 o’clock, and aim up through the heart at the right shoulder blade.',
       ],
     },
@@ -64,7 +64,7 @@ export const APICAL_4_CHAMBER_LESSON = {
         'Never name a ventricle by its size or its side of the screen. The right ventricle has:',
         '- a valve that hinges slightly **nearer the apex** than the mitral',
         '- a **moderator band** crossing near its tip',
-        '- coarse trabeculations and a triangular shape',
+        '- coarse ridges of muscle (**trabeculations**) and a triangular shape',
         'Normally it is no more than about two thirds as wide as the LV, and the LV forms the apex.',
       ],
     },

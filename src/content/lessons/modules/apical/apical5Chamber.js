@@ -71,7 +71,7 @@ export const APICAL_5_CHAMBER_LESSON = {
       picture: { illustrationId: 'doppler-angle' },
       paragraphs: [
         'Doppler measures only the part of the flow that runs **along the beam**. In PLAX, blood leaves the ventricle across the beam and hardly registers.',
-        'From the apex it runs almost straight away from you. Stroke volume and aortic valve gradients are recorded here.',
+        'From the apex it runs almost straight away from you. The volume of each beat, and the pressure drop across a narrowed aortic valve, are worked out from here.',
       ],
     },
     createQuiz({

@@ -44,7 +44,7 @@ export const APICAL_RV_FOCUSED_LESSON = {
         ],
       },
       paragraphs: [
-        'The whole **free wall** is now in the sector, from the tricuspid annulus to the apex. Losing some of the LV’s lateral wall is acceptable.',
+        'The whole **free wall** is now in the sector, from the ring of the tricuspid valve (its **annulus**) to the apex. Losing some of the LV’s lateral wall is acceptable.',
         'Watch the annulus. A healthy right ventricle pumps mostly by shortening, pulling its base briskly towards the apex.',
       ],
     },

@@ -18,6 +18,7 @@ export const AORTIC_ANEURYSM_LESSON = {
       paragraphs: [
         'A normal aorta narrows gently on its way down. One that **widens** is abnormal.',
         'Most aneurysms lie below the renal arteries and cause no symptoms until they leak. Older men and smokers are most at risk, and many of them pass through an echo room.',
+        'An aneurysm with abdominal or back pain, or with collapse, is an **emergency**. Get help at once: ultrasound cannot rule out a leak.',
       ],
       referenceIds: ['abdominal-aorta-diameter'],
     },
@@ -79,24 +80,25 @@ export const AORTIC_ANEURYSM_LESSON = {
     }),
     createQuiz({
       id: 'enough',
-      title: 'Has an aneurysm been excluded?',
+      title: 'What do you report?',
       paragraphs: [
         'The first 5 cm of aorta below the diaphragm look normal. Bowel gas hides the rest.',
       ],
       answer: {
-        text: 'No: most arise lower down',
+        text: 'Aneurysm not excluded',
         explanation:
-          'You must see it to the bifurcation, near the navel. Steady pressure often moves the gas; if not, report what you saw.',
+          'Most arise lower down, so you must see the aorta to where it divides, near the navel. Steady pressure often moves the gas; if not, say how much you saw.',
       },
       distractors: [
         {
-          text: 'Yes: they start at the diaphragm',
+          text: 'No aneurysm is present',
           explanation:
-            'Few do. The upper aorta is often normal above a large aneurysm.',
+            'The upper aorta is often normal above a large aneurysm.',
         },
         {
-          text: 'Yes, if the patient has no pain',
-          explanation: 'Most aneurysms are painless until they leak.',
+          text: 'Aneurysm very probable',
+          explanation:
+            'Bowel gas is common and says nothing about the aorta behind it.',
         },
       ],
     }),

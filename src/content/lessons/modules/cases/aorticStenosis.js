@@ -28,13 +28,14 @@ export const AORTIC_STENOSIS_LESSON = {
       title: 'Thick cusps that barely part',
       picture: {
         options: [
-          { label: 'Stenotic', mediaId: 'case-severe-aortic-stenosis' },
+          { label: 'Severe', mediaId: 'case-severe-aortic-stenosis' },
+          { label: 'Moderate', mediaId: 'case-moderate-aortic-stenosis' },
           { label: 'Normal', mediaId: 'plax-mid-systole' },
         ],
       },
       paragraphs: [
         'In mid-systole normal cusps lie flat against the walls of the root. Stenotic cusps are thick and bright, and stay in the stream. The LV walls have thickened against the load.',
-        'The picture tells you that there is stenosis. It takes Doppler to say **how much**.',
+        'The picture tells you that there is stenosis. Moderate and severe can look much alike, so it takes Doppler to say **how much**.',
       ],
     },
     {
@@ -79,7 +80,7 @@ export const AORTIC_STENOSIS_LESSON = {
       },
       paragraphs: [
         'CW through the valve gives a dense, filled-in envelope below the baseline. Tracing it yields **peak velocity, mean gradient and VTI**.',
-        'A real study does not stop at the apex. The fastest signal is often found from the **right sternal edge** or the **suprasternal notch**, with a pencil probe.',
+        'A real study does not stop at the apex. The fastest signal is often found from the **right sternal edge** or the **suprasternal notch**, with a small, Doppler-only “pencil” probe.',
       ],
     },
     {
@@ -98,7 +99,7 @@ export const AORTIC_STENOSIS_LESSON = {
       kind: 'text',
       title: 'The valve area',
       paragraphs: [
-        'Here is the sum for a similar patient. Open the calculator, which offers your own three measurements until you close the app. Then check that area, velocity and gradient tell the same story.',
+        'Here is the working for a similar patient. Open the calculator, which offers your own three measurements until you close the app. Then check that area, velocity and gradient tell the same story.',
       ],
       example: {
         calculatorId: 'aortic-valve-area-vti',
@@ -113,43 +114,48 @@ export const AORTIC_STENOSIS_LESSON = {
         'Your CW beam is 30° off the jet, and the other two measurements are right.',
       ],
       answer: {
-        text: 'The gradient is too low and the area too large',
+        text: 'Gradient too low, area too large',
         explanation:
           'Both errors make the stenosis look milder than it is. That is why every window is tried.',
       },
       distractors: [
         {
-          text: 'The gradient is too low and the area too small',
+          text: 'Gradient too low, area too small',
           explanation:
             'The valve VTI is the divisor, so underestimating it makes the area larger.',
         },
         {
-          text: 'The gradient is too high and the area too small',
+          text: 'Gradient too high, area too small',
           explanation: 'A poor angle never raises a velocity.',
+        },
+        {
+          text: 'Gradient too high, area too large',
+          explanation:
+            'The area does come out too large, but that is because the velocity, and so the gradient, reads low.',
         },
       ],
     }),
     createQuiz({
       id: 'discordant',
-      title: 'What do you check first?',
+      title: 'Which do you measure again first?',
       paragraphs: [
         'The valve area comes out as severe, but the mean gradient is only moderate.',
       ],
       answer: {
-        text: 'The LVOT diameter, then the stroke volume',
+        text: 'The LVOT diameter',
         explanation:
-          'An undersized LVOT is the commonest cause. If it is right, a low stroke volume may be holding down the gradient of a truly tight valve.',
+          'An undersized LVOT is the commonest cause, because it is squared. If it is right, a low stroke volume may be holding down the gradient of a truly tight valve.',
       },
       distractors: [
         {
-          text: 'Nothing, as the area always takes priority',
+          text: 'The sinus diameter',
           explanation:
-            'The area rests on three measurements, one of them squared, so it is the likeliest to be wrong.',
+            'The width of the root is not a term in the continuity equation.',
         },
         {
-          text: 'Nothing, as the gradient always takes priority',
+          text: 'The septal thickness',
           explanation:
-            'Gradient depends on flow. A weak or small ventricle cannot generate a high one.',
+            'Thick walls fit with a tight valve, but they enter neither the area nor the gradient.',
         },
       ],
     }),

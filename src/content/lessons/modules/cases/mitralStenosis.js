@@ -93,7 +93,7 @@ export const MITRAL_STENOSIS_LESSON = {
       kind: 'text',
       title: 'From half-time to area',
       paragraphs: [
-        'The constant was found by experiment in rheumatic valves. Distrust it when something else changes how fast the pressures meet: marked aortic regurgitation, a stiff ventricle, or a valve that has just been ballooned.',
+        'The valve area is a constant divided by the half-time. The constant was found by experiment in rheumatic valves. Distrust it when something else changes how fast the pressures meet: marked aortic regurgitation, a stiff ventricle, or a valve that has just been ballooned.',
       ],
       example: {
         calculatorId: 'mitral-valve-area-pressure-half-time',
@@ -108,9 +108,9 @@ export const MITRAL_STENOSIS_LESSON = {
         'Last month the mean gradient was 6 mmHg at 60 beats a minute. Today it is 12 mmHg at 110.',
       ],
       answer: {
-        text: 'Diastole is shorter',
+        text: 'The filling time is shorter',
         explanation:
-          'The same blood has less time to cross, so it must go faster. Always report the heart rate with a mitral gradient.',
+          'A fast heart shortens diastole. The same blood has less time to cross, so it must go faster. Always report the heart rate with a mitral gradient.',
       },
       distractors: [
         {

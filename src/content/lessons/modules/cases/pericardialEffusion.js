@@ -79,6 +79,7 @@ export const PERICARDIAL_EFFUSION_LESSON = {
         '- The **right atrium** buckles for more than a third of the cycle.',
         '- The **right ventricle** collapses in early diastole.',
         '- The **IVC** is full and fixed.',
+        'Any of these, or an unwell patient, needs senior help **at once**.',
       ],
       referenceIds: ['tamponade-signs'],
     },
@@ -87,7 +88,7 @@ export const PERICARDIAL_EFFUSION_LESSON = {
       kind: 'text',
       title: 'The ventricles compete for room',
       paragraphs: [
-        'In a tight sac, breathing in fills the right heart at the expense of the left. Record mitral inflow at a slow sweep, and compare E on the first beat of inspiration with the first of expiration.',
+        'In a tight sac, breathing in fills the right heart at the expense of the left. Record mitral inflow at a slow sweep, and compare E on the first beat of inspiration with the first of expiration. The rule holds only for a patient who is breathing unaided.',
       ],
       example: {
         calculatorId: 'inflow-respiratory-variation',
@@ -101,7 +102,7 @@ export const PERICARDIAL_EFFUSION_LESSON = {
       answer: {
         text: 'A small IVC that collapses well',
         explanation:
-          'Tamponade nearly always raises venous pressure. The exception is a very dry patient, so the diagnosis remains a clinical one.',
+          'Tamponade nearly always raises venous pressure. The exception is a very dehydrated patient, so the diagnosis remains a clinical one.',
       },
       distractors: [
         {

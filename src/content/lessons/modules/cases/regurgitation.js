@@ -22,8 +22,15 @@ export const REGURGITATION_LESSON = {
       kind: 'media',
       title: 'Ask why it leaks',
       picture: {
-        mediaId: 'mitral-regurgitation-loop',
-        clinicalMediaId: 'plax_flail_mitral_valve',
+        isLabelled: true,
+        options: [
+          {
+            label: 'Long axis',
+            mediaId: 'mitral-regurgitation-loop',
+            clinicalMediaId: 'plax_flail_mitral_valve',
+          },
+          { label: 'From the apex', mediaId: 'case-mitral-regurgitation' },
+        ],
       },
       paragraphs: [
         'In **primary** mitral regurgitation the valve is at fault: a leaflet prolapses, or a chord snaps and its tip flails into the atrium.',
@@ -48,7 +55,7 @@ export const REGURGITATION_LESSON = {
       kind: 'text',
       title: 'Size the hole',
       paragraphs: [
-        'Shift the colour baseline in the direction of the jet until the convergence zone is a clear hemisphere. Its radius gives the flow, and flow divided by the CW velocity gives the orifice. This is the **PISA** method.',
+        'Shift the colour baseline in the direction of the jet until the convergence zone is a clear hemisphere. Its radius gives the flow, and flow divided by the CW velocity gives the orifice. This is the proximal isovelocity surface area (**PISA**) method.',
       ],
       example: {
         calculatorId: 'mitral-regurgitation-orifice-area-pisa',
@@ -58,25 +65,25 @@ export const REGURGITATION_LESSON = {
     },
     createQuiz({
       id: 'wall-jet',
-      title: 'How should you regard this jet?',
+      title: 'How does this jet’s area compare with the leak?',
       paragraphs: [
         'A thin mitral jet hugs the wall of the atrium and curls around its roof.',
       ],
       answer: {
-        text: 'It may be much worse than it looks',
+        text: 'It understates the leak',
         explanation:
-          'A jet that clings to a wall spreads out of your plane and draws in less blood, so its area understates the leak.',
+          'A jet that clings to a wall spreads out of your plane and draws in less blood. It often comes from a flail leaflet, and may be severe.',
       },
       distractors: [
         {
-          text: 'It is mild, since its area is small',
+          text: 'It overstates the leak',
           explanation:
-            'Area is least reliable for exactly this kind of jet, which often comes from a flail leaflet.',
+            'That is the risk with a central jet, which drags the blood around it along too.',
         },
         {
-          text: 'It is an artefact from the wall',
+          text: 'It matches the leak closely',
           explanation:
-            'It starts at the valve and keeps time with systole. It is real.',
+            'Area is a rough guide at best, and least reliable for exactly this kind of jet.',
         },
       ],
     }),
@@ -88,11 +95,13 @@ export const REGURGITATION_LESSON = {
         options: [
           { label: 'Colour', mediaId: 'colour-aortic-regurgitation' },
           { label: 'CW', mediaId: 'cw-aortic-regurgitation' },
+          { label: '2D', mediaId: 'case-aortic-regurgitation' },
         ],
       },
       paragraphs: [
         'In PLAX, compare the jet’s width with the outflow tract just below the valve. From the apex, CW shows a fast signal **above** the baseline throughout diastole.',
         'The larger the leak, the sooner aortic and LV pressures meet, and the **steeper** the slope.',
+        'In 2D the leak is invisible. Look for its effect, a dilated left ventricle.',
       ],
       referenceIds: ['aortic-regurgitation'],
     },
@@ -112,18 +121,18 @@ export const REGURGITATION_LESSON = {
       id: 'severe-sign',
       title: 'Which finding points to a severe aortic leak?',
       answer: {
-        text: 'Reversed aortic flow throughout diastole',
+        text: 'Aortic flow reversed throughout diastole',
         explanation:
           'A brief early reversal is normal. One that lasts to the next QRS means that a large volume is going back.',
       },
       distractors: [
         {
-          text: 'A jet that is faster than 4 m/s at its peak',
+          text: 'Jet velocity above 4 m/s in early diastole',
           explanation:
             'Almost every aortic leak is that fast, because the diastolic pressure difference is large.',
         },
         {
-          text: 'A long, flat slope on the CW trace',
+          text: 'CW slope almost flat throughout diastole',
           explanation:
             'That means that aortic pressure is holding up, which suggests a small leak.',
         },

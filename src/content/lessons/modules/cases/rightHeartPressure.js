@@ -51,7 +51,7 @@ export const RIGHT_HEART_PRESSURE_LESSON = {
     },
     createQuiz({
       id: 'false-d',
-      title: 'What else can make the LV look like this?',
+      title: 'What else can make the LV look D-shaped?',
       answer: {
         text: 'An oblique short-axis plane',
         explanation:
@@ -97,7 +97,10 @@ export const RIGHT_HEART_PRESSURE_LESSON = {
     },
     createQuiz({
       id: 'chronic',
-      title: 'Which finding says that this is long-standing?',
+      title: 'Which finding says that it is long-standing?',
+      paragraphs: [
+        'The RV systolic pressure is high, and you are asked whether that is new.',
+      ],
       answer: {
         text: 'A thick RV free wall',
         explanation:

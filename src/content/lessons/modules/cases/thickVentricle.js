@@ -128,9 +128,9 @@ export const THICK_VENTRICLE_LESSON = {
       title: 'What must you exclude before suggesting HCM?',
       paragraphs: ['An older patient has evenly thick walls.'],
       answer: {
-        text: 'Aortic stenosis, hypertension and amyloid',
+        text: 'Aortic stenosis and systemic hypertension',
         explanation:
-          'HCM means thickening that nothing else explains. Look at the valve, take the blood pressure, and think of infiltration.',
+          'HCM means thickening that nothing else explains. Look at the valve, take the blood pressure, and think of infiltration such as amyloid.',
       },
       distractors: [
         {

@@ -67,13 +67,14 @@ export const COLOUR_DOPPLER_LESSON = {
       },
       paragraphs: [
         'Colour aliases too: past the limit on the colour bar, red wraps to blue. A fast, turbulent jet wraps many times and becomes a **mosaic**.',
-        'For valves, start with the limit at about **50 to 70 cm/s**. Set lower, normal flow aliases and every leak looks larger.',
+        'For valves, start with the limit at about **50 to 70 cm/s** (0.5 to 0.7 m/s). Set lower, normal flow aliases and every leak looks larger.',
       ],
     },
     {
       id: 'box-and-gain',
-      kind: 'text',
+      kind: 'media',
       title: 'Box and gain',
+      picture: { mediaId: 'colour-tricuspid-regurgitation' },
       paragraphs: [
         'Each line of colour needs several pulses, so a wide box slows the frame rate. Keep it **as narrow as the question**, but long enough to cover the valve and the whole chamber behind it.',
         'A real scanner has a separate colour gain. Raise it until speckles appear over still tissue, then lower it until they just go.',
@@ -110,7 +111,7 @@ export const COLOUR_DOPPLER_LESSON = {
       hasScannerTools: true,
       title: 'Find the view for a mitral leak',
       paragraphs: [
-        'This patient has a systolic murmur. Switch on colour, put the box over the mitral valve and left atrium, and watch the jet as you rotate to the 4-chamber view.',
+        'This patient has a systolic murmur. Choose Colour under Mode, put the box over the mitral valve and left atrium, and watch the jet as you rotate to the 4-chamber view.',
       ],
       targetViewId: 'apical-4-chamber',
       caseId: 'mitral-regurgitation',

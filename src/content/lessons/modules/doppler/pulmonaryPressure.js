@@ -54,7 +54,7 @@ export const PULMONARY_PRESSURE_LESSON = {
       },
       paragraphs: [
         'Find the jet with colour, and lay the **CW** cursor along it. Try RV inflow, the short axis and the apex, and keep the fastest complete envelope.',
-        'Measure the dense, rounded edge: the **chin, not the beard**. Any error is squared. If there is no clear peak, report none.',
+        'Measure the dense, rounded edge and ignore the fuzz beyond it: the **chin, not the beard**. Any error is squared. If there is no clear peak, report none.',
       ],
       referenceIds: ['tr-peak-velocity'],
     },
@@ -108,23 +108,23 @@ export const PULMONARY_PRESSURE_LESSON = {
     }),
     createQuiz({
       id: 'no-jet',
-      title: 'What can you conclude?',
+      title: 'What goes in the report?',
       paragraphs: ['You cannot find a measurable TR jet in any view.'],
       answer: {
-        text: 'The pressure cannot be estimated this way',
+        text: 'Pulmonary pressure not estimated',
         explanation:
-          'Say so, and look for other signs: RV size, a flattened septum, a short pulmonary acceleration time.',
+          'Say so, and look for other signs of a high pressure, such as a large RV or a flattened septum.',
       },
       distractors: [
         {
-          text: 'The pulmonary artery pressure must be normal',
+          text: 'Pulmonary pressure not raised',
           explanation:
             'Some patients with severe pulmonary hypertension have no measurable jet.',
         },
         {
-          text: 'The RV pressure equals the RA pressure',
+          text: 'RV pressure equal to RA pressure',
           explanation:
-            'A competent valve holds back the pressure. You have simply no way to read it.',
+            'A competent valve holds back the pressure. You simply have no way to read it.',
         },
       ],
     }),

@@ -13,7 +13,7 @@ export const CARDIAC_CYCLE_LESSON = {
       title: 'One beat on one line',
       picture: { illustrationId: 'cardiac-cycle' },
       paragraphs: [
-        '**Systole** starts at the QRS. The mitral valve shuts, the aortic valve opens and the ventricle empties.',
+        '**Systole** starts at the tall spike of the ECG, the QRS. The mitral valve shuts, the aortic valve opens and the ventricle empties.',
         '**Diastole** starts near the end of the T wave. The aortic valve shuts, the mitral opens and the ventricle fills twice: **early (E)** as it relaxes, and again when the **atrium (A)** contracts after the P wave.',
       ],
     },

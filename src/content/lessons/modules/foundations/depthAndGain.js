@@ -20,7 +20,7 @@ export const DEPTH_AND_GAIN_LESSON = {
       },
       paragraphs: [
         'Take your first look deep, at about 20 cm, so that you do not miss fluid behind the heart. Then reduce the depth until the furthest structure that you need sits just above the bottom.',
-        'Spare depth makes the heart small. It also costs **frame rate**, because every line waits for its deepest echo.',
+        'Spare depth makes the heart small. It also lowers the **frame rate**, the number of images each second, because every line waits for its deepest echo.',
       ],
     },
     createQuiz({
@@ -30,7 +30,7 @@ export const DEPTH_AND_GAIN_LESSON = {
       answer: {
         text: 'Too little depth',
         explanation:
-          'The back of the heart is cut off. An effusion behind it would be missed.',
+          'The back of the heart is cut off. Fluid behind it would be missed.',
       },
       distractors: [
         {
@@ -111,9 +111,14 @@ export const DEPTH_AND_GAIN_LESSON = {
             'The narrow sector helps, but extra depth makes every line wait longer for its echoes.',
         },
         {
-          text: 'Less gain and a wider sector',
+          text: 'Less depth and a wider sector',
           explanation:
-            'Gain has no effect on speed, and a wider sector adds lines to every frame.',
+            'The shorter lines help, but a wider sector adds more of them to every frame.',
+        },
+        {
+          text: 'More depth and a wider sector',
+          explanation:
+            'That means more lines, each waiting longer. It is the slowest setting of all.',
         },
       ],
     }),
@@ -122,7 +127,7 @@ export const DEPTH_AND_GAIN_LESSON = {
       kind: 'probeTask',
       title: 'Rescue a badly set image',
       paragraphs: [
-        'The last operator left the scanner too deep and too bright. Put both right first, then correct the tilt.',
+        'The last operator left the scanner too deep and too bright. Open Adjust and put both right, then correct the tilt.',
         'The meter judges only the probe. The settings are for your own eye.',
       ],
       targetViewId: 'plax',

@@ -22,7 +22,7 @@ export const GRIP_AND_POSITION_LESSON = {
       id: 'drifting',
       title: 'Why does the view keep slipping away?',
       paragraphs: [
-        'You find a good image, reach for the gain, and it has gone.',
+        'You find a good image and reach for the brightness control, the gain. When you look back, the view has gone.',
       ],
       answer: {
         text: 'Your hand is not resting on the chest',

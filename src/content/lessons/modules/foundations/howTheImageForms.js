@@ -15,6 +15,7 @@ export const HOW_THE_IMAGE_FORMS_LESSON = {
       paragraphs: [
         'The probe sends a short pulse of sound, then listens. Each boundary between tissues returns a little of it.',
         'The scanner assumes that sound travels at **1540 m/s** in a straight line. It draws a late echo deep and a strong echo bright. One pulse gives one line; a fan of about a hundred lines gives the **sector**.',
+        'The pitch of the sound is its **frequency**. A higher one shows finer detail, but fades sooner in the body.',
       ],
     },
     {
@@ -23,7 +24,9 @@ export const HOW_THE_IMAGE_FORMS_LESSON = {
       title: 'What you are looking for',
       picture: { illustrationId: 'heart-chambers' },
       paragraphs: [
-        'The heart is two pumps. The **right atrium (RA)** fills the **right ventricle (RV)**, which pumps through the pulmonary valve to the lungs. The **left atrium (LA)** fills the **left ventricle (LV)**, which pumps through the aortic valve to the body.',
+        'The heart is two pumps, divided by the **septum**. In blood-flow order:',
+        '- **Right atrium (RA)**, tricuspid valve, **right ventricle (RV)**, pulmonary valve, lungs.',
+        '- **Left atrium (LA)**, mitral valve, **left ventricle (LV)**, aortic valve, body.',
         'The tip is the **apex** and the valve end is the **base**. In the chest the heart lies on a slant, with the RV in front and the LA at the back.',
       ],
     },
@@ -35,7 +38,7 @@ export const HOW_THE_IMAGE_FORMS_LESSON = {
       paragraphs: [
         '- **Black** is fluid. Blood returns almost nothing.',
         '- **Grey** is muscle, which scatters a little sound in every direction.',
-        '- **White** is a strong, smooth reflector: pericardium, valves, calcium.',
+        '- **White** is a strong, smooth reflector: valves, calcium, and the sac around the heart, the **pericardium**.',
         'The point of the sector is the skin. Whatever is near the top of the screen is near the probe.',
       ],
     },
@@ -80,7 +83,7 @@ export const HOW_THE_IMAGE_FORMS_LESSON = {
       title: 'Four ways in',
       picture: { illustrationId: 'windows' },
       paragraphs: [
-        'Bone absorbs ultrasound and air reflects it, so ribs and lung hide most of the heart. We look through four gaps, the **acoustic windows**.',
+        'Bone absorbs ultrasound and air reflects it, so ribs and lung hide most of the heart. We look through four gaps, the **acoustic windows**: beside the sternum, at the apex, under the ribs and above the sternum.',
         'Even the film of air between probe and skin would turn the beam back. That is what the **gel** is for.',
       ],
     },
@@ -97,7 +100,7 @@ export const HOW_THE_IMAGE_FORMS_LESSON = {
       },
       distractors: [
         {
-          text: 'Raise it, and lose some frame rate',
+          text: 'Raise it, and gain some fine detail',
           explanation:
             'Higher frequencies give finer detail but are absorbed sooner, so the far field would get worse.',
         },
@@ -113,8 +116,8 @@ export const HOW_THE_IMAGE_FORMS_LESSON = {
       kind: 'probeTask',
       title: 'Find your first view',
       paragraphs: [
-        'The probe is already beside the sternum, turned a little too far. Follow the hint under the image, one small move at a time, and watch the slice change.',
-        'Hold still once the meter is high enough.',
+        'The probe is already beside the sternum, turned a little too far. Follow the hint beside the match meter, one small move at a time, and watch the slice change.',
+        'Once the match is high enough, hold still while the ring fills.',
       ],
       targetViewId: 'plax',
       requiredMatch: 70,

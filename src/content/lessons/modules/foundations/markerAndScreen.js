@@ -79,7 +79,7 @@ export const MARKER_AND_SCREEN_LESSON = {
             'They lie on the side away from the marker, so they are drawn on screen left.',
         },
         {
-          text: 'The right atrium and left atrium',
+          text: 'Right atrium and left atrium',
           explanation:
             'Both atria are far from the apex. Distance sets how low they are drawn, not on which side.',
         },

@@ -30,7 +30,7 @@ export const ORIENTATION_CONVENTIONS_LESSON = {
         ],
       },
       paragraphs: [
-        'The inferior vena cava runs through the liver into the right atrium. On a cardiac preset the atrium is on the right; on an abdominal preset it is on the left.',
+        'The inferior vena cava (**IVC**) runs through the liver into the right atrium. On a cardiac preset the atrium is on the right; on an abdominal preset it is on the left.',
         'You will meet both in emergency departments, and in published clips. This app uses the cardiology convention unless it says otherwise.',
       ],
     },

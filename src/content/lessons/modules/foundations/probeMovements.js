@@ -15,7 +15,7 @@ export const PROBE_MOVEMENTS_LESSON = {
       paragraphs: [
         '- **Slide:** move to a new spot on the skin.',
         '- **Rotate:** twist on the spot, like a key.',
-        '- **Tilt:** lean the flat face, to sweep into a new plane.',
+        '- **Tilt:** lean at right angles to the marker, to sweep into a new plane.',
         '- **Rock:** lean towards or away from the marker, within the same plane.',
         'Make **one** at a time. Two at once, and you cannot tell which one helped.',
       ],

@@ -20,22 +20,22 @@ export const ARTEFACTS_LESSON = {
     createQuiz({
       id: 'ghost-depth',
       title: 'Where would its reverberation appear?',
-      paragraphs: ['A calcified aortic wall lies 4 cm from the probe.'],
+      paragraphs: ['A calcified aortic wall lies 5 cm from the probe.'],
       answer: {
-        text: 'At 8 cm',
+        text: 'At 10 cm',
         explanation:
           'A second round trip takes twice as long, so it is drawn twice as deep.',
       },
       distractors: [
         {
-          text: 'At 2 cm',
+          text: 'At 2.5 cm',
           explanation:
             'An extra bounce can only delay an echo, so the ghost is never nearer than its parent.',
         },
         {
-          text: 'At 12 cm only',
+          text: 'At 7.5 cm',
           explanation:
-            'A third trip may add a faint copy there, but the first and brightest is nearer.',
+            'The sound makes the whole trip to the wall and back again, not half of it.',
         },
       ],
     }),

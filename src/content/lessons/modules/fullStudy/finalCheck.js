@@ -14,7 +14,7 @@ export const FINAL_CHECK_LESSON = {
       picture: { illustrationId: 'clock-face' },
       paragraphs: [
         'A real scanner has no match meter. In this check you are asked for one view at a time, from an awkward start, with the meter, hints and labels hidden.',
-        'For each: **window, marker, aim**, then refine by the image. Press Done when you would record it. A debrief shows your time and how far off you were. First, three to warm up.',
+        'For each: **window, marker, aim**, then refine by the image. Press Done when you would record it. A debrief shows your time and how far off you were. First, three questions to warm up.',
       ],
     },
     createQuiz({
@@ -46,7 +46,7 @@ export const FINAL_CHECK_LESSON = {
     }),
     createQuiz({
       id: 'warm-up-two',
-      title: 'And this one?',
+      title: 'And which view is this one?',
       picture: { mediaId: 'apical-3-chamber-still' },
       answer: {
         text: 'Apical 3-chamber',
@@ -75,7 +75,7 @@ export const FINAL_CHECK_LESSON = {
       title: 'Where was the probe for this?',
       picture: { mediaId: 'subcostal-4-chamber-still' },
       answer: {
-        text: 'Below the xiphisternum',
+        text: 'Below the sternum',
         explanation:
           'Liver lies between the probe and the heart, and the apex points to screen right.',
       },

@@ -73,7 +73,7 @@ export const FORESHORTENING_LESSON = {
       title: 'Why it matters',
       paragraphs: [
         'A foreshortened ventricle measures **too small**. Because the false apex squeezes inwards, ejection fraction often comes out **too high**.',
-        'Worse, the real apex has not been examined. That is where an anterior infarct leaves its scar, where thrombus forms, and where apical hypertrophy hides.',
+        'Worse, the real apex has not been examined. That is where an anterior infarct leaves its scar, where clot (**thrombus**) forms, and where apical hypertrophy hides.',
         'Make it a habit: when you have a good apical view, try one space lower anyway.',
       ],
     },

@@ -94,16 +94,16 @@ export const OBLIQUE_CUTS_LESSON = {
       answer: {
         text: 'Its valve hinges nearer the apex',
         explanation:
-          'The tricuspid valve is always slightly more apical than the mitral, whichever side it is drawn on.',
+          'The tricuspid valve is normally slightly more apical than the mitral, whichever side it is drawn on.',
       },
       distractors: [
         {
-          text: 'It is the smaller of the two ventricles',
+          text: 'Its cavity is the smaller of the two',
           explanation:
             'Usually, but not in the very patients in whom it matters.',
         },
         {
-          text: 'It lies on the left of the screen',
+          text: 'Its atrium is on screen left',
           explanation:
             'Only if the marker was the right way round, which is what you are trying to find out.',
         },

@@ -82,22 +82,22 @@ export const RIBS_AND_LUNG_LESSON = {
     },
     createQuiz({
       id: 'more-gain',
-      title: 'Will more gain fill in a rib shadow?',
+      title: 'What will more gain do to a rib shadow?',
       answer: {
-        text: 'No: there are no echoes there to amplify',
+        text: 'Fill it with grey noise',
         explanation:
-          'The sound never got past the bone. You would only add noise and spoil the rest of the image.',
+          'The sound never got past the bone, so there are no echoes to amplify. You would only spoil the rest of the image.',
       },
       distractors: [
         {
-          text: 'Yes, if you raise only the far-field gain',
+          text: 'Bring the hidden wall back',
           explanation:
-            'That helps when deep echoes are weak. Behind a rib they are absent.',
+            'That works when deep echoes are weak. Behind a rib they are absent.',
         },
         {
-          text: 'Yes, if you also raise the probe’s frequency',
+          text: 'Narrow it from both sides',
           explanation:
-            'Higher frequencies penetrate less, and none gets usefully through adult bone.',
+            'Its width is the part of the probe that lies on bone. Only sliding changes that.',
         },
       ],
     }),

@@ -14,7 +14,8 @@ export const STUDY_ORDER_LESSON = {
       picture: { illustrationId: 'windows' },
       paragraphs: [
         '**Parasternal, apical, subcostal, suprasternal.** A fixed order means that an exciting finding cannot make you forget the rest, and the patient turns only once.',
-        'First check identity and the question being asked. Enter height, weight and blood pressure, and get a clean ECG. In each view go **2D, then colour, then spectral Doppler** (PW and CW). The next two modules teach the measurements and the Doppler.',
+        'First check identity and the question being asked. Enter height, weight and blood pressure, and get a clean ECG. Average three beats for a measurement, and at least five if the rhythm is irregular.',
+        'In each view go **2D, colour, then spectral Doppler**: pulsed wave (PW) and continuous wave (CW). The next two modules teach these, and the measurements.',
       ],
     },
     {
@@ -37,7 +38,7 @@ export const STUDY_ORDER_LESSON = {
       picture: { mediaId: 'probe-position-apical-4-chamber' },
       paragraphs: [
         '- **4-chamber:** loops for LV and LA volume. Mitral colour, PW inflow, and tissue Doppler of the annulus.',
-        '- **RV-focused:** RV size, TAPSE, tricuspid colour and CW.',
+        '- **RV-focused:** RV size, movement of the annulus (TAPSE), tricuspid colour and CW.',
         '- **5-chamber:** colour, PW in the LVOT, CW through the aortic valve.',
         '- **2-chamber:** LV and LA volume again.',
         '- **3-chamber:** walls, and colour on both valves.',
@@ -71,19 +72,20 @@ export const STUDY_ORDER_LESSON = {
       title: 'How many beats do you measure?',
       paragraphs: ['The patient is in atrial fibrillation.'],
       answer: {
-        text: 'At least five, and average them',
+        text: 'Five or more, averaged',
         explanation:
-          'Filling changes with every beat. Three beats will do in sinus rhythm, but an irregular one needs more.',
+          'Filling changes with every beat, so it takes more of them to give a typical value.',
       },
       distractors: [
         {
-          text: 'Only the largest that you can find',
+          text: 'Two or three, averaged',
           explanation:
-            'The largest beat follows the longest pause and flatters the heart.',
+            'Three will do in sinus rhythm. Here they could all be unusually long or short.',
         },
         {
-          text: 'One, if the image is very clear',
-          explanation: 'A clear beat can still be an unrepresentative one.',
+          text: 'One: the largest of all',
+          explanation:
+            'The largest beat follows the longest pause and flatters the heart.',
         },
       ],
     }),
@@ -91,7 +93,7 @@ export const STUDY_ORDER_LESSON = {
       id: 'urgent',
       title: 'What do you do now?',
       paragraphs: [
-        'In your first view you find a large pericardial effusion. The patient is clammy and breathless.',
+        'In your first view you find a large pericardial effusion: fluid around the heart. The patient is clammy and breathless.',
       ],
       answer: {
         text: 'Call for senior help at once',
@@ -106,7 +108,8 @@ export const STUDY_ORDER_LESSON = {
         },
         {
           text: 'Rebook them with a senior colleague',
-          explanation: 'They must not leave. This may be tamponade.',
+          explanation:
+            'They must not leave. The fluid may be compressing the heart, which is called tamponade.',
         },
       ],
     }),

@@ -93,9 +93,9 @@ export const EJECTION_FRACTION_LESSON = {
         'Three neighbouring segments of the wall cannot be seen in the apical views, whatever you try.',
       ],
       answer: {
-        text: 'Use an ultrasound contrast agent',
+        text: 'Repeat the views with contrast',
         explanation:
-          'Contrast fills the cavity and shows its border. It is advised when two or more neighbouring segments are not seen.',
+          'An injected ultrasound contrast agent fills the cavity and shows its border. It is advised when two or more neighbouring segments are not seen, and is given by trained staff.',
       },
       distractors: [
         {

@@ -1,6 +1,16 @@
 import { createQuiz } from '../../createQuiz';
 import { formatExampleResult } from '../../workedExample';
 
+const formatPressure = (ivcMaxDiameter, ivcMinDiameter) =>
+  formatExampleResult('right-atrial-pressure-ivc', {
+    ivcMaxDiameter,
+    ivcMinDiameter,
+  });
+
+const NORMAL_PRESSURE = formatPressure(1.8, 0.7);
+const INTERMEDIATE_PRESSURE = formatPressure(2.5, 1);
+const HIGH_PRESSURE = formatPressure(2.5, 2);
+
 export const IVC_AND_RA_PRESSURE_LESSON = {
   id: 'ivc-and-ra-pressure',
   title: 'IVC and RA pressure',
@@ -14,7 +24,7 @@ export const IVC_AND_RA_PRESSURE_LESSON = {
       title: 'Where to measure',
       picture: { mediaId: 'subcostal-ivc-still', lengthIds: ['ivcMax'] },
       paragraphs: [
-        'Measure **1 to 2 cm** from the right atrium, just on the feet side of the hepatic vein. Go from inner edge to inner edge, at right angles to the vein, at the **end of a breath out**.',
+        'Measure about **1 to 2 cm** from the right atrium, just on the feet side of the hepatic vein. Go from inner edge to inner edge, at right angles to the vein, at the **end of a breath out**.',
         'Avoid the junction itself, where the diaphragm holds the vein open.',
       ],
       referenceIds: ['ivc-diameter'],
@@ -55,15 +65,15 @@ export const IVC_AND_RA_PRESSURE_LESSON = {
       kind: 'text',
       title: 'Three possible answers',
       paragraphs: [
-        '- **Small and collapsing:** normal pressure.',
-        '- **Dilated and not collapsing:** high pressure.',
-        '- **One of each:** intermediate.',
+        `- **Normal in size, and collapsing:** normal pressure, reported as ${NORMAL_PRESSURE}.`,
+        `- **Dilated, and not collapsing:** high, ${HIGH_PRESSURE}.`,
+        `- **One sign of each:** intermediate, ${INTERMEDIATE_PRESSURE}.`,
       ],
       example: {
         calculatorId: 'right-atrial-pressure-ivc',
         values: { ivcMaxDiameter: 1.8, ivcMinDiameter: 0.7 },
       },
-      referenceIds: ['right-atrial-pressure'],
+      referenceIds: ['ivc-diameter', 'ivc-collapse', 'right-atrial-pressure'],
     },
     createQuiz({
       id: 'grade',
@@ -72,27 +82,18 @@ export const IVC_AND_RA_PRESSURE_LESSON = {
         'The IVC measures 2.5 cm at rest and 2.0 cm during a good sniff.',
       ],
       answer: {
-        text: formatExampleResult('right-atrial-pressure-ivc', {
-          ivcMaxDiameter: 2.5,
-          ivcMinDiameter: 2,
-        }),
+        text: HIGH_PRESSURE,
         explanation:
           'It is dilated, and it loses only a fifth of its width. Both signs point to a high pressure.',
       },
       distractors: [
         {
-          text: formatExampleResult('right-atrial-pressure-ivc', {
-            ivcMaxDiameter: 2.5,
-            ivcMinDiameter: 1,
-          }),
+          text: INTERMEDIATE_PRESSURE,
           explanation:
             'The middle value is for signs that disagree, such as a dilated vein that collapses well.',
         },
         {
-          text: formatExampleResult('right-atrial-pressure-ivc', {
-            ivcMaxDiameter: 1.8,
-            ivcMinDiameter: 0.7,
-          }),
+          text: NORMAL_PRESSURE,
           explanation:
             'That needs a vein of normal size that loses at least half its width.',
         },

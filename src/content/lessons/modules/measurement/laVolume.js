@@ -89,20 +89,23 @@ export const LA_VOLUME_LESSON = {
     },
     createQuiz({
       id: 'large-atrium',
-      title: 'Who may have a large atrium at normal pressure?',
+      title: 'What can enlarge it at normal pressure?',
+      paragraphs: [
+        'The left atrium is large, but its pressure has never been raised.',
+      ],
       answer: {
-        text: 'An endurance athlete',
+        text: 'Years of endurance training',
         explanation:
-          'Years of high output enlarge all four chambers. Atrial fibrillation and anaemia can also enlarge the atria by themselves.',
+          'A high output enlarges all four chambers. Atrial fibrillation and anaemia can also enlarge the atria by themselves.',
       },
       distractors: [
         {
-          text: 'A patient with mitral stenosis',
+          text: 'Years of mitral stenosis',
           explanation:
-            'That atrium is large precisely because its pressure is high.',
+            'Behind a narrowed valve, the atrium is large precisely because its pressure is high.',
         },
         {
-          text: 'A patient with cardiac amyloid',
+          text: 'Years of a thick, stiff ventricle',
           explanation:
             'A stiff ventricle fills only at high pressure, and the atrium shows it.',
         },

@@ -114,20 +114,25 @@ export const LV_SIZE_LESSON = {
         'The ventricle slopes across the screen, but you measure straight down.',
       ],
       answer: {
-        text: 'It overestimates the cavity and the walls',
+        text: 'Cavity too wide, walls too thick',
         explanation:
-          'A slanting path through each layer is longer than the perpendicular one. This is the weakness of M-mode, too.',
+          'A slanting path through each layer is longer than the perpendicular one. Follow the ventricle’s own axis.',
       },
       distractors: [
         {
-          text: 'It underestimates the cavity and the walls',
+          text: 'Cavity too narrow, walls too thin',
           explanation:
             'The perpendicular is the shortest way across, so any other line is longer.',
         },
         {
-          text: 'It overestimates the walls but not the cavity',
+          text: 'Cavity too narrow, walls too thick',
           explanation:
-            'The line crosses the cavity at the same slant as the walls, and lengthens all three.',
+            'That is what happens if you measure after systole has begun. A slant lengthens all three.',
+        },
+        {
+          text: 'Cavity too wide, walls too thin',
+          explanation:
+            'The line crosses the walls at the same slant as the cavity, and lengthens them too.',
         },
       ],
     }),

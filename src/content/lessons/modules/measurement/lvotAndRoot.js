@@ -19,7 +19,7 @@ export const LVOT_AND_ROOT_LESSON = {
       picture: { illustrationId: 'aortic-root-callipers' },
       paragraphs: [
         '**LVOT:** in **mid-systole**, when blood is passing through it, from **inner edge to inner edge**.',
-        '**Sinuses, sinotubular junction and ascending aorta:** at **end-diastole**, from **leading edge to leading edge**. That takes in the front wall but not the back one, which is how the normal ranges were made.',
+        '**Sinuses, sinotubular junction and ascending aorta:** at **end-diastole**, from **leading edge to leading edge**. The leading edge is the side nearer the probe, so this takes in the front wall but not the back one, which is how the normal ranges were made.',
       ],
     },
     {
@@ -30,6 +30,7 @@ export const LVOT_AND_ROOT_LESSON = {
       paragraphs: [
         'In PLAX, tilt until the tract is at its widest, then freeze and zoom on the valve. Measure from the septum to the base of the anterior mitral leaflet, parallel to the valve.',
         'Laboratories measure either at the cusp hinges or a few millimetres below. Follow yours, and keep to one level.',
+        'This diameter is **squared** to work out the stroke volume, the blood ejected in one beat.',
       ],
       referenceIds: ['lvot-diameter'],
     },
@@ -49,7 +50,7 @@ export const LVOT_AND_ROOT_LESSON = {
       paragraphs: ['The LVOT is really 2.0 cm across, but you measure 1.8 cm.'],
       answer: {
         text: 'About a fifth',
-        explanation: `The diameter is squared. With a VTI of 20 cm, ${formatExampleResult(
+        explanation: `The diameter is squared. A stroke volume of ${formatExampleResult(
           'stroke-volume',
           { lvotDiameter: 2, lvotVti: 20 },
         )} becomes ${formatExampleResult('stroke-volume', {
@@ -89,7 +90,7 @@ export const LVOT_AND_ROOT_LESSON = {
       kind: 'measurementTask',
       title: 'Measure the aortic root',
       paragraphs: [
-        'Freeze at end-diastole and measure across the widest part of the sinuses.',
+        'Freeze at end-diastole and measure across the widest part of the sinuses, from leading edge to leading edge.',
       ],
       measurementId: 'aorticDiameter',
       targetViewId: 'plax',
@@ -124,9 +125,9 @@ export const LVOT_AND_ROOT_LESSON = {
             'The smallest is the one furthest from the centre of the tract.',
         },
         {
-          text: 'The first',
+          text: 'The average',
           explanation:
-            'Order does not matter. Think about which way an off-centre plane errs.',
+            'Averaging cancels errors that go both ways. An off-centre plane only ever reads low.',
         },
       ],
     }),

@@ -84,25 +84,25 @@ export const RV_SIZE_AND_TAPSE_LESSON = {
     },
     createQuiz({
       id: 'after-surgery',
-      title: 'How do you read this low TAPSE?',
+      title: 'Why is this TAPSE low?',
       paragraphs: [
         'A month after bypass surgery TAPSE is low, but the RV is of normal size and its free wall moves in well.',
       ],
       answer: {
-        text: 'Check it against fractional area change',
+        text: 'The RV now contracts in a different way',
         explanation:
-          'TAPSE samples one point in one direction. It commonly falls after heart surgery while overall function is preserved.',
+          'TAPSE samples one point in one direction. It commonly falls after heart surgery while overall function is preserved. Check it against another measure, such as the change in RV area.',
       },
       distractors: [
         {
-          text: 'Report severe right ventricular failure',
+          text: 'The RV has been badly damaged by surgery',
           explanation:
             'One number should not overrule a ventricle that looks and measures normal in other ways.',
         },
         {
-          text: 'Angle the cursor until it reads normal',
+          text: 'The RV now pumps against less pressure',
           explanation:
-            'Align the cursor with the motion, then accept what it gives.',
+            'A lighter load lets the annulus travel further, not less far.',
         },
       ],
     }),

@@ -78,11 +78,13 @@ export const PSAX_AORTIC_LESSON = {
     createQuiz({
       id: 'count-cusps',
       title: 'When should you count the cusps?',
-      paragraphs: ['You suspect a bicuspid valve.'],
+      paragraphs: [
+        'You suspect a bicuspid valve, which has two cusps instead of three.',
+      ],
       answer: {
         text: 'In systole, with the valve open',
         explanation:
-          'A bicuspid valve opens as an oval with two commissures, however it looks when shut.',
+          'A bicuspid valve opens as an oval with two corners, not as a triangle, however it looks when shut.',
       },
       distractors: [
         {
@@ -91,7 +93,7 @@ export const PSAX_AORTIC_LESSON = {
             'The ridge (raphe) where two cusps have fused can imitate the third arm of a normal Y.',
         },
         {
-          text: 'At any time, but only in PLAX',
+          text: 'In either phase, from the long axis',
           explanation:
             'PLAX cuts through just two cusps, even in a normal valve.',
         },

@@ -11,9 +11,16 @@ export const PSAX_VENTRICLE_LESSON = {
       id: 'levels',
       kind: 'media',
       title: 'Slice it like a loaf',
-      picture: { illustrationId: 'short-axis-levels' },
+      picture: {
+        options: [
+          { label: 'Levels', illustrationId: 'short-axis-levels' },
+          { label: 'Mitral', mediaId: 'scan-plane-psax-mitral' },
+          { label: 'Papillary', mediaId: 'scan-plane-psax-papillary' },
+          { label: 'Apical', mediaId: 'scan-plane-psax-apical' },
+        ],
+      },
       paragraphs: [
-        'Keep the marker at the left shoulder and aim progressively towards the **apex**. Each level has its own landmark: the mitral leaflets, then the papillary muscles, then neither.',
+        'Keep the marker at the left shoulder and aim progressively towards the **apex**. Each level has its own landmark: the mitral leaflets, then the papillary muscles that anchor them, then neither.',
         'At every level the left ventricle should be **round**.',
       ],
     },

@@ -30,6 +30,7 @@ export const RV_INFLOW_LESSON = {
       paragraphs: [
         'The **right ventricle** is at the top left and the **right atrium** at the bottom right, with the **tricuspid valve** between them.',
         'The leaflet nearer the probe is the anterior one. The far leaflet is the posterior when the LV has gone completely, and the septal while any septum remains.',
+        'A leak back through the valve, **regurgitation**, often runs along the beam here. That is what you need to measure its speed.',
       ],
     },
     {
@@ -72,7 +73,7 @@ export const RV_INFLOW_LESSON = {
       kind: 'text',
       title: 'Normal things that look abnormal',
       paragraphs: [
-        'The right atrium has normal folds and remnants that are easily taken for a clot or a vegetation:',
+        'The right atrium has normal folds and remnants that are easily taken for a clot or an infected growth (a vegetation):',
         '- The **Eustachian valve** is a flap at the mouth of the IVC.',
         '- A **Chiari network** is a fine, whipping web from the same spot.',
         '- The **crista terminalis** is a ridge of muscle on the wall.',
@@ -118,9 +119,9 @@ export const RV_INFLOW_LESSON = {
             'This plane cuts the RV obliquely. Its size is measured in the RV-focused apical view.',
         },
         {
-          text: 'Pulmonary valve acceleration time',
+          text: 'Tricuspid ring movement in systole',
           explanation:
-            'The pulmonary valve is at the other end of the RV, in the outflow view.',
+            'The ring of the valve moves towards the apex, so its movement is measured from the apex.',
         },
       ],
     }),

@@ -29,7 +29,7 @@ export const RV_OUTFLOW_LESSON = {
       picture: { viewId: 'rv-outflow' },
       paragraphs: [
         'The **outflow tract (RVOT)** is just under the chest wall. Blood passes through the thin **pulmonary valve** and dives down the right of the screen in the **main pulmonary artery**.',
-        'The left ventricle lies on the left, cut obliquely, so its wall looks thick and a papillary muscle seems to float in it. Measure nothing there.',
+        'The left ventricle lies on the left, cut obliquely, so its wall looks thick and a papillary muscle, one of the mitral valve’s two anchors, seems to float in it. Measure nothing there.',
       ],
     },
     createQuiz({
@@ -74,7 +74,7 @@ export const RV_OUTFLOW_LESSON = {
       paragraphs: [
         'The pulmonary artery runs along the edge of the left lung, so its outer wall is often the first thing to vanish.',
         'Roll the patient further to the left, and ask them to **breathe out and hold**. If that fails, try one space higher.',
-        'Flow here runs almost straight away from the probe, which is ideal for Doppler. A tiny flame of pulmonary regurgitation is found in most healthy people.',
+        'Flow here runs almost straight away from the probe, which is ideal for **Doppler**, the scanner’s way of measuring the speed of blood. A tiny flame of pulmonary regurgitation is found in most healthy people.',
       ],
     },
     createQuiz({

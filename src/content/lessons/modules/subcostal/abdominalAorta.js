@@ -11,7 +11,13 @@ export const ABDOMINAL_AORTA_LESSON = {
       id: 'neighbours',
       kind: 'media',
       title: 'Two tubes, side by side',
-      picture: { illustrationId: 'aorta-and-ivc' },
+      picture: {
+        options: [
+          { label: 'Cross-section', illustrationId: 'aorta-and-ivc' },
+          { label: 'Probe', mediaId: 'probe-position-abdominal-aorta' },
+          { label: 'Inside', mediaId: 'scan-plane-abdominal-aorta' },
+        ],
+      },
       paragraphs: [
         'The aorta lies on the front of the spine, just to the patient’s **left** of the midline. The IVC lies to the **right**, only 2 or 3 cm away.',
         'With the marker at 12 o’clock, a small tilt swaps one for the other. If in doubt, turn to 3 o’clock and see both in cross-section.',
@@ -85,7 +91,7 @@ export const ABDOMINAL_AORTA_LESSON = {
       answer: {
         text: 'You overestimate right atrial pressure',
         explanation:
-          'The aorta does not collapse, so you would report a stiff “IVC” in a patient who may in fact be dry.',
+          'The aorta does not collapse, so you would report a stiff “IVC” in a patient who may in fact be dehydrated.',
       },
       distractors: [
         {

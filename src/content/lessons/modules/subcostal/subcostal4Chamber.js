@@ -18,7 +18,7 @@ export const SUBCOSTAL_4_CHAMBER_LESSON = {
         ],
       },
       paragraphs: [
-        'Have the patient lie on their back with knees bent. Hold the probe from above, 2 to 3 cm below the xiphisternum, with the marker at **3 o’clock**.',
+        'Have the patient lie on their back with knees bent. Hold the probe from above, 2 to 3 cm below the tip of the sternum (the xiphisternum), with the marker at **3 o’clock**.',
         'Press in gently and flatten it, aiming under the ribs at the **left shoulder**. The heart is further away here, so add depth.',
       ],
     },

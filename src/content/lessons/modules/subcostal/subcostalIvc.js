@@ -86,25 +86,25 @@ export const SUBCOSTAL_IVC_LESSON = {
     },
     createQuiz({
       id: 'false-collapse',
-      title: 'Did the vein really collapse?',
+      title: 'Why has the vein narrowed?',
       paragraphs: [
         'During a deep breath the IVC narrows, but its walls blur and the hepatic vein vanishes.',
       ],
       answer: {
-        text: 'Perhaps not: it may have left the plane',
+        text: 'It has slipped out of the plane',
         explanation:
           'A slice off the centre of a tube is narrower and has soft edges. Re-centre, and ask for a smaller sniff.',
       },
       distractors: [
         {
-          text: 'Yes: blurred walls are a sign of collapse',
+          text: 'It has collapsed, as it should',
           explanation:
             'A vein that collapses within the plane keeps sharp walls, and its landmarks stay in view.',
         },
         {
-          text: 'No: a normal vein widens on breathing in',
+          text: 'It is squashed under the probe',
           explanation:
-            'It widens during a ventilator’s breath. In someone breathing for themselves it narrows.',
+            'The liver shields the vein from the probe, and pressure would not blur its walls.',
         },
       ],
     }),

@@ -78,7 +78,7 @@ export const SUPRASTERNAL_LESSON = {
       paragraphs: [
         '- **Coarctation** narrows the aorta just beyond the left subclavian artery. Look for it in anyone with a bicuspid valve, or with high blood pressure when young.',
         '- In severe **aortic regurgitation**, flow in the descending aorta runs backwards throughout diastole.',
-        '- A **dissection** flap may be seen here. A normal image does not rule one out.',
+        '- A **dissection**, a tear in the lining, may show as a flap. A normal image does not rule one out.',
       ],
     },
     createQuiz({
