@@ -124,6 +124,25 @@ test('a swipe turns back from an unanswered quiz, but not past it', async ({
   await expect(getStepNumber(page)).toHaveText('Step 3 of 8');
 });
 
+test.describe('on a phone in landscape', () => {
+  test.use(DEVICES.landscape);
+
+  test('a clip, its controls and its credit fit without scrolling', async ({
+    page,
+    openApp,
+  }) => {
+    await openApp({
+      query: WITHOUT_GL,
+      storage: createStorageAtStep('apical-rv-focused', 'compare'),
+    });
+    await page.getByTestId('tab-lessons').tap();
+    await page.getByTestId('lesson-continue').tap();
+    for (const testId of ['lesson-media', 'clip-play-toggle', 'media-credit']) {
+      await expect(page.getByTestId(testId)).toBeInViewport({ ratio: 1 });
+    }
+  });
+});
+
 test.describe('on a tablet', () => {
   test.use(DEVICES.tablet);
 
@@ -137,5 +156,17 @@ test.describe('on a tablet', () => {
     await expect(getStepNumber(page)).toBeInViewport();
     await expect(getRow(page)).toContainText('step 2 of 8');
     await expect(getRow(page)).toBeInViewport();
+  });
+
+  test('a module’s tile brings its lessons into the list', async ({
+    page,
+    openApp,
+  }) => {
+    await openApp({ query: WITHOUT_GL });
+    await page.getByTestId('tab-lessons').tap();
+    const row = page.getByTestId('lesson-row-lv-size');
+    await row.waitFor();
+    await page.getByTestId('module-tile-measurement').tap();
+    await expect(row).toBeInViewport();
   });
 });

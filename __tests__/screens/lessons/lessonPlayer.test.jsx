@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { FakeVideo } from '../../../dev/fakes/FakeVideo';
 import { PreviewPagerView } from '../../../dev/preview/PreviewPagerView';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { getLessonStep } from '../../../src/content/lessons';
 import {
   createCompletedEntry,
@@ -104,6 +104,37 @@ test('a pager that keeps its neighbouring pages mounted mounts none of their vid
     screen.getAllByTestId('lesson-media', { includeHiddenElements: true }),
   ).toHaveLength(2);
   expect(screen.UNSAFE_queryAllByType(FakeVideo)).toHaveLength(0);
+});
+
+describe('a clip', () => {
+  const STORED_VALUES = createStorageAtStep('plax', 'good-plax');
+  const isClipPaused = () => screen.UNSAFE_getByType(FakeVideo).props.paused;
+
+  afterEach(() =>
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false),
+  );
+
+  test('plays when its step opens', async () => {
+    await continueLesson(STORED_VALUES);
+    expect(isClipPaused()).toBe(false);
+  });
+
+  test('waits for Play when motion is reduced', async () => {
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
+    await continueLesson(STORED_VALUES);
+    expect(isClipPaused()).toBe(true);
+    await pressTestId('clip-play-toggle');
+    expect(isClipPaused()).toBe(false);
+  });
+});
+
+test('a picture’s switch changes between a drawing and a still', async () => {
+  await continueLesson(createStorageAtStep('psax-ventricle', 'levels'));
+  expect(screen.queryByTestId('lesson-media')).toBeNull();
+  await pressTestId('picture-option-2');
+  expect(
+    screen.getByLabelText('Slice it like a loaf: Papillary'),
+  ).toBeOnTheScreen();
 });
 
 test('a worked example shows the formula’s result and opens its calculator', async () => {

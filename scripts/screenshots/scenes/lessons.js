@@ -30,7 +30,11 @@ function createStepScene(name, lessonId, stepId, testIds = []) {
 const { correctIndex, choices } = getLessonStep('plax', 'marked-chamber');
 const wrongIndex = (correctIndex + 1) % choices.length;
 const completeLessons = lessons =>
-  lessons.map(({ id }) => createCompletedEntry(id));
+  lessons.map(({ id, steps }) =>
+    createCompletedEntry(id, { passedStepIds: steps.map(step => step.id) }),
+  );
+const lastLesson = LESSONS.at(-1);
+const missingMediaScene = createStepScene('media-missing', 'plax', 'anatomy');
 
 export const LESSON_SCENES = [
   { name: 'lessons-list-new', prepare: openTab },
@@ -49,9 +53,29 @@ export const LESSON_SCENES = [
     storage: createProgressStorage(...completeLessons(LESSONS)),
     prepare: openTab,
   },
+  {
+    name: 'lessons-list-end',
+    async prepare(page) {
+      await openTab(page);
+      await page
+        .getByTestId(`lesson-row-${lastLesson.id}`)
+        .scrollIntoViewIfNeeded();
+    },
+  },
   createStepScene('illustration', 'probe-movements', 'four-movements'),
   createStepScene('clip', 'plax', 'good-plax'),
   createStepScene('comparison', 'depth-and-gain', 'gain'),
+  createStepScene('comparison-inside', 'psax-ventricle', 'levels', [
+    'picture-option-2',
+  ]),
+  createStepScene('comparison-clip', 'regurgitation', 'mechanism'),
+  {
+    ...missingMediaScene,
+    async prepare(page) {
+      await page.route(/plax-still/, route => route.abort());
+      await missingMediaScene.prepare(page);
+    },
+  },
   createStepScene('callipers', 'lv-size', 'diastole'),
   createStepScene('text', 'grip-and-position', 'limits'),
   createStepScene('worked-example', 'aortic-stenosis', 'area'),
@@ -62,6 +86,7 @@ export const LESSON_SCENES = [
   createStepScene('quiz-correct', 'plax', 'marked-chamber', [
     `quiz-choice-${correctIndex}`,
   ]),
+  createStepScene('quiz-text', 'aortic-stenosis', 'missed-jet'),
   createStepScene('probe-task', 'plax', 'find-plax'),
   createStepScene('probe-task-passed', 'plax', 'steep', ['lesson-back']),
   createStepScene('measurement-task', 'aortic-stenosis', 'valve-vti'),
@@ -71,6 +96,17 @@ export const LESSON_SCENES = [
     ...createStepScene('finish', 'plax', 'fix-plax', ['lesson-next']),
     storage: createProgressStorage(
       createProgressEntry('plax', getLesson('plax').steps.length),
+    ),
+  },
+  {
+    ...createStepScene('finish-course', lastLesson.id, 'enough', [
+      'lesson-next',
+    ]),
+    storage: createProgressStorage(
+      ...completeLessons(LESSONS.slice(0, -1)),
+      createProgressEntry(lastLesson.id, lastLesson.steps.length, {
+        updatedAt: new Date().toISOString(),
+      }),
     ),
   },
 ];

@@ -16,13 +16,24 @@ const MIN_TEXT_WIDTH = 150;
 
 export function ContinueCard({ lesson, isFirstVisit, onOpenLesson }) {
   const progress = useSelector(state => selectLessonProgress(state, lesson.id));
-  const { fontScale } = useWindowSize();
+  const { fontScale, isPhoneLandscape } = useWindowSize();
   const isStarted = progress.state === 'inProgress';
   const startLabel = isFirstVisit ? 'Start the course' : 'Start lesson';
   const label = isStarted ? 'Continue' : startLabel;
   return (
-    <Card testID="continue-card" style={tw`gap-4 p-4`}>
-      <View style={tw`flex-row flex-wrap items-center gap-4`}>
+    <Card
+      testID="continue-card"
+      style={tw.style(
+        'gap-4 p-4',
+        isPhoneLandscape && 'flex-row items-center py-3',
+      )}
+    >
+      <View
+        style={tw.style(
+          'flex-row flex-wrap items-center gap-4',
+          isPhoneLandscape && 'flex-1',
+        )}
+      >
         <Thumbnail picture={lesson.thumbnail} style={tw`w-28`} />
         <View
           style={tw.style('flex-1 gap-1', {

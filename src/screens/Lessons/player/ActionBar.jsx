@@ -9,7 +9,7 @@ const VERTICAL_PADDING = 8;
 const LANDSCAPE_PHONE_PADDING = 4;
 
 /** A row of buttons fixed under the page, clear of the home bar. */
-export function ActionBar({ children }) {
+export function ActionBar({ isFullWidth = false, children }) {
   const { colors } = useTheme();
   const { paddingLeft, paddingRight } = useContentInsets();
   const { bottom } = useSafeAreaInsets();
@@ -26,7 +26,11 @@ export function ActionBar({ children }) {
         paddingBottom: Math.max(bottom, padding),
       })}
     >
-      <View style={tw`w-full max-w-160 flex-row gap-3`}>{children}</View>
+      <View
+        style={tw.style('w-full flex-row gap-3', !isFullWidth && 'max-w-180')}
+      >
+        {children}
+      </View>
     </View>
   );
 }

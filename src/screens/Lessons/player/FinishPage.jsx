@@ -17,6 +17,7 @@ import {
   countCompletedLessons,
   getNextLesson,
 } from '../../../content/lessons/progress';
+import { useWindowSize } from '../../../hooks/useWindowSize';
 import { selectProgressEntries } from '../../../redux/features/progressSlice';
 import { pluralize } from '../../../utils/text';
 import { LessonRow } from '../list/LessonRow';
@@ -28,6 +29,33 @@ function describeRemainder(remainingCount) {
     return 'Module complete';
   }
   return `${remainingCount} ${pluralize(remainingCount, 'lesson')} to go`;
+}
+
+function FinishBanner({ heading, message }) {
+  const { isPhoneLandscape } = useWindowSize();
+  const textStyle = !isPhoneLandscape && tw`text-center`;
+  return (
+    <View
+      style={tw.style(
+        'items-center gap-4',
+        isPhoneLandscape ? 'flex-row pb-3 pl-4' : 'pb-6 pt-4',
+      )}
+    >
+      <IconTile
+        icon={CircleCheck}
+        tone="success"
+        size={isPhoneLandscape ? 52 : 72}
+      />
+      <View style={tw`shrink gap-1`}>
+        <AppText variant="title" accessibilityRole="header" style={textStyle}>
+          {heading}
+        </AppText>
+        <AppText tone="muted" style={textStyle}>
+          {message}
+        </AppText>
+      </View>
+    </View>
+  );
 }
 
 export function FinishPage({ lesson, onOpenLesson, onClose }) {
@@ -44,21 +72,14 @@ export function FinishPage({ lesson, onOpenLesson, onClose }) {
   return (
     <>
       <ScrollScreen testID="lesson-finish">
-        <View style={tw`items-center gap-2 pb-6 pt-4`}>
-          <IconTile icon={CircleCheck} tone="success" size={72} />
-          <AppText
-            variant="title"
-            accessibilityRole="header"
-            style={tw`pt-2 text-center`}
-          >
-            {heading}
-          </AppText>
-          <AppText tone="muted" style={tw`text-center`}>
-            {nextLesson
+        <FinishBanner
+          heading={heading}
+          message={
+            nextLesson
               ? lesson.title
-              : 'The next step is supervised time with patients.'}
-          </AppText>
-        </View>
+              : 'The next step is supervised time with patients.'
+          }
+        />
         <Card>
           <ListRow
             title={courseModule.title}

@@ -10,31 +10,33 @@ function getNextLabel(blockingStep, isLastStep) {
   return isLastStep ? 'Finish' : 'Next';
 }
 
-/** `blockingStep` is the current step if it has yet to be passed. */
+/** `blockingStep` is the current step if it has yet to be passed. `progressBar` goes between the buttons. */
 export function StepControls({
   blockingStep,
+  progressBar,
   isFirstStep,
   isLastStep,
   onBack,
   onNext,
 }) {
   return (
-    <ActionBar>
+    <ActionBar isFullWidth={Boolean(progressBar)}>
       <Button
         testID="lesson-back"
         label="Back"
         accessibilityLabel="Previous step"
         variant="secondary"
         disabled={isFirstStep}
-        style={tw`grow`}
+        style={progressBar ? tw`min-w-28` : tw`grow`}
         onPress={onBack}
       />
+      {progressBar}
       <Button
         testID="lesson-next"
         label={getNextLabel(blockingStep, isLastStep)}
         icon={blockingStep && Lock}
         disabled={Boolean(blockingStep)}
-        style={tw`w-3/5`}
+        style={progressBar ? tw`min-w-50` : tw`w-3/5`}
         onPress={onNext}
       />
     </ActionBar>

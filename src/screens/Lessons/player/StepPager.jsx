@@ -8,7 +8,9 @@ import {
   isStepBlocking,
 } from '../../../content/lessons/progress';
 import { usePlatform } from '../../../context/PlatformContext';
+import { useContentInsets } from '../../../hooks/useContentInsets';
 import { useReducedMotion } from '../../../hooks/useReducedMotion';
+import { useWindowSize } from '../../../hooks/useWindowSize';
 import {
   openLessonStep,
   selectLessonProgress,
@@ -21,6 +23,8 @@ export function StepPager({ lesson, onFinish }) {
   const { PagerView } = usePlatform();
   const dispatch = useDispatch();
   const isReducedMotion = useReducedMotion();
+  const { isPhoneLandscape } = useWindowSize();
+  const { paddingLeft, paddingRight } = useContentInsets();
   const pagerRef = useRef(null);
   const progress = useSelector(state => selectLessonProgress(state, lesson.id));
   const [initialIndex] = useState(() => getResumeIndex(lesson, progress));
@@ -58,9 +62,22 @@ export function StepPager({ lesson, onFinish }) {
     }
   }
 
+  // In landscape the progress bar joins the buttons, which leaves its height to the page.
+  const progressBar = (
+    <StepProgress
+      stepIndex={stepIndex}
+      stepCount={lesson.steps.length}
+      style={
+        isPhoneLandscape
+          ? tw`flex-1 px-2`
+          : tw.style('pb-1 pt-2', { paddingLeft, paddingRight })
+      }
+    />
+  );
+
   return (
     <View style={tw`flex-1`}>
-      <StepProgress stepIndex={stepIndex} stepCount={lesson.steps.length} />
+      {!isPhoneLandscape && progressBar}
       <PagerView
         ref={pagerRef}
         testID="lesson-pager"
@@ -87,6 +104,7 @@ export function StepPager({ lesson, onFinish }) {
       </PagerView>
       <StepControls
         blockingStep={isStepBlocking(step, progress) ? step : undefined}
+        progressBar={isPhoneLandscape && progressBar}
         isFirstStep={stepIndex === 0}
         isLastStep={isLastStep}
         onBack={() => showPage(stepIndex - 1)}

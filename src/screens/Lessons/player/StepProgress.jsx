@@ -2,11 +2,9 @@ import { View } from 'react-native';
 import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
 import { useTheme } from '../../../context/ThemeContext';
-import { useContentInsets } from '../../../hooks/useContentInsets';
 
-export function StepProgress({ stepIndex, stepCount }) {
+export function StepProgress({ stepIndex, stepCount, style }) {
   const { colors } = useTheme();
-  const { paddingLeft, paddingRight } = useContentInsets();
   const label = `Step ${stepIndex + 1} of ${stepCount}`;
   return (
     <View
@@ -16,10 +14,7 @@ export function StepProgress({ stepIndex, stepCount }) {
       aria-valuemin={1}
       aria-valuemax={stepCount}
       aria-valuenow={stepIndex + 1}
-      style={tw.style('flex-row items-center gap-1 pb-1 pt-2', {
-        paddingLeft,
-        paddingRight,
-      })}
+      style={[tw`flex-row items-center gap-1`, style]}
     >
       {Array.from({ length: stepCount }, (_segment, index) => (
         <View
