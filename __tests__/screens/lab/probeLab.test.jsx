@@ -140,7 +140,7 @@ describe('teaching aids', () => {
     expect(screen.queryByTestId('gesture-tip')).toBeNull();
   });
 
-  test('the hint says how far to go only while the meter reads 0%', async () => {
+  test('the hint says how far to rotate only while the meter reads 0%', async () => {
     await renderApp();
     adjustProbeToView('plax');
     adjustValue('rotation-slider', -90);
@@ -150,6 +150,16 @@ describe('teaching aids', () => {
       'Rotate clockwise',
     );
     expect(screen.queryByText(/clockwise ·/)).toBeNull();
+  });
+
+  test('the hint gives a fine slide in millimetres', async () => {
+    await renderApp();
+    await pressTestId('show-target');
+    advanceTime(2000);
+    adjustValue('probe-position-x', 2);
+    expect(
+      screen.getByText('Slide towards the patient’s right · 4 mm'),
+    ).toBeOnTheScreen();
   });
 
   test('Adjust leaves the probe controls on screen on a tablet only', async () => {

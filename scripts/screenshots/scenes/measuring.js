@@ -9,6 +9,9 @@ import { showView, waitForLabReady } from '../../../e2e/support/probeLab';
 import { selectMode } from '../../../e2e/support/scanner';
 import { tapTestIds } from '../../../e2e/support/touch';
 
+/** Show me enlarges the image, and the guide moves once the new viewport has been measured. */
+const LAYOUT_SETTLE_MS = 1000;
+
 const createPracticeScene = (name, viewId, performSteps) => ({
   name: `measure-${name}`,
   async prepare(page) {
@@ -37,7 +40,9 @@ async function measureLv(page) {
 
 async function traceGuide(page) {
   await tapTestIds(page, ['task-show-me']);
+  await page.waitForTimeout(LAYOUT_SETTLE_MS);
   await drawOverGuide(page);
+  await page.getByTestId('calliper-reading').waitFor();
 }
 
 export const MEASURING_SCENES = [

@@ -61,9 +61,7 @@ function LabControls(props) {
   return (
     <>
       {isAdjusting && (
-        <AdjustPanel
-          style={hasRoomForAdjustPanel ? tw`mb-1.5 max-h-1/2` : tw`grow`}
-        />
+        <AdjustPanel style={hasRoomForAdjustPanel ? tw`mb-1.5` : tw`grow`} />
       )}
       {(!isAdjusting || hasRoomForAdjustPanel) && <MainControls {...props} />}
     </>

@@ -18,6 +18,8 @@ const LANDSCAPE_GUIDE_SHARE = 0.28;
 const GUTTER = 8;
 /** In a shorter window the mode bar, a full mannequin and a readable image do not all fit. */
 const MIN_TALL_WINDOW_HEIGHT = 760;
+/** A side column this tall holds Adjust above a usable mannequin, at a font scale of 1. */
+const MIN_ADJUST_COLUMN_HEIGHT = 680;
 /** A real clip's sector fills only part of its frame and has a credit line, so it needs more room for the same scale. */
 const REFERENCE_FLEX = 1.35;
 
@@ -80,7 +82,7 @@ export function getLabLayout(
   windowSize,
   { hasGuidance, hasModeBar, hasPanel, hasSecondPane, ...options },
 ) {
-  const { isLandscape, isPhoneLandscape, height } = windowSize;
+  const { isLandscape, isPhoneLandscape, height, fontScale } = windowSize;
   const isImageEnlarged =
     options.isImageEnlarged ||
     ((hasModeBar || hasPanel) &&
@@ -91,12 +93,17 @@ export function getLabLayout(
     hasGuidance,
   });
   const isSideBySide = isLandscape || guidePosition !== null;
+  const columnHeight =
+    guidePosition === 'belowBoth'
+      ? (1 - PORTRAIT_GUIDE_SHARE) * height
+      : height;
   const areImagesInRow = isPhoneLandscape;
   const getLayout = isSideBySide ? getSideBySideLayout : getStackedLayout;
   return {
     isSideBySide,
     guidePosition,
-    hasRoomForAdjustPanel: windowSize.isTablet && isSideBySide,
+    hasRoomForAdjustPanel:
+      isSideBySide && columnHeight >= MIN_ADJUST_COLUMN_HEIGHT * fontScale,
     isProbePanelCompact: isImageEnlarged && !isSideBySide,
     imagesStyle: { flex: 1, flexDirection: areImagesInRow ? 'row' : 'column' },
     referenceStyle: areImagesInRow

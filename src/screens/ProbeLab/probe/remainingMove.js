@@ -3,24 +3,32 @@ import { getPoseError } from '../../../simulator/probe/matchScore';
 import { selectMatchScore, selectTarget } from '../session/labSelectors';
 
 const ANGLE_STEP_DEG = 5;
+/** An ordinary stroke overshoots a shorter slide. */
+const FINE_SLIDE_MM = 5;
 
 const countSteps = (value, step) =>
   Math.max(Math.round(Math.abs(value) / step), 1);
 
-/** Roughly how far the hinted slide or rotation has to go, while a meter at 0% shows no progress; otherwise null. */
+/**
+ * Roughly how far the hinted slide or rotation has to go, or null. It is given only where the meter is no guide:
+ * at 0%, which shows no progress, and for a fine slide.
+ */
 export function selectRemainingMoveText(state) {
-  if (!state.hint || selectMatchScore(state) > 0) {
+  const action = state.hint?.action;
+  const { distanceMm, rotationDeg } = getPoseError(
+    state.pose,
+    selectTarget(state).pose,
+  );
+  if (action === 'slide' && distanceMm < FINE_SLIDE_MM) {
+    return `${countSteps(distanceMm, 1)} mm`;
+  }
+  if (selectMatchScore(state) > 0) {
     return null;
   }
-  const error = getPoseError(state.pose, selectTarget(state).pose);
-  switch (state.hint.action) {
-    case 'slide':
-      return `${countSteps(error.distanceMm, MM_PER_CM)} cm`;
-    case 'rotate':
-      return `${
-        ANGLE_STEP_DEG * countSteps(error.rotationDeg, ANGLE_STEP_DEG)
-      }°`;
-    default:
-      return null;
+  if (action === 'slide') {
+    return `${countSteps(distanceMm, MM_PER_CM)} cm`;
   }
+  return action === 'rotate'
+    ? `${ANGLE_STEP_DEG * countSteps(rotationDeg, ANGLE_STEP_DEG)}°`
+    : null;
 }

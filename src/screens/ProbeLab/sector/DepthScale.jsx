@@ -1,4 +1,5 @@
 import { Circle, G, Line, Text } from 'react-native-svg';
+import { MathUtils } from 'three';
 import { useTheme } from '../../../context/ThemeContext';
 import { MARKER_COLOR } from '../../../simulator/scene/sceneColors';
 import { FONT_FAMILIES } from '../../../theme/typography';
@@ -16,7 +17,9 @@ const NUMBER_BASELINE_OFFSET = 4;
 const NUMBER_EDGE_MARGIN = 14;
 /** The least distance along the edge between two numbers, in points. */
 const MIN_NUMBER_SPACING = 27;
-const MARKER_OFFSET = { x: 26, y: 6 };
+/** The dot's offset follows the image's scale within MARKER_OFFSET, so that it clears the first number. */
+const MARKER_OFFSET_MM = 29;
+const MARKER_OFFSET = { minX: 15, maxX: 26, y: 6 };
 const MARKER_RADIUS = 4.5;
 
 function Tick({ layout, depthCm, rangeMm, isNumbered }) {
@@ -64,6 +67,11 @@ function Tick({ layout, depthCm, rangeMm, isNumbered }) {
 
 /** Centimetre ticks along the sector's right edge, and the dot on the index marker's side. */
 export function DepthScale({ layout }) {
+  const markerOffsetX = MathUtils.clamp(
+    MARKER_OFFSET_MM * layout.pointsPerMm,
+    MARKER_OFFSET.minX,
+    MARKER_OFFSET.maxX,
+  );
   return (
     <G testID="depth-scale">
       {getDepthTicks(layout.depthMm).map(tick => (
@@ -71,7 +79,7 @@ export function DepthScale({ layout }) {
       ))}
       <Circle
         testID="marker-dot"
-        cx={layout.apexX + MARKER_OFFSET.x}
+        cx={layout.apexX + markerOffsetX}
         cy={Math.max(layout.apexY, 0) + MARKER_OFFSET.y}
         r={MARKER_RADIUS}
         fill={MARKER_COLOR}

@@ -24,6 +24,7 @@ const Landmark = memo(function LandmarkRow({ label, isVisible, style }) {
     >
       <Icon
         size={18}
+        style={tw`shrink-0`}
         color={isVisible ? colors.success : colors.borderStrong}
       />
       <AppText

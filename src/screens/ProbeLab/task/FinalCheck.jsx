@@ -19,7 +19,7 @@ function DoneRow({ isFinished, onDone }) {
   return (
     <View style={tw`flex-row items-center gap-2 py-1 pl-3 pr-1`}>
       <AppText variant="label" tone="muted" style={tw`flex-1`}>
-        Press Done when you have the view
+        Find the view, then press Done
       </AppText>
       <Button
         testID="check-done"

@@ -15,7 +15,7 @@ const MAX_ONE_LINE_LENGTH = { portrait: 15, landscape: 12 };
 /** The other modes have at least one setting fewer, which frees this many characters. */
 const SETTING_LENGTH = 8;
 /** The width of a name on two lines, in points at a font scale of 1. */
-const TWO_LINE_WIDTH = 96;
+const TWO_LINE_WIDTH = 86;
 
 /** The named site that the cursor or box is on, and a sheet of the others in this view. */
 export function SiteButton() {

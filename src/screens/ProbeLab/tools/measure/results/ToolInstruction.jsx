@@ -26,8 +26,8 @@ export function ToolInstruction() {
           {instruction}
         </AppText>
         <AppText variant="caption" tone="muted">
-          {hasStrip ? 'Zoom in to stretch the strip.' : 'Pinch to zoom.'}{' '}
-          Fine-tune with the round grips.
+          {hasStrip ? 'Zoom sets the sweep speed.' : 'Pinch to zoom.'} Fine-tune
+          with the round grips.
         </AppText>
       </View>
       <Button
