@@ -12,7 +12,7 @@ export function Badge({ label, tone = 'muted', style }) {
   return (
     <View
       style={[
-        tw`self-start rounded-full px-2 py-0.5`,
+        tw`max-w-full self-start rounded-full px-2 py-0.5`,
         { backgroundColor: background },
         style,
       ]}

@@ -4,11 +4,12 @@ import { useTheme } from '../context/ThemeContext';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-/** A 36 pt pill inside a 44 pt target. */
+/** A 36 pt pill inside a 44 pt target. `isOnCard` strengthens the border, because the fill is then the card's. */
 export function Chip({
   label,
   icon: Icon,
   isSelected,
+  isOnCard = false,
   style,
   ...touchableProps
 }) {
@@ -16,7 +17,10 @@ export function Chip({
   const color = isSelected ? colors.textOnAccent : colors.text;
   const pillColors = isSelected
     ? { backgroundColor: colors.accentFill, borderColor: colors.accentFill }
-    : { backgroundColor: colors.surface, borderColor: colors.border };
+    : {
+        backgroundColor: colors.surface,
+        borderColor: isOnCard ? colors.borderStrong : colors.border,
+      };
   return (
     <Touchable
       accessibilityLabel={label}

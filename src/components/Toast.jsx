@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import tw from 'twrnc';
+import { useTheme } from '../context/ThemeContext';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
@@ -17,6 +18,7 @@ const TONE_ICONS = {
 const TOP_GAP = 8;
 
 export function Toast({ message, tone = 'success' }) {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -27,7 +29,10 @@ export function Toast({ message, tone = 'success' }) {
     >
       <Card
         testID="toast"
-        style={tw`w-full max-w-120 flex-row items-center gap-3 p-3 shadow-lg`}
+        style={tw.style(
+          'w-full max-w-120 flex-row items-center gap-3 p-3 shadow-lg',
+          { borderColor: colors.borderStrong },
+        )}
       >
         <IconTile icon={TONE_ICONS[tone]} tone={tone} />
         <AppText variant="label" style={tw`flex-1`}>

@@ -197,6 +197,18 @@ describe('shared values', () => {
     expect(getField('strokeVolume')).toHaveDisplayValue('63');
   });
 
+  test('a missing value is calculated and taken back without losing the form', async () => {
+    await renderCalculator('lv-end-diastolic-volume-index', {
+      endDiastolicVolume: '150',
+    });
+    await pressTestId('calculate-value-bsa');
+    await enterValues({ height: '180', weight: '80' });
+    await pressTestId('header-back');
+    await pressTestId('shared-value-bsa');
+    // 150 mL ÷ 2.00 m²
+    expect(getResult()).toHaveTextContent('75');
+  });
+
   test('a number typed on the way to an invalid one is not offered', async () => {
     await renderCalculator('stroke-volume', { lvotDiameter: '2' });
     await enterValues({ lvotDiameter: '25' });

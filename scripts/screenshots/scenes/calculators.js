@@ -57,6 +57,7 @@ export const CALCULATOR_SCENES = [
     'mean-pulmonary-pressure-acceleration-time',
     {},
   ),
+  createDetailScene('calculate-it', 'rv-systolic-pressure-tr', {}),
   createDetailScene('result', 'aortic-valve-area-vti', CONTINUITY_VALUES),
   createDetailScene(
     'formula',

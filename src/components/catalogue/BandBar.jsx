@@ -45,7 +45,9 @@ function LimitLabels({ bands, decimals }) {
           isTabular
           style={endStyles[index] ?? tw`flex-2 text-center`}
         >
-          {limit === null ? '' : formatExactNumber(limit, decimals)}
+          {limit === null || limit === limits[index + 1]
+            ? ''
+            : formatExactNumber(limit, decimals)}
         </AppText>
       ))}
     </View>

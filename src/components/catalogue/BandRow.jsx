@@ -1,17 +1,26 @@
 import { View } from 'react-native';
 import tw from 'twrnc';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { AppText } from '../AppText';
 import { BandSwatch } from './BandSwatch';
 
-/** A band's name and range. If they do not fit on one line, the range moves whole to the next. */
+/** In points at a font scale of 1: room for the swatch and one long word. */
+const MIN_LABEL_WIDTH = 84;
+
+/** A band's name and range. If the name has too little room beside it, the range moves whole to the next line. */
 export function BandRow({ band, rangeText, isCurrent, style, ...viewProps }) {
+  const { fontScale } = useWindowSize();
   return (
     <View
       accessible
       style={[tw`flex-row flex-wrap items-center gap-x-2`, style]}
       {...viewProps}
     >
-      <View style={tw`max-w-full flex-row items-center gap-2`}>
+      <View
+        style={tw.style('grow flex-row items-center gap-2', {
+          width: MIN_LABEL_WIDTH * fontScale,
+        })}
+      >
         <BandSwatch tone={band.tone} />
         <AppText
           variant={isCurrent ? 'label' : 'caption'}
@@ -21,7 +30,7 @@ export function BandRow({ band, rangeText, isCurrent, style, ...viewProps }) {
           {band.label}
         </AppText>
       </View>
-      <AppText variant="label" isTabular style={tw`grow text-right`}>
+      <AppText variant="label" isTabular style={tw`ml-auto text-right`}>
         {rangeText}
       </AppText>
     </View>

@@ -3,12 +3,12 @@ import tw from 'twrnc';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { Chip } from '../Chip';
 
-/** This many chips fill two lines of a tablet's list. */
-const MAX_WRAPPED_CHIP_COUNT = 6;
+/** This many chips fill two lines of a tablet's list, at a font scale of 1. */
+const MAX_WRAPPED_CHIP_COUNT = 7;
 
 /** A chip for each of `groups`: all in view if a tablet has room, otherwise in a scrolling row. */
 export function GroupChips({ itemType, groups, selectedId, onPress, style }) {
-  const { isWide } = useWindowSize();
+  const { isWide, fontScale } = useWindowSize();
   const chips = groups.map(({ id, title }) => (
     <Chip
       key={id}
@@ -18,7 +18,7 @@ export function GroupChips({ itemType, groups, selectedId, onPress, style }) {
       onPress={() => onPress(id)}
     />
   ));
-  if (isWide && groups.length <= MAX_WRAPPED_CHIP_COUNT) {
+  if (isWide && groups.length * fontScale <= MAX_WRAPPED_CHIP_COUNT) {
     return (
       <View style={[tw`flex-row flex-wrap gap-x-2 py-1`, style]}>{chips}</View>
     );

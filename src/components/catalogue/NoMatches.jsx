@@ -1,14 +1,13 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo } from 'react';
 import tw from 'twrnc';
-import { createSearchIndex, searchItems } from '../../search/search';
+import { searchItems } from '../../search/search';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { RowGroup } from '../RowGroup';
 import { SectionHeader } from '../SectionHeader';
 import { CatalogueRow } from './CatalogueRow';
-import { CATALOGUES } from './catalogues';
+import { CATALOGUES, getSearchIndex } from './catalogues';
 import { useOpenItem } from './useOpenItem';
 
 const MAX_OTHER_MATCH_COUNT = 5;
@@ -19,17 +18,11 @@ const MAX_OTHER_MATCH_COUNT = 5;
  */
 export function NoMatches({ itemType, query, onSearchAll }) {
   const { otherItemType } = CATALOGUES[itemType];
-  const { title, groups, getSearchFields } = CATALOGUES[otherItemType];
+  const { title } = CATALOGUES[otherItemType];
   const openItem = useOpenItem(otherItemType);
-  const searchIndex = useMemo(
-    () =>
-      createSearchIndex(
-        groups.flatMap(group => group.items),
-        getSearchFields,
-      ),
-    [groups, getSearchFields],
-  );
-  const otherMatches = onSearchAll ? [] : searchItems(searchIndex, query);
+  const otherMatches = onSearchAll
+    ? []
+    : searchItems(getSearchIndex(otherItemType), query);
   if (otherMatches.length === 0) {
     return (
       <EmptyState

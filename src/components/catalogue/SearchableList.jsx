@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import tw from 'twrnc';
 import { useTheme } from '../../context/ThemeContext';
@@ -7,7 +7,7 @@ import { useWindowSize } from '../../hooks/useWindowSize';
 import { createSearchIndex, searchItems } from '../../search/search';
 import { pluralize } from '../../utils/text';
 import { SectionHeader } from '../SectionHeader';
-import { CATALOGUES } from './catalogues';
+import { CATALOGUES, getSearchIndex } from './catalogues';
 import { GroupChips } from './GroupChips';
 import { NoMatches } from './NoMatches';
 import { SearchField } from './SearchField';
@@ -65,6 +65,7 @@ export function SearchableList({ itemType, renderRow, header }) {
     title: catalogueTitle,
     groups,
     getSearchFields,
+    otherItemType,
   } = CATALOGUES[itemType];
   const [query, setQuery] = useState('');
   const [groupId, setGroupId] = useState(ALL_GROUPS.id);
@@ -78,12 +79,16 @@ export function SearchableList({ itemType, renderRow, header }) {
   );
   const searchIndex = useMemo(
     () =>
-      createSearchIndex(
-        visibleGroups.flatMap(group => group.items),
-        getSearchFields,
-      ),
-    [visibleGroups, getSearchFields],
+      isGroupChosen
+        ? createSearchIndex(visibleGroups[0].items, getSearchFields)
+        : getSearchIndex(itemType),
+    [isGroupChosen, visibleGroups, getSearchFields, itemType],
   );
+
+  // NoMatches searches the other tab, whose index is too slow to build within a keystroke.
+  useEffect(() => {
+    getSearchIndex(otherItemType);
+  }, [otherItemType]);
 
   function updateFilter(nextQuery, nextGroupId) {
     setQuery(nextQuery);

@@ -9,6 +9,8 @@ import {
   getReferenceSearchFields,
   REFERENCE_GROUPS,
 } from '../../content/references';
+import { createSearchIndex } from '../../search/search';
+import { memoize } from '../../utils/memoize';
 
 /** What the two tabs differ in, keyed by item type. A group is `{ id, title, items }`. */
 export const CATALOGUES = {
@@ -35,3 +37,12 @@ export const CATALOGUES = {
     otherItemType: 'calculator',
   },
 };
+
+/** Returns the search index of every item of `itemType`. */
+export const getSearchIndex = memoize(itemType => {
+  const { groups, getSearchFields } = CATALOGUES[itemType];
+  return createSearchIndex(
+    groups.flatMap(group => group.items),
+    getSearchFields,
+  );
+});

@@ -35,6 +35,13 @@ export function getCalculator(id) {
   return calculatorsById.get(id);
 }
 
+/** Returns the first calculator whose result is `measurementId`, or undefined. */
+export function findCalculatorByResult(measurementId) {
+  return calculators.find(
+    calculator => calculator.resultMeasurementId === measurementId,
+  );
+}
+
 /** The `getFields` argument of `createSearchIndex` for calculators. */
 export function getCalculatorSearchFields({
   name,

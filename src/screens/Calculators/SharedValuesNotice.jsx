@@ -18,8 +18,10 @@ export function SharedValuesNotice() {
   }
   const subject = pluralize(valueCount, 'value is', 'values are');
   return (
-    <View style={tw`flex-row items-center gap-2 pl-1 pt-1`}>
-      <AppText variant="caption" tone="muted" style={tw`flex-1`}>
+    <View
+      style={tw`flex-row flex-wrap items-center justify-end gap-x-2 pl-1 pt-1`}
+    >
+      <AppText variant="caption" tone="muted" style={tw`w-45 grow`}>
         {`${valueCount} ${subject} offered to other calculators. Nothing is saved.`}
       </AppText>
       <Button

@@ -24,6 +24,7 @@ export function BandSection({ calculator, bandSet, value, onSelect }) {
             {choices.map((choice, index) => (
               <Chip
                 key={index}
+                isOnCard
                 testID={`band-set-${index}`}
                 label={getBandSetLabel(choice)}
                 isSelected={choice === bandSet}

@@ -72,8 +72,8 @@ export function CalculatorDetail({ calculator, heading }) {
             { backgroundColor: colors.surface, borderColor: colors.border },
           ]}
         >
-          {heading}
           <FontScaleLimitContext value={RESULT_FONT_SCALE_LIMIT}>
+            {heading}
             <ResultPanel
               calculator={calculator}
               form={form}
