@@ -73,7 +73,7 @@ function FocusedLab(slots) {
  * The always-dark lab, shared by the Probe Lab tab and lesson tasks. It renders nothing while its screen is
  * unfocused; `session` keeps its state. `header` is the top row, `meter` replaces the match meter, and `panel`
  * replaces all the probe controls; `readout` replaces the calliper's readout. `instructions` is a task's
- * `{ title, body }`. `hasTabBar` says that a tab bar already clears the bottom inset.
+ * `{ title, content }`. `hasTabBar` says that a tab bar already clears the bottom inset.
  */
 export function Lab({ session, hasTabBar = false, ...slots }) {
   const isFocused = useIsFocused();

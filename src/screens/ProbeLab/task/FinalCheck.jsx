@@ -34,7 +34,7 @@ function DoneRow({ isFinished, onDone }) {
 }
 
 /** Asks for each of the step's `rounds` with no meter, hints or labels. Passes once every view has been found. */
-export function FinalCheck({ step, onPass }) {
+export function FinalCheck({ step, instructions, onPass }) {
   const { kind, rounds, requiredMatch } = step;
   const [session] = useState(() =>
     createLabSession({
@@ -89,7 +89,7 @@ export function FinalCheck({ step, onPass }) {
           />
         )
       }
-      instructions={{ title: step.title, body: step.body }}
+      instructions={instructions}
       meter={<DoneRow isFinished={isFinished} onDone={finishRound} />}
     />
   );

@@ -2,10 +2,9 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState } from 'react';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { ToolButton } from '../../../components/ToolButton';
-import { LessonMarkdown } from '../../Lessons/steps/LessonMarkdown';
 
 /** Shows the lesson step's text in a sheet, because leaving the task would discard the learner's work. */
-export function InstructionsButton({ title, body, style }) {
+export function InstructionsButton({ title, content, style }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -22,7 +21,7 @@ export function InstructionsButton({ title, body, style }) {
         title={title}
         onClose={() => setIsOpen(false)}
       >
-        <LessonMarkdown body={body} />
+        {content}
       </BottomSheet>
     </>
   );

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import { getLessonStep } from '../../../content/lessons';
 import { passLessonStep } from '../../../redux/features/progressSlice';
+import { LessonMarkdown } from '../../Lessons/steps/LessonMarkdown';
 import { MeasurementTask } from '../tools/measure/task/MeasurementTask';
 import { FinalCheck } from './FinalCheck';
 import { ProbeTask } from './ProbeTask';
@@ -22,5 +23,10 @@ export function LessonTaskScreen({ route }) {
     () => dispatch(passLessonStep({ lessonId, stepId })),
     [dispatch, lessonId, stepId],
   );
-  return <Task step={step} onPass={recordPass} />;
+  // Rendered here, so that the Probe Lab tab does not load the Markdown parser at launch.
+  const instructions = {
+    title: step.title,
+    content: <LessonMarkdown body={step.body} />,
+  };
+  return <Task step={step} instructions={instructions} onPass={recordPass} />;
 }

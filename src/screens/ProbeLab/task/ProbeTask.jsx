@@ -12,7 +12,7 @@ import { useIsTaskOnScreen } from './useIsTaskOnScreen';
 import { watchHold } from './watchHold';
 
 /** Passes when the match stays at the step's `requiredMatch` or more for one second. */
-export function ProbeTask({ step, onPass }) {
+export function ProbeTask({ step, instructions, onPass }) {
   const { kind, title, targetViewId, requiredMatch } = step;
   const [session] = useState(() =>
     createLabSession({
@@ -59,7 +59,7 @@ export function ProbeTask({ step, onPass }) {
           <HoldRing holdStartTimeMs={holdStartTimeMs} isPassed={isPassed} />
         </TaskBanner>
       }
-      instructions={{ title, body: step.body }}
+      instructions={instructions}
       meter={isPassed ? <TaskPassedRow /> : null}
       panel={
         isPassed && !step.hasScannerTools ? (

@@ -5,7 +5,6 @@ import { Card } from '../../../../components/Card';
 import { useTheme } from '../../../../context/ThemeContext';
 import { useWindowSize } from '../../../../hooks/useWindowSize';
 import { isStripMode } from '../../../../simulator/imaging/modes/modeSettings';
-import { LessonMarkdown } from '../../../Lessons/steps/LessonMarkdown';
 import { useBackAction } from '../../parts/useBackAction';
 import { selectIsFreePractice } from '../../session/labSelectors';
 import { useLabSelector, useLabSession } from '../../session/LabSessionContext';
@@ -81,9 +80,7 @@ export function FrozenPanel({
         {instructions && isSideBySide && (
           <>
             <View style={[styles.divider, tw`mt-1.5`]} />
-            <View style={tw`px-4 pt-3`}>
-              <LessonMarkdown body={instructions.body} />
-            </View>
+            <View style={tw`px-4 pt-3`}>{instructions.content}</View>
           </>
         )}
       </ScrollView>

@@ -59,7 +59,7 @@ function describePass(calliper, unitSystem) {
 }
 
 /** Passes when Check finds no fault in the view, the cursor, the phase, the callipers' positions or the value. */
-export function MeasurementTask({ step, onPass }) {
+export function MeasurementTask({ step, instructions, onPass }) {
   const [session] = useState(() =>
     createLabSession(createMeasurementTaskState(step)),
   );
@@ -80,7 +80,7 @@ export function MeasurementTask({ step, onPass }) {
       header={
         <MeasurementBanner step={step} isPassed={passedCalliper !== null} />
       }
-      instructions={{ title: step.title, body: step.body }}
+      instructions={instructions}
       readout={<TaskReadout onPass={passTask} />}
       panel={
         passedCalliper && (
