@@ -7,7 +7,7 @@ import { IconButton } from '../components/IconButton';
 import { useTheme } from '../context/ThemeContext';
 import { preventLineBreaks } from '../utils/text';
 
-// The title has two lines between the buttons.
+// The longest title then fits three lines between the buttons.
 const MAX_TITLE_FONT_SCALE = 1.3;
 
 /** A title such as "Aortic valve area (continuity, VTI)" wraps before its parenthesis. */
@@ -44,7 +44,7 @@ export function ScreenHeader({ navigation, options, back }) {
         <AppText
           variant="heading"
           accessibilityRole="header"
-          numberOfLines={2}
+          numberOfLines={3}
           maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           style={tw`flex-1 py-1 text-center`}
         >
