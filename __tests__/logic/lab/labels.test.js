@@ -37,6 +37,13 @@ describe('live labels', () => {
     ]);
   });
 
+  test('a valve is labelled on its leaflet, not on its thicker hinge', () => {
+    const leaflet = { ...VALVE, height: 40 };
+    const hinge = { ...VALVE, y: 43, width: 10, height: 10 };
+    const [label] = placeLabelsOn([leaflet, hinge]);
+    expect(label.y).toBeGreaterThan(hinge.y + hinge.height / 2);
+  });
+
   test('a shadowed structure has no label', () => {
     expect(placeLabelsOn([{ ...VENTRICLE, isShadowed: true }])).toEqual([]);
   });

@@ -21,8 +21,9 @@ function getCentroid(runs) {
 /**
  * Returns the middle cells of the region's runs that are clear of its edge, as `{ column, row, clearance }`.
  * The clearest comes first; among equals, the nearest to the region's centroid.
+ * Clearances above `maximumClearance` count as equal.
  */
-export function listAnchors(labelMap, { runs }) {
+export function listAnchors(labelMap, { runs }, maximumClearance = Infinity) {
   const centroid = getCentroid(runs);
   const anchors = runs
     .map(run => {
@@ -30,7 +31,10 @@ export function listAnchors(labelMap, { runs }) {
       return {
         column,
         row: run.row,
-        clearance: measureClearance(labelMap, run, column),
+        clearance: Math.min(
+          measureClearance(labelMap, run, column),
+          maximumClearance,
+        ),
         distance: Math.hypot(column - centroid.column, run.row - centroid.row),
       };
     })

@@ -17,8 +17,14 @@ import { getStructureRegions } from './structureRegions';
  */
 const LABEL_RULES = {
   chamber: { priority: 0, minimumAreaMm2: 150, maximumDriftMm: 2 },
+  // A valve is thickest at its hinges, where a label would appear to name the wall.
+  valve: {
+    priority: 1,
+    minimumAreaMm2: 12,
+    maximumDriftMm: 12,
+    maximumClearance: 1,
+  },
   vessel: { priority: 2, minimumAreaMm2: 80, maximumDriftMm: 3 },
-  valve: { priority: 1, minimumAreaMm2: 12, maximumDriftMm: 12 },
   wall: { priority: 3, minimumAreaMm2: 110, maximumDriftMm: 4 },
   other: { priority: 4, minimumAreaMm2: 300, maximumDriftMm: 3 },
 };
@@ -85,11 +91,14 @@ export function placeLabels(
   }
 
   function placeLabel(structureId, previousLabel) {
-    const { minimumAreaMm2, maximumDriftMm } = getRule(structureId);
+    const { minimumAreaMm2, maximumDriftMm, maximumClearance } =
+      getRule(structureId);
     const region = regions.get(structureId);
     const areaFraction = (region?.areaMm2 ?? 0) / minimumAreaMm2;
     const anchors =
-      areaFraction >= KEPT_AREA_FRACTION ? listAnchors(labelMap, region) : [];
+      areaFraction >= KEPT_AREA_FRACTION
+        ? listAnchors(labelMap, region, maximumClearance)
+        : [];
 
     function keepLabel({ x, y, missedMapCount }) {
       const isOnStructure =
