@@ -64,6 +64,7 @@ export const LESSON_SCENES = [
   },
   createStepScene('illustration', 'probe-movements', 'four-movements'),
   createStepScene('clip', 'plax', 'good-plax'),
+  createStepScene('still-with-caption', 'aortic-stenosis', 'jet'),
   createStepScene('comparison', 'depth-and-gain', 'gain'),
   createStepScene('comparison-inside', 'psax-ventricle', 'levels', [
     'picture-option-2',

@@ -23,6 +23,8 @@ const DEFAULT_ASPECT_RATIO = 4 / 3;
 const HALF_SPEED_RATE = 0.5;
 /** In a wider view, the frame is larger with the controls beside it than under it. */
 const SIDE_CONTROLS_ASPECT_RATIO = 1.3;
+/** In a narrower frame, the "Simulated reference" badge reaches the apex of the sector. */
+const MIN_BADGE_FRAME_WIDTH = 310;
 const MAX_CAPTION_FONT_SCALE = 1.3;
 
 function getKindCaption({ appAuthored, type }) {
@@ -30,6 +32,13 @@ function getKindCaption({ appAuthored, type }) {
     return 'Simulated reference';
   }
   return type === 'clip' ? 'Clinical clip' : 'Clinical image';
+}
+
+/** A clinical still has its scanner's measurements in the badge's corner. */
+function wouldBadgeCoverMedia({ appAuthored, type }, frameSize) {
+  return appAuthored
+    ? frameSize?.width < MIN_BADGE_FRAME_WIDTH
+    : type !== 'clip';
 }
 
 /** Returns the settings and a function that toggles one by name. With reduced motion, a clip starts paused. */
@@ -74,6 +83,7 @@ function MediaPlayer({
     ? labels.filter(({ structureId }) => structureId === markedStructureId)
     : labels;
   const hasLabels = isAvailable && overlayLabels.length > 0;
+  const isKindInCredit = asset && wouldBadgeCoverMedia(asset, frameSize);
   const hasSideControls =
     isFilling &&
     viewSize?.width > SIDE_CONTROLS_ASPECT_RATIO * viewSize?.height;
@@ -126,7 +136,7 @@ function MediaPlayer({
               />
             )}
           {isAvailable && children}
-          {asset && (
+          {asset && !isKindInCredit && (
             <FontScaleLimitContext value={MAX_CAPTION_FONT_SCALE}>
               <Badge
                 label={getKindCaption(asset)}
@@ -153,6 +163,14 @@ function MediaPlayer({
           maxFontSizeMultiplier={isFilling ? MAX_CAPTION_FONT_SCALE : undefined}
           style={tw`px-3 py-1 text-center text-xs`}
         >
+          {isKindInCredit && (
+            <>
+              <AppText tone="accent" style={tw`text-xs`}>
+                {getKindCaption(asset)}
+              </AppText>
+              {' · '}
+            </>
+          )}
           {[asset.caption, getCreditLine(asset)].filter(Boolean).join(' ')}
         </AppText>
       )}

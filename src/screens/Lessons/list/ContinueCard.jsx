@@ -12,7 +12,7 @@ import { Thumbnail } from '../pictures/Thumbnail';
 import { describeProgress } from './describeProgress';
 
 // With less room than this, the text moves under the thumbnail.
-const MIN_TEXT_WIDTH = 150;
+const MIN_TEXT_WIDTH = 140;
 
 export function ContinueCard({ lesson, isFirstVisit, onOpenLesson }) {
   const progress = useSelector(state => selectLessonProgress(state, lesson.id));

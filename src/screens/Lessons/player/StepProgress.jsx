@@ -29,7 +29,7 @@ export function StepProgress({ stepIndex, stepCount, style }) {
         variant="caption"
         tone="muted"
         isTabular
-        style={tw`pl-2`}
+        style={tw`shrink pl-2`}
       >
         {label}
       </AppText>

@@ -3,7 +3,6 @@ import { memo } from 'react';
 import Markdown, { MarkdownIt } from 'react-native-markdown-display';
 import tw from 'twrnc';
 import { useTheme } from '../../../context/ThemeContext';
-import { useWindowSize } from '../../../hooks/useWindowSize';
 import { FONT_FAMILIES } from '../../../theme/typography';
 import { preventLineBreaks } from '../../../utils/text';
 
@@ -13,10 +12,10 @@ const PARSER = MarkdownIt().disable('image');
 // A line must not break between these.
 const NUMBER_AND_UNIT = /\d (o’clock|[cm]m|m\/s|mL|MHz)/g;
 
-const PHONE_TEXT_STYLE = { fontSize: 16, lineHeight: 24, gap: 10 };
-const TABLET_TEXT_STYLE = { fontSize: 19, lineHeight: 29, gap: 14 };
+const TEXT_STYLE = { fontSize: 16, lineHeight: 24, gap: 10 };
+const LARGE_TEXT_STYLE = { fontSize: 19, lineHeight: 29, gap: 14 };
 
-function createMarkdownStyles(colors, isTablet) {
+function createMarkdownStyles(colors, isLarge) {
   const listMarker = tw.style('ml-1 mr-2.5', {
     color: colors.accent,
     fontFamily: FONT_FAMILIES.bold,
@@ -25,7 +24,7 @@ function createMarkdownStyles(colors, isTablet) {
     body: {
       color: colors.text,
       fontFamily: FONT_FAMILIES.regular,
-      ...(isTablet ? TABLET_TEXT_STYLE : PHONE_TEXT_STYLE),
+      ...(isLarge ? LARGE_TEXT_STYLE : TEXT_STYLE),
     },
     paragraph: tw`my-0`,
     strong: { fontFamily: FONT_FAMILIES.semibold, fontWeight: 'normal' },
@@ -37,9 +36,8 @@ function createMarkdownStyles(colors, isTablet) {
   };
 }
 
-function LessonMarkdownView({ body }) {
+function LessonMarkdownView({ body, isLarge = false }) {
   const { colors } = useTheme();
-  const { isTablet } = useWindowSize();
   const navigation = useNavigation();
 
   function openLink(url) {
@@ -51,7 +49,7 @@ function LessonMarkdownView({ body }) {
   return (
     <Markdown
       markdownit={PARSER}
-      style={createMarkdownStyles(colors, isTablet)}
+      style={createMarkdownStyles(colors, isLarge)}
       onLinkPress={openLink}
     >
       {body.replace(NUMBER_AND_UNIT, preventLineBreaks)}

@@ -63,7 +63,7 @@ export function QuizStep({ lessonId, step, isActive }) {
     <StepLayout
       scrollRef={scrollRef}
       step={step}
-      overline="Quick check"
+      overline={`Quick check · choose 1 of ${choices.length}`}
       picture={
         picture && (
           <StepPicture

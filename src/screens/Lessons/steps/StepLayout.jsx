@@ -8,6 +8,8 @@ import { LessonMarkdown } from './LessonMarkdown';
 
 // A picture's width is limited by the window's height, so that the text under it starts on screen.
 const PICTURE_WIDTH_RATIO = 0.55;
+// Below this, an illustration's labels would be under 12 points.
+const MIN_PICTURE_WIDTH = 324;
 const COLUMN_GAP = 20;
 
 function StepHeading({ overline, title }) {
@@ -61,14 +63,18 @@ export function StepLayout({
           {picture}
         </View>
       )}
-      {step.body ? <LessonMarkdown body={step.body} /> : null}
+      {step.body ? (
+        <LessonMarkdown body={step.body} isLarge={isTablet} />
+      ) : null}
     </>
   );
   return (
     <View style={tw`flex-1 flex-row`}>
       {hasSideColumn && (
         <ScrollView
-          style={tw`w-[46%] shrink-0 grow-0`}
+          style={tw.style('w-[46%] shrink-0 grow-0', {
+            minWidth: MIN_PICTURE_WIDTH + paddingLeft,
+          })}
           contentContainerStyle={tw.style('grow gap-3 py-2', { paddingLeft })}
         >
           {isTextInSideColumn ? text : picture}

@@ -4,7 +4,7 @@ export const AORTIC_STENOSIS_LESSON = {
   id: 'aortic-stenosis',
   title: 'Aortic stenosis',
   summary: 'A study from first view to valve area.',
-  thumbnail: { mediaId: 'case-severe-aortic-stenosis' },
+  thumbnail: { mediaId: 'cw-aortic-stenosis' },
   sourceIds: [
     'eacvi-ase-2017-aortic-stenosis',
     'bse-2021-aortic-stenosis',

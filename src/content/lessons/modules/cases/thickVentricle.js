@@ -4,7 +4,7 @@ export const THICK_VENTRICLE_LESSON = {
   id: 'thick-ventricle',
   title: 'The thick ventricle',
   summary: 'Hypertension or hypertrophic cardiomyopathy?',
-  thumbnail: { mediaId: 'case-hypertrophic-cardiomyopathy' },
+  thumbnail: { illustrationId: 'outflow-envelopes' },
   sourceIds: [
     'aha-acc-2024-hypertrophic-cardiomyopathy',
     'ase-eacvi-2015-chamber',

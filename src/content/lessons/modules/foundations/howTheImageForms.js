@@ -44,11 +44,8 @@ export const HOW_THE_IMAGE_FORMS_LESSON = {
     },
     createQuiz({
       id: 'nearest-chamber',
-      title: 'Which chamber is nearest the probe?',
+      title: 'Which chamber is marked?',
       picture: { mediaId: 'plax-still', markedStructureId: 'right-ventricle' },
-      paragraphs: [
-        'The probe is on the front of the chest, and the ring marks the first chamber that the sound meets.',
-      ],
       answer: {
         text: 'Right ventricle',
         explanation:
@@ -116,8 +113,7 @@ export const HOW_THE_IMAGE_FORMS_LESSON = {
       kind: 'probeTask',
       title: 'Find your first view',
       paragraphs: [
-        'The probe is already beside the sternum, turned a little too far. Follow the hint beside the match meter, one small move at a time, and watch the slice change.',
-        'Once the match is high enough, hold still while the ring fills.',
+        'This is the parasternal long axis, **PLAX**. The probe starts turned a little too far. Follow the hint beside the match meter, one small move at a time, then hold still while the ring fills.',
       ],
       targetViewId: 'plax',
       requiredMatch: 70,

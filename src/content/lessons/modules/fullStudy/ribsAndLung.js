@@ -20,7 +20,7 @@ export const RIBS_AND_LUNG_LESSON = {
       },
       paragraphs: [
         'Bone lets almost no sound through. Behind it lies a **dark wedge** that starts at the top of the sector and stays put while the heart beats.',
-        'In this 2-chamber view it has swallowed the right of the sector, and the anterior wall with it. The rest is fine, so you are close. Slide a few millimetres **across** the rib, into the space.',
+        'In this 2-chamber view it has swallowed the right of the sector, and the anterior wall with it. The rest is fine, so you are close. Slide a centimetre or two **across** the rib, into the space.',
       ],
     },
     {
