@@ -11,11 +11,14 @@ const REPLACEMENTS = [
   [/²/g, '2'],
 ];
 
-/** Splits `text` into lowercase words without accents or spelling variants. */
-export function tokenizeText(text) {
-  const normalizedText = REPLACEMENTS.reduce(
+/** Returns `text` in lowercase, without accents or spelling variants, and with each prime as the word "prime". */
+export function normalizeText(text) {
+  return REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     text.toLowerCase().normalize('NFD'),
   );
-  return normalizedText.match(/[\p{L}\d]+/gu) ?? [];
 }
+
+export const splitWords = text => text.match(/[\p{L}\d]+/gu) ?? [];
+
+export const tokenizeText = text => splitWords(normalizeText(text));

@@ -59,6 +59,20 @@ test.each([
   },
 );
 
+test.each(['EF norm', 'EF value', 'EF normal range', 'EF calc'])(
+  '"%s" ignores the word that describes every item, even half typed',
+  query => {
+    expect(findIds(query)).toEqual([
+      'lv-ejection-fraction',
+      'rv-ejection-fraction',
+    ]);
+  },
+);
+
+test.each(["e '", 'e prime', 'E’'])('"%s" ranks the septal e′ first', query => {
+  expect(findIds(query)[0]).toBe('septal-e-prime');
+});
+
 test('two letters that abbreviate nothing match as a prefix', () => {
   expect(findIds('ej')).toEqual([
     'lv-ejection-fraction',
