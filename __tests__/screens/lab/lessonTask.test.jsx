@@ -32,6 +32,17 @@ async function openTask(lessonId, stepId) {
   };
 }
 
+async function startHoldWithScannerTools() {
+  const needsTools = step => step.hasScannerTools;
+  const lesson = LESSONS.find(({ steps }) => steps.some(needsTools));
+  const { id, targetViewId, caseId } = lesson.steps.find(needsTools);
+  await openTask(lesson.id, id);
+  adjustProbeToView(targetViewId, caseId);
+}
+
+const listPassAnnouncements = () =>
+  getAnnouncements().filter(message => message.startsWith('Task passed'));
+
 const expectAbsent = testIds =>
   expect(testIds.filter(testId => screen.queryByTestId(testId))).toEqual([]);
 
@@ -51,16 +62,29 @@ describe('a probe task', () => {
   });
 
   test('that asks for a mode keeps the modes and the probe after its pass', async () => {
-    const needsTools = step => step.hasScannerTools;
-    const lesson = LESSONS.find(({ steps }) => steps.some(needsTools));
-    const { id, targetViewId, caseId } = lesson.steps.find(needsTools);
-    await openTask(lesson.id, id);
-    adjustProbeToView(targetViewId, caseId);
+    await startHoldWithScannerTools();
     advanceTime(1000);
     await flushPromises();
     ['task-passed', 'mode-picker', 'mannequin'].forEach(testId =>
       expect(screen.getByTestId(testId)).toBeOnTheScreen(),
     );
+  });
+
+  test('announces a pass that completes while the image is frozen', async () => {
+    await startHoldWithScannerTools();
+    await pressTestId('freeze-button');
+    advanceTime(1000);
+    await flushPromises();
+    expect(listPassAnnouncements()).toHaveLength(1);
+  });
+
+  test('does not announce its pass again when Adjust closes', async () => {
+    await openTask('plax', 'find-plax');
+    adjustProbeToView('plax');
+    advanceTime(1000);
+    await pressTestId('adjust-button');
+    await pressTestId('tool-panel-close');
+    expect(listPassAnnouncements()).toHaveLength(1);
   });
 
   test('fills the ring, passes after one second and leads back to the lesson', async () => {
@@ -72,9 +96,7 @@ describe('a probe task', () => {
     expect(Math.abs(holdPercent - 50)).toBeLessThan(3);
     advanceTime(500);
     expect(await readIsPassed()).toBe(true);
-    expect(getAnnouncements()).toContainEqual(
-      expect.stringMatching(/^Task passed/),
-    );
+    expect(listPassAnnouncements()).toHaveLength(1);
     await pressTestId('task-continue');
     expect(screen.getByTestId('lesson-task-passed')).toBeOnTheScreen();
   });

@@ -118,7 +118,7 @@ describe('a measurement task', () => {
   test('announces its pass with the reading and the true value', async () => {
     await checkLvidd();
     expect(getAnnouncements()).toContainEqual(
-      expect.stringMatching(/^Task passed\. LVIDd [\d.]+ cm\nTrue value/),
+      expect.stringMatching(/^Task passed\. LVIDd [\d.]+ cm\nTrue\svalue/),
     );
   });
 

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { getView } from '../../../content/views';
 import { Lab } from '../Lab';
 import { createLabSession } from '../session/createLabSession';
@@ -25,6 +26,8 @@ export function ProbeTask({ step, instructions, onPass }) {
   const [holdStartTimeMs, setHoldStartTimeMs] = useState(null);
   const [isPassed, setIsPassed] = useState(false);
   const isWatching = useIsTaskOnScreen() && !isPassed;
+  const { name, shortName } = getView(targetViewId);
+  const passMessage = `${name}: found and held.`;
 
   useEffect(() => {
     if (!isWatching) {
@@ -41,12 +44,14 @@ export function ProbeTask({ step, instructions, onPass }) {
           isChecklistPinned: false,
         });
         setIsPassed(true);
+        AccessibilityInfo.announceForAccessibility(
+          `Task passed. ${passMessage}`,
+        );
         onPass();
       },
     });
-  }, [session, isWatching, onPass]);
+  }, [session, isWatching, passMessage, onPass]);
 
-  const { name, shortName } = getView(targetViewId);
   return (
     <Lab
       session={session}
@@ -63,7 +68,7 @@ export function ProbeTask({ step, instructions, onPass }) {
       meter={isPassed ? <TaskPassedRow /> : null}
       panel={
         isPassed && !step.hasScannerTools ? (
-          <TaskPassedPanel message={`${name}: found and held.`} />
+          <TaskPassedPanel message={passMessage} />
         ) : null
       }
     />

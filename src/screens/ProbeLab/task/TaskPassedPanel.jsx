@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect } from 'react';
-import { AccessibilityInfo, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import tw from 'twrnc';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -16,16 +15,12 @@ const PASSED_PROPS = {
 };
 
 /**
- * Replaces the probe controls once a task is passed, and announces the pass.
+ * Replaces the probe controls once a task is passed.
  * Beneath the image, `isCompact` leaves the measured image its size.
  */
 export function TaskPassedPanel({ message, isCompact }) {
   const navigation = useNavigation();
   const { isLandscape } = useWindowSize();
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`Task passed. ${message}`),
-    [message],
-  );
   const renderButton = style => (
     <Button
       testID="task-continue"

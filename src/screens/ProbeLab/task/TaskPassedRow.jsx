@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import tw from 'twrnc';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -8,10 +7,6 @@ import { Button } from '../../../components/Button';
 /** Replaces only the meter after a pass, for a task that invites the learner to keep scanning. */
 export function TaskPassedRow() {
   const navigation = useNavigation();
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility('Task passed'),
-    [],
-  );
   return (
     <View
       testID="task-passed"

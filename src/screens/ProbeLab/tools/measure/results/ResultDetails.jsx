@@ -3,7 +3,6 @@ import { AppText } from '../../../../../components/AppText';
 import { FLAG_LABELS } from '../../../../../content/references/patientRange';
 import { selectUnitSystem } from '../../../../../redux/features/preferencesSlice';
 import { isAccurate } from '../../../../../simulator/measurement/grading';
-import { preventLineBreaks } from '../../../../../utils/text';
 import { useLabSelector } from '../../../session/LabSessionContext';
 import { compareResult, formatError } from './resultText';
 
@@ -26,10 +25,7 @@ export function ErrorLine({ result }) {
       tone={isAccurate(definition, caseId, value) ? 'success' : 'caution'}
       isTabular
     >
-      {formatError(result, unitSystem)
-        .split(' · ')
-        .map(preventLineBreaks)
-        .join(' · ')}
+      {formatError(result, unitSystem)}
     </AppText>
   );
 }

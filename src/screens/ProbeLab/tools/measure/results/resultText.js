@@ -8,6 +8,9 @@ import { preventLineBreaks } from '../../../../../utils/text';
 
 const NO_VALUE = '–';
 
+/** A line can break only between two phrases. */
+const joinPhrases = phrases => phrases.map(preventLineBreaks).join(' · ');
+
 /** `quantity` is one of a calliper's quantities, whose `value` may be null. */
 export const formatCalliperQuantity = (quantity, unitSystem) =>
   quantity.value === null ? NO_VALUE : formatQuantity(quantity, unitSystem);
@@ -37,14 +40,14 @@ export function formatReading(calliper, unitSystem) {
 
 /** "Volume 118 mL · Length 8.40 cm": every quantity of the calliper but `mainQuantityId`. */
 export const formatOtherQuantities = (calliper, mainQuantityId, unitSystem) =>
-  Object.entries(measureCalliper(calliper))
-    .filter(([id]) => id !== mainQuantityId)
-    .map(([, quantity]) =>
-      preventLineBreaks(
-        `${quantity.label} ${formatCalliperQuantity(quantity, unitSystem)}`,
+  joinPhrases(
+    Object.entries(measureCalliper(calliper))
+      .filter(([id]) => id !== mainQuantityId)
+      .map(
+        ([, quantity]) =>
+          `${quantity.label} ${formatCalliperQuantity(quantity, unitSystem)}`,
       ),
-    )
-    .join(' · ');
+  );
 
 /** "True value 4.77 cm · 0.05 cm over" */
 export function formatError({ definition, value, trueValue }, unitSystem) {
@@ -59,11 +62,11 @@ export function formatError({ definition, value, trueValue }, unitSystem) {
     '%',
     ' points',
   );
-  return `${trueText} · ${
+  const errorText =
     value === trueValue
       ? 'exact'
-      : `${sizeText} ${value > trueValue ? 'over' : 'under'}`
-  }`;
+      : `${sizeText} ${value > trueValue ? 'over' : 'under'}`;
+  return joinPhrases([trueText, errorText]);
 }
 
 /** `{ rangeText, flag }` for the case's sex and age (see compareWithReference), or null if there is no range. */

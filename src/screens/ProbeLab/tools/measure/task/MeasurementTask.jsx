@@ -1,5 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ToolButton } from '../../../../../components/ToolButton';
 import { selectUnitSystem } from '../../../../../redux/features/preferencesSlice';
@@ -70,7 +71,11 @@ export function MeasurementTask({ step, instructions, onPass }) {
     // Naming the calliper offers its value to the calculators.
     nameActiveCalliper(session, step.measurementId);
     session.setState({ isMeasuring: false, hasScannerTools: false });
-    setPassedCalliper(selectActiveCalliper(session.getState()));
+    const calliper = selectActiveCalliper(session.getState());
+    setPassedCalliper(calliper);
+    AccessibilityInfo.announceForAccessibility(
+      `Task passed. ${describePass(calliper, unitSystem)}`,
+    );
     onPass();
   }
 
