@@ -32,7 +32,7 @@ export function SegmentedControl({
           >
             <View
               style={[
-                tw`grow items-center justify-center rounded-lg px-2`,
+                tw`grow items-center justify-center rounded-lg px-1`,
                 isSelected && { backgroundColor: colors.accentFill },
               ]}
             >
