@@ -1,5 +1,6 @@
 import { MEASUREMENTS } from '../../../src/content/calculators/measurements';
 import { CASES } from '../../../src/content/cases';
+import { getSiteState } from '../../../src/content/cases/cursorPlacement';
 import { LESSONS } from '../../../src/content/lessons';
 import { getReference } from '../../../src/content/references';
 import { getViewTarget } from '../../../src/content/views';
@@ -118,6 +119,17 @@ describe('suggested names', () => {
   ])('start with %s for a calliper in its position', measurementId => {
     expect(listSuggestedIds(drawCalliper(measurementId))[0]).toBe(
       measurementId,
+    );
+  });
+
+  test('leave out the left heart when the gate is in the tricuspid inflow', () => {
+    const { cursorAngleDeg, gateDepthMm } = getSiteState(
+      'tricuspid-inflow',
+      'normal',
+    );
+    const overrides = { cursorAngleDeg, gateDepthMm };
+    expect(listSuggestedIds(drawCalliper('eVelocity', { overrides }))).toEqual(
+      [],
     );
   });
 

@@ -27,6 +27,8 @@ import {
 export const MEASURABLE_SCORE = 75;
 /** An oblique view can still be named, so that the learner sees the error that it causes. */
 const RECOGNISABLE_SCORE = 20;
+/** In tolerances. A misplaced cursor can still be named; one further off is on another structure. */
+const RECOGNISABLE_CURSOR_ERROR = 2.5;
 /** Keeps names that share a tool in the order of their cursor errors when every wave error is infinite. */
 const MAX_RANKED_ERROR = 10;
 
@@ -139,13 +141,14 @@ export const listFaults = (definition, calliper) =>
     }))
     .filter(({ message }) => message);
 
-/** The definitions that fit the calliper's view, mode, tool and phase, the likeliest first. */
+/** The definitions that fit the calliper's view, mode, tool, cursor and phase, the likeliest first. */
 export function suggestDefinitions(calliper) {
   const { scan, toolId } = calliper;
   return MEASUREMENT_DEFINITIONS.filter(
     definition =>
       findToolId(definition, scan.mode) === toolId &&
       getViewScore(definition, scan) >= RECOGNISABLE_SCORE &&
+      getCursorError(definition, scan) <= RECOGNISABLE_CURSOR_ERROR &&
       isAtDefinedMoment(definition, calliper) &&
       definition.getTrueValue(scan.caseId) !== null &&
       readValue(definition, calliper) !== null,

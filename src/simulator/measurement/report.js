@@ -107,14 +107,8 @@ function getPatientValues(caseId) {
 
 /** The values that `results` measure, by the id and in the base unit of the calculators' inputs. */
 export function getMeasuredValues(results) {
-  const extraOutputs = results.flatMap(listExtraOutputs);
-  const atrialLengths = extraOutputs
-    .filter(([id]) => id === 'laLength')
-    .map(([, value]) => value);
   return {
-    ...Object.fromEntries(extraOutputs),
-    // The area-length method takes the shorter of the two lengths.
-    ...(atrialLengths.length > 0 && { laLength: Math.min(...atrialLengths) }),
+    ...Object.fromEntries(results.flatMap(listExtraOutputs)),
     ...Object.fromEntries(
       results
         .filter(

@@ -12,13 +12,17 @@ import { getMediaAsset } from '../../../../content/media';
 import { getView } from '../../../../content/views';
 import { usePlatform } from '../../../../context/PlatformContext';
 import { useToast } from '../../../../context/ToastContext';
-import { lowerFirstLetter } from '../../../../utils/text';
+import { lowerFirstLetter, NO_BREAK_SPACE } from '../../../../utils/text';
 import { listRealScans } from '../../compare/chooseReferenceMedia';
 import { useLabSelector, useLabSession } from '../../session/LabSessionContext';
 import { MODE_OPTIONS } from '../modes/modeOptions';
 import { compareWithScan, showFinding } from './caseActions';
 import { PatientSummary } from './PatientSummary';
 import { TrueValueList } from './TrueValueList';
+
+/** Keeps each number on the line of its unit. */
+const preventUnitBreaks = text =>
+  text.replace(/(\d) (?=m\/s|mm|ms|cm)/g, `$1${NO_BREAK_SPACE}`);
 
 function AnswerResult({ clinicalCase, answeredCaseId }) {
   const isCorrect = answeredCaseId === clinicalCase.id;
@@ -62,7 +66,7 @@ function FindingList({ findings, onClose }) {
             title={`${getView(finding.viewId).shortName} · ${
               MODE_OPTIONS[finding.mode].shortName
             }`}
-            subtitle={finding.text}
+            subtitle={preventUnitBreaks(finding.text)}
             accessibilityHint="Moves the probe to this view and sets the mode"
             hasChevron
             onPress={() => openFinding(finding)}
@@ -107,7 +111,8 @@ function RealScanList({ caseId, onClose }) {
 /** Everything about a case whose name is known. After an unknown case, the result and its explanation lead. */
 export function CaseDetails({ clinicalCase, onClose }) {
   const answeredCaseId = useLabSelector(state => state.answeredCaseId);
-  const { id, findings, explanation } = clinicalCase;
+  const { id, findings } = clinicalCase;
+  const explanation = preventUnitBreaks(clinicalCase.explanation);
   return (
     <>
       {answeredCaseId && (
