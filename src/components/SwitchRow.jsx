@@ -5,14 +5,7 @@ import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
 
 /** The whole row is the control; the switch only shows its state. */
-export function SwitchRow({
-  title,
-  subtitle,
-  icon,
-  value,
-  onValueChange,
-  testID,
-}) {
+export function SwitchRow({ title, subtitle, value, onValueChange, testID }) {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -25,7 +18,6 @@ export function SwitchRow({
       <ListRow
         title={title}
         subtitle={subtitle}
-        icon={icon}
         trailing={
           <View aria-hidden style={tw.style('px-2', { pointerEvents: 'none' })}>
             <Switch

@@ -15,14 +15,13 @@ export function SearchField({
   value,
   onChangeText,
   placeholder,
-  style,
   ...inputProps
 }) {
   const { colors, colorScheme, styles } = useTheme();
   const { focusCallbacks, getRingStyle } = useFocusRing();
   const { fontScale } = useWindowSize();
   return (
-    <View style={[tw`justify-center`, style]}>
+    <View style={tw`justify-center`}>
       <TextInput
         accessibilityRole="search"
         accessibilityLabel={placeholder}

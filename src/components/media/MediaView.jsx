@@ -57,14 +57,12 @@ function useMediaSettings() {
 
 function MediaPlayer({
   mediaId,
-  labels = getClipOverlay(mediaId)?.labels ?? [],
   areLabelsVisible,
   markedStructureId,
   isActive = true,
   isFilling = false,
   accessibilityLabel,
   testID,
-  style,
   children,
 }) {
   const { clinicalMedia } = usePlatform();
@@ -78,6 +76,7 @@ function MediaPlayer({
   const isAvailable = Boolean(assetModule) && !hasFailed;
   const isClip = asset?.type === 'clip';
   const aspectRatio = asset?.width / asset?.height || DEFAULT_ASPECT_RATIO;
+  const labels = getClipOverlay(mediaId)?.labels ?? [];
   const isMarked = markedStructureId !== undefined;
   const overlayLabels = isMarked
     ? labels.filter(({ structureId }) => structureId === markedStructureId)
@@ -90,7 +89,7 @@ function MediaPlayer({
   const handleError = () => setHasFailed(true);
 
   return (
-    <View style={[tw`bg-black`, isFilling && tw`flex-1`, style]}>
+    <View style={[tw`bg-black`, isFilling && tw`flex-1`]}>
       <View
         onLayout={handleViewLayout}
         style={tw.style(isFilling && 'flex-1', hasSideControls && 'flex-row')}
@@ -181,7 +180,6 @@ function MediaPlayer({
 /**
  * A clip or still from the media registry, with its label overlay, controls and credit line.
  *
- * - `labels`: `[{ text, x, y }]` in fractions of the frame; by default the media's own overlay.
  * - `areLabelsVisible`: fixes the overlay on or off, and removes its switch.
  * - `markedStructureId`: rings that one structure without naming it.
  * - `isActive`: false releases the video player, for a page that is not on screen.

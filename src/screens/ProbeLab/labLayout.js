@@ -97,7 +97,6 @@ export function getLabLayout(
     guidePosition === 'belowBoth'
       ? (1 - PORTRAIT_GUIDE_SHARE) * height
       : height;
-  const areImagesInRow = isPhoneLandscape;
   const getLayout = isSideBySide ? getSideBySideLayout : getStackedLayout;
   return {
     isSideBySide,
@@ -105,11 +104,14 @@ export function getLabLayout(
     hasRoomForAdjustPanel:
       isSideBySide && columnHeight >= MIN_ADJUST_COLUMN_HEIGHT * fontScale,
     isProbePanelCompact: isImageEnlarged && !isSideBySide,
-    imagesStyle: { flex: 1, flexDirection: areImagesInRow ? 'row' : 'column' },
-    referenceStyle: areImagesInRow
+    imagesStyle: {
+      flex: 1,
+      flexDirection: isPhoneLandscape ? 'row' : 'column',
+    },
+    referenceStyle: isPhoneLandscape
       ? { flex: 1, borderLeftWidth: 1 }
       : { flex: REFERENCE_FLEX, borderTopWidth: 1 },
-    checklistStyle: areImagesInRow ? { width: '50%' } : { maxHeight: '50%' },
+    checklistStyle: isPhoneLandscape ? { width: '50%' } : { maxHeight: '50%' },
     ...getLayout(windowSize, { isImageEnlarged, hasSecondPane, guidePosition }),
   };
 }

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ReferenceRow } from '../../../components/catalogue/ReferenceRow';
+import { useOpenItem } from '../../../components/catalogue/useOpenItem';
 import { RowGroup } from '../../../components/RowGroup';
 import { getReference } from '../../../content/references';
 import { LabelKey } from '../pictures/LabelKey';
@@ -10,7 +10,7 @@ import { StepLayout } from './StepLayout';
 import { WorkedExample } from './WorkedExample';
 
 export function ReadingStep({ step, isActive }) {
-  const navigation = useNavigation();
+  const openReference = useOpenItem('reference');
   const [optionIndex, setOptionIndex] = useState(0);
   const { title, clinicalNote, example, referenceIds } = step;
   const {
@@ -19,8 +19,6 @@ export function ReadingStep({ step, isActive }) {
     isLabelled = !options && !lengthIds,
   } = step.picture ?? {};
   const picture = options ? options[optionIndex] : step.picture;
-  const openReference = referenceId =>
-    navigation.navigate('ReferenceDetail', { referenceId });
   return (
     <StepLayout
       step={step}

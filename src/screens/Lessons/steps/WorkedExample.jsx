@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Calculator from 'lucide-react-native/icons/calculator';
 import { View } from 'react-native';
 import tw from 'twrnc';
@@ -7,6 +6,7 @@ import { formatWorkedFormula } from '../../../calculation/formulaText';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { useOpenItem } from '../../../components/catalogue/useOpenItem';
 import { getCalculator } from '../../../content/calculators';
 import { formatExampleResult } from '../../../content/lessons/workedExample';
 import { useTheme } from '../../../context/ThemeContext';
@@ -14,7 +14,7 @@ import { useTheme } from '../../../context/ThemeContext';
 /** `values` holds the calculator's inputs in base units. */
 export function WorkedExample({ calculatorId, values }) {
   const { styles } = useTheme();
-  const navigation = useNavigation();
+  const openCalculator = useOpenItem('calculator');
   const calculator = getCalculator(calculatorId);
   return (
     <Card style={tw`gap-3 p-4`}>
@@ -55,9 +55,7 @@ export function WorkedExample({ calculatorId, values }) {
         accessibilityLabel={`Open the calculator: ${calculator.name}`}
         icon={Calculator}
         variant="secondary"
-        onPress={() =>
-          navigation.navigate('CalculatorDetail', { calculatorId })
-        }
+        onPress={() => openCalculator(calculatorId)}
       />
     </Card>
   );

@@ -7,7 +7,12 @@ const EMPTY_SCENE = new Group();
 const CAMERA = new Camera();
 const functionsByRenderer = new WeakMap();
 
-function throwShaderError(context, program, vertexShader, fragmentShader) {
+export function throwShaderError(
+  context,
+  program,
+  vertexShader,
+  fragmentShader,
+) {
   const logs = [
     context.getProgramInfoLog(program),
     context.getShaderInfoLog(vertexShader),

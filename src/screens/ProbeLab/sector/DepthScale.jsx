@@ -1,9 +1,9 @@
-import { Circle, G, Line, Text } from 'react-native-svg';
+import { Circle, G, Line } from 'react-native-svg';
 import { MathUtils } from 'three';
 import { useTheme } from '../../../context/ThemeContext';
 import { MARKER_COLOR } from '../../../simulator/scene/sceneColors';
-import { FONT_FAMILIES } from '../../../theme/typography';
 import { getDepthTicks, getEdgePoint, NUMBER_INTERVAL_MM } from './depthTicks';
+import { ScaleText } from './ScaleText';
 
 // Offsets in points outside the sector's edge.
 const TICK_START = 3;
@@ -11,8 +11,6 @@ const MINOR_TICK_END = 6;
 const MAJOR_TICK_END = 10;
 const NUMBER_OFFSET = 19;
 
-const NUMBER_FONT_SIZE = 12;
-const NUMBER_BASELINE_OFFSET = 4;
 /** The least distance from a number's centre to the viewport's side. */
 const NUMBER_EDGE_MARGIN = 14;
 /** The least distance along the edge between two numbers, in points. */
@@ -50,16 +48,13 @@ function Tick({ layout, depthCm, rangeMm, isNumbered }) {
         strokeWidth={1.25}
       />
       {isNumbered && numberSpacing >= MIN_NUMBER_SPACING && (
-        <Text
+        <ScaleText
           x={number.x - overflow}
-          y={number.y - overflow + NUMBER_BASELINE_OFFSET}
+          y={number.y - overflow}
           textAnchor="middle"
-          fontFamily={FONT_FAMILIES.regular}
-          fontSize={NUMBER_FONT_SIZE}
-          fill={colors.textMuted}
         >
           {depthCm}
-        </Text>
+        </ScaleText>
       )}
     </>
   );

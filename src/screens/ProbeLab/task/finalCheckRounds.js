@@ -4,7 +4,11 @@ import {
   getMatchScore,
   getPoseError,
 } from '../../../simulator/probe/matchScore';
-import { selectMatchScore, selectTarget } from '../session/labSelectors';
+import {
+  selectIsMatched,
+  selectMatchScore,
+  selectTarget,
+} from '../session/labSelectors';
 import { createTaskState } from './createTaskState';
 
 /** The largest random change to each part of a round's start pose, in mm and degrees. */
@@ -46,11 +50,10 @@ function describeErrors({ distanceMm, rotationDeg, tiltDeg }) {
 /** Grades the pose in `state` for the debrief. */
 export function gradeRound(state, durationSeconds) {
   const target = selectTarget(state);
-  const score = selectMatchScore(state);
-  const isPassed = score >= state.requiredMatch;
+  const isPassed = selectIsMatched(state);
   return {
     viewId: state.viewId,
-    score,
+    score: selectMatchScore(state),
     isPassed,
     durationSeconds,
     errors: describeErrors(getPoseError(state.pose, target.pose)),

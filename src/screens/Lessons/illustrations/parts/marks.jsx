@@ -121,7 +121,6 @@ export function Arrow({
   to,
   color = 'accent',
   width = 2,
-  isDashed,
   isDouble = false,
 }) {
   const angleDeg = MathUtils.radToDeg(
@@ -129,12 +128,7 @@ export function Arrow({
   );
   return (
     <G>
-      <Stroke
-        d={`M${from} L${to}`}
-        color={color}
-        width={width}
-        isDashed={isDashed}
-      />
+      <Stroke d={`M${from} L${to}`} color={color} width={width} />
       <ArrowHead at={to} angleDeg={angleDeg} color={color} />
       {isDouble && (
         <ArrowHead at={from} angleDeg={angleDeg + 180} color={color} />

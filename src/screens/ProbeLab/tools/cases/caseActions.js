@@ -1,7 +1,7 @@
 import { CASES } from '../../../../content/cases';
 import { getViewTarget } from '../../../../content/views';
 import { openCompare } from '../../session/labActions';
-import { selectIsReady, selectMatchScore } from '../../session/labSelectors';
+import { selectIsMatched, selectIsReady } from '../../session/labSelectors';
 import {
   LIVE_IMAGE_STATE,
   NO_MEASUREMENTS_STATE,
@@ -18,7 +18,7 @@ function getCaseChangeState(state, caseFields) {
   const changes = {
     ...LIVE_IMAGE_STATE,
     ...NO_MEASUREMENTS_STATE,
-    ...(selectMatchScore(state) >= state.requiredMatch && { pose }),
+    ...(selectIsMatched(state) && { pose }),
     ...(selectIsReady(state) && { status: 'loading' }),
     ...caseFields,
     answeredCaseId: null,

@@ -9,17 +9,14 @@ const hasAorticStenosis = caseId => caseId.endsWith('aortic-stenosis');
 const hasMitralStenosis = caseId => caseId === 'mitral-stenosis';
 const hasLvotObstruction = caseId => caseId === 'hypertrophic-cardiomyopathy';
 
-/** The ground truth has two decimals, but a report gives a length to the millimetre. */
-const defineLength = (measurementId, changes) => ({
-  ...getMeasurementDefinition(measurementId),
-  decimals: 1,
-  ...changes,
-});
-
 const defineMeasurement = (measurementId, changes) => ({
   ...getMeasurementDefinition(measurementId),
   ...changes,
 });
+
+/** The ground truth has two decimals, but a report gives a length to the millimetre. */
+const defineLength = (measurementId, changes) =>
+  defineMeasurement(measurementId, { decimals: 1, ...changes });
 
 const defineFlowValue = (key, name, unit, details) => ({
   name,

@@ -4,7 +4,7 @@ import {
   isGatedMode,
 } from '../../../../simulator/imaging/modes/modeSettings';
 import { useLabSelector } from '../../session/LabSessionContext';
-import { CursorPath, formatPoint } from './overlayParts';
+import { CursorPath, formatPoint } from './CursorPath';
 
 // In points.
 const GATE_HALF_WIDTH = 6;

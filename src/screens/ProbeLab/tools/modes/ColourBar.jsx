@@ -1,8 +1,8 @@
 import { Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { COLOUR_MAP_STOPS } from '../../../../simulator/imaging/modes/colourMap';
 import { getVelocityRange } from '../../../../simulator/imaging/modes/modeSettings';
+import { ScaleText } from '../../sector/ScaleText';
 import { useLabSelector } from '../../session/LabSessionContext';
-import { ScaleText } from './overlayParts';
 import { formatVelocity, getVelocityUnit } from './velocityUnits';
 
 // In points. The bar stands under the "Simulated" tag, in the corner that the sector leaves empty.

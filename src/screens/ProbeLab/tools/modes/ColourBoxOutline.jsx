@@ -2,7 +2,7 @@ import { Circle } from 'react-native-svg';
 import { getColourBoxBounds } from '../../../../simulator/imaging/modes/modeSettings';
 import { selectIsFrozen } from '../../session/labSelectors';
 import { useLabSelector } from '../../session/LabSessionContext';
-import { CURSOR_COLOR, CursorPath, formatPoint } from './overlayParts';
+import { CURSOR_COLOR, CursorPath, formatPoint } from './CursorPath';
 import { getBeamPoint, getGripPoint } from './steering';
 
 const GRIP_RADIUS = 7;

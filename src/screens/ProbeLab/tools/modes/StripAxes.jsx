@@ -6,8 +6,8 @@ import {
   getStripAxes,
   listStripTicks,
 } from '../../../../simulator/imaging/modes/stripGeometry';
+import { ScaleText } from '../../sector/ScaleText';
 import { useLabSelector } from '../../session/LabSessionContext';
-import { ScaleText } from './overlayParts';
 import { formatVelocity, getVelocityUnit } from './velocityUnits';
 
 // In points.

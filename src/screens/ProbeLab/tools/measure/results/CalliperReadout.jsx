@@ -13,7 +13,9 @@ import {
 } from '../../../session/LabSessionContext';
 import { nameActiveCalliper } from '../callipers/calliperActions';
 import { selectActiveCalliper } from '../measureSelectors';
-import { CalculatorChips, ChipRow, NameChips } from './ReadoutChips';
+import { CalculatorChips } from './CalculatorChips';
+import { ChipRow } from './ChipRow';
+import { NameChips } from './NameChips';
 import { ReadingText } from './ReadingText';
 import { ErrorLine, RangeLine } from './ResultDetails';
 import { formatReading } from './resultText';

@@ -6,7 +6,7 @@ import { isAccurate } from '../../../../../simulator/measurement/grading';
 import { useLabSelector } from '../../../session/LabSessionContext';
 import { compareResult, formatError } from './resultText';
 
-/** How far the result is from the ground truth. It would give away an unknown case, so it waits for the answer. */
+/** How far the result is from the ground truth. It would reveal an unknown case, so it is hidden until the answer. */
 export function ErrorLine({ result }) {
   const unitSystem = useSelector(selectUnitSystem);
   const isCaseHidden = useLabSelector(state => state.isCaseHidden);

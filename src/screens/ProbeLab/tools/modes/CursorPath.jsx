@@ -1,12 +1,8 @@
-import { Path, Text } from 'react-native-svg';
-import { useTheme } from '../../../../context/ThemeContext';
-import { FONT_FAMILIES } from '../../../../theme/typography';
+import { Path } from 'react-native-svg';
 
 export const CURSOR_COLOR = '#a5f3fc';
 const HALO_COLOR = 'rgba(0, 0, 0, 0.55)';
 const HALO_WIDTH = 2;
-const NUMBER_FONT_SIZE = 12;
-const NUMBER_BASELINE_OFFSET = 4;
 
 export const formatPoint = ({ x, y }) => `${x} ${y}`;
 
@@ -27,19 +23,5 @@ export function CursorPath({ strokeWidth, testID, ...pathProps }) {
         strokeWidth={strokeWidth}
       />
     </>
-  );
-}
-
-/** A scale's number or unit, centred vertically on `y`. */
-export function ScaleText({ y, ...textProps }) {
-  const { colors } = useTheme();
-  return (
-    <Text
-      y={y + NUMBER_BASELINE_OFFSET}
-      fontFamily={FONT_FAMILIES.regular}
-      fontSize={NUMBER_FONT_SIZE}
-      fill={colors.textMuted}
-      {...textProps}
-    />
   );
 }

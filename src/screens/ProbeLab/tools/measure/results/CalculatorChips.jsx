@@ -1,73 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import Calculator from 'lucide-react-native/icons/calculator';
 import { memo } from 'react';
-import { ScrollView } from 'react-native';
 import tw from 'twrnc';
 import { AppText } from '../../../../../components/AppText';
 import { Chip } from '../../../../../components/Chip';
-import { DEFAULT_CASE_ID } from '../../../../../content/cases';
-import { suggestDefinitions } from '../../../../../simulator/measurement/grading';
 import {
   createResult,
   listResults,
 } from '../../../../../simulator/measurement/report';
-import {
-  useLabSelector,
-  useLabSession,
-} from '../../../session/LabSessionContext';
-import { nameActiveCalliper } from '../callipers/calliperActions';
 import { listCalculatorOffers } from './calculatorOffers';
-
-export function ChipRow({ children }) {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={tw`grow-0`}
-      contentContainerStyle={tw`min-h-11 items-center gap-1.5 px-4`}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
-export const NameChips = memo(function NameChipsContent({ calliper }) {
-  const session = useLabSession();
-  const isCaseHidden = useLabSelector(state => state.isCaseHidden);
-  // A name that only a diseased heart has, such as "Effusion", would give an unknown case away.
-  const definitions = suggestDefinitions(calliper).filter(
-    ({ getTrueValue }) =>
-      !isCaseHidden || getTrueValue(DEFAULT_CASE_ID) !== null,
-  );
-  if (definitions.length === 0) {
-    return (
-      <AppText
-        testID="calliper-no-names"
-        variant="caption"
-        tone="muted"
-        style={tw`min-h-11 px-4 py-1`}
-      >
-        No standard measurement fits here. To name one, check the view and the
-        point in the beat.
-      </AppText>
-    );
-  }
-  return (
-    <ChipRow>
-      <AppText variant="label" tone="muted" style={tw`pr-1`}>
-        Name it
-      </AppText>
-      {definitions.map(({ id, name }) => (
-        <Chip
-          key={id}
-          testID={`measurement-name-${id}`}
-          label={name}
-          onPress={() => nameActiveCalliper(session, id)}
-        />
-      ))}
-    </ChipRow>
-  );
-});
+import { ChipRow } from './ChipRow';
 
 /** An LV trace also shows the biplane EF, or how to get one. */
 export const CalculatorChips = memo(function CalculatorChipsContent({
