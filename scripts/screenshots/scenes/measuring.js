@@ -1,5 +1,3 @@
-import { createStorageAtStep } from '../../../dev/fixtures/storedProgress';
-import { openCurrentTask } from '../../../e2e/support/lessonTask';
 import {
   drawMeasurement,
   drawOverGuide,
@@ -8,6 +6,7 @@ import {
 import { showView, waitForLabReady } from '../../../e2e/support/probeLab';
 import { selectMode } from '../../../e2e/support/scanner';
 import { tapTestIds } from '../../../e2e/support/touch';
+import { createTaskScene } from './createTaskScene';
 
 /** Show me enlarges the image, and the guide moves once the new viewport has been measured. */
 const LAYOUT_SETTLE_MS = 1000;
@@ -18,16 +17,6 @@ const createPracticeScene = (name, viewId, performSteps) => ({
     await waitForLabReady(page);
     await showView(page, viewId);
     await performSteps(page);
-  },
-});
-
-const createTaskScene = (name, [lessonId, stepId], performSteps) => ({
-  name: `measure-task-${name}`,
-  storage: createStorageAtStep(lessonId, stepId),
-  async prepare(page) {
-    await openCurrentTask(page);
-    await waitForLabReady(page);
-    await performSteps?.(page);
   },
 });
 
@@ -80,22 +69,32 @@ export const MEASURING_SCENES = [
     await tapTestIds(page, ['calliper-button']);
     await takeMeasurement(page, 'endDiastolicVolume');
   }),
-  createTaskScene('start', ['lv-size', 'measure-lvidd']),
-  createTaskScene('fault', ['lv-size', 'measure-lvidd'], page =>
+  createTaskScene('measure-task-start', ['lv-size', 'measure-lvidd']),
+  createTaskScene('measure-task-fault', ['lv-size', 'measure-lvidd'], page =>
     tapTestIds(page, ['task-show-me', 'calliper-place', 'task-check']),
   ),
-  createTaskScene('m-mode', ['rv-size-and-tapse', 'measure-tapse'], page =>
-    tapTestIds(page, ['task-show-me', 'calliper-place']),
-  ),
-  createTaskScene('envelope', ['stroke-volume', 'trace-lvot'], traceGuide),
   createTaskScene(
-    'slope',
+    'measure-task-m-mode',
+    ['rv-size-and-tapse', 'measure-tapse'],
+    page => tapTestIds(page, ['task-show-me', 'calliper-place']),
+  ),
+  createTaskScene(
+    'measure-task-envelope',
+    ['stroke-volume', 'trace-lvot'],
+    traceGuide,
+  ),
+  createTaskScene(
+    'measure-task-slope',
     ['mitral-stenosis', 'measure-half-time'],
     traceGuide,
   ),
-  createTaskScene('passed', ['stroke-volume', 'trace-lvot'], async page => {
-    await traceGuide(page);
-    await tapTestIds(page, ['task-check']);
-    await page.getByTestId('task-passed').waitFor();
-  }),
+  createTaskScene(
+    'measure-task-passed',
+    ['stroke-volume', 'trace-lvot'],
+    async page => {
+      await traceGuide(page);
+      await tapTestIds(page, ['task-check']);
+      await page.getByTestId('task-passed').waitFor();
+    },
+  ),
 ];

@@ -1,12 +1,11 @@
 import { RETURNING_USER_PREFS } from '../../../dev/fixtures/storedPreferences';
-import { createStorageAtStep } from '../../../dev/fixtures/storedProgress';
-import { openCurrentTask } from '../../../e2e/support/lessonTask';
 import {
   dragProbeToView,
   showView,
   waitForLabReady,
 } from '../../../e2e/support/probeLab';
 import { tapTestIds } from '../../../e2e/support/touch';
+import { createTaskScene } from './createTaskScene';
 
 /** A scene that shows `viewId` at its target, taps `testIds` in order and waits for `readyTestId`. */
 function createViewScene(name, { viewId = 'plax', testIds, readyTestId }) {
@@ -17,18 +16,6 @@ function createViewScene(name, { viewId = 'plax', testIds, readyTestId }) {
       await showView(page, viewId);
       await tapTestIds(page, testIds);
       await page.getByTestId(readyTestId).waitFor();
-    },
-  };
-}
-
-function createTaskScene(name, [lessonId, stepId], performTask) {
-  return {
-    name,
-    storage: createStorageAtStep(lessonId, stepId),
-    async prepare(page) {
-      await openCurrentTask(page);
-      await waitForLabReady(page);
-      await performTask?.(page);
     },
   };
 }

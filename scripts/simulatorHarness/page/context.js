@@ -1,5 +1,6 @@
 // What every module of the harness page shares.
 import { WebGLRenderer } from 'three';
+import { throwShaderError } from '../../../src/screens/ProbeLab/canvas/labRenderer';
 import { getCaseAnatomy } from '../../../src/simulator/anatomy/caseAnatomy';
 import { createImager } from '../../../src/simulator/imaging/createImager';
 import { memoize } from '../../../src/utils/memoize';
@@ -17,19 +18,7 @@ export const REST_MOTION = {
 
 export const renderer = new WebGLRenderer({ preserveDrawingBuffer: true });
 renderer.autoClear = false;
-renderer.debug.onShaderError = (
-  context,
-  program,
-  vertexShader,
-  fragmentShader,
-) => {
-  const logs = [
-    context.getProgramInfoLog(program),
-    context.getShaderInfoLog(vertexShader),
-    context.getShaderInfoLog(fragmentShader),
-  ];
-  throw new Error(`Shader compilation failed:\n${logs.join('\n')}`);
-};
+renderer.debug.onShaderError = throwShaderError;
 
 const getCaseImager = memoize(caseId =>
   createImager(renderer, {
