@@ -22,7 +22,7 @@ function getPageOutcome() {
 
 export const previewPlatform = {
   storage: AsyncStorage,
-  // `?gl=off` spares checks of the other tabs the cost of software rendering.
+  // `?gl=off` skips software rendering, for checks of the other tabs.
   Canvas: query.get('gl') === 'off' ? FakeCanvas : PreviewCanvas,
   PagerView: PreviewPagerView,
   Video,

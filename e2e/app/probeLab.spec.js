@@ -97,7 +97,7 @@ test.describe('on a 360 x 640 phone', () => {
     }
   });
 
-  test('the mannequin and the sliders have room for a finger', async ({
+  test('the mannequin and the sliders have space for a finger', async ({
     page,
   }) => {
     const getBox = testId => page.getByTestId(testId).boundingBox();

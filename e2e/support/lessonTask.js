@@ -1,4 +1,4 @@
-/** Opens, in the lab, the task at which the stored progress stands. */
+/** Opens the task at the stored progress's `currentStep` in the lab. */
 export async function openCurrentTask(page) {
   await page.getByTestId('tab-lessons').tap();
   await page.getByTestId('lesson-continue').tap();

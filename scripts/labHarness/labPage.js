@@ -40,7 +40,7 @@ export function setCanvasSize({ width, height, pixelRatio = 1 }) {
   renderer.setDrawingBufferSize(width, height, pixelRatio);
 }
 
-/** Applies `changes` to the lab's state, and paints until the picture has settled. */
+/** Applies `changes` to the lab's state, and paints until the view has settled. */
 export function showState(changes) {
   state = { ...state, ...changes };
   getPainter().imager.setQualityLevel(state.qualityLevel);

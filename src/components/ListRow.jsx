@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
-/** With larger text, a long word needs the icon's room. */
+/** With larger text, a long word needs the icon's space. */
 const MAX_ICON_FONT_SCALE = 1.5;
 
 function RowIcon(tileProps) {

@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
 
-/** Two tiles share a phone's width, so larger text needs the icon's room. */
+/** Two tiles share a phone's width, so larger text needs the icon's space. */
 const MAX_ICON_FONT_SCALE = 1.15;
 
 export function StatTile({ icon, tone, value, label }) {

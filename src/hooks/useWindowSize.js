@@ -5,7 +5,7 @@ import { FontScaleLimitContext } from '../context/FontScaleLimitContext';
 const TABLET_MIN_SHORT_SIDE = 600;
 const LIST_DETAIL_MIN_WIDTH = 740;
 
-/** The one source of window size and breakpoints. `isWide` means room for a list beside its detail. */
+/** The one source of window size and breakpoints. `isWide` means space for a list beside its detail. */
 export function useWindowSize() {
   const { width, height, fontScale } = useWindowDimensions();
   const fontScaleLimit = useContext(FontScaleLimitContext);

@@ -12,13 +12,13 @@ const FAVOURITES = createStoredFavourites(
   ['reference', 'tapse'],
 );
 
-function createDetailScene(name, calculatorId, values, finish) {
+function createDetailScene(name, calculatorId, values, performSteps) {
   return {
     name: `calculators-${name}`,
     async prepare(page) {
       await openCalculator(page, calculatorId);
       await enterValues(page, values);
-      await finish?.(page);
+      await performSteps?.(page);
     },
   };
 }

@@ -4,10 +4,10 @@ import { useWindowSize } from '../../hooks/useWindowSize';
 import { AppText } from '../AppText';
 import { BandSwatch } from './BandSwatch';
 
-/** In points at a font scale of 1: room for the swatch and one long word. */
+/** In points at a font scale of 1: space for the swatch and one long word. */
 const MIN_LABEL_WIDTH = 84;
 
-/** A band's name and range. If the name has too little room beside it, the range moves whole to the next line. */
+/** A band's name and range. If the name has too little space beside it, the range moves whole to the next line. */
 export function BandRow({ band, rangeText, isCurrent, style, ...viewProps }) {
   const { fontScale } = useWindowSize();
   return (

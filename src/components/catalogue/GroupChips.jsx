@@ -6,7 +6,7 @@ import { Chip } from '../Chip';
 /** This many chips fill two lines of a tablet's list, at a font scale of 1. */
 const MAX_WRAPPED_CHIP_COUNT = 7;
 
-/** A chip for each of `groups`: all in view if a tablet has room, otherwise in a scrolling row. */
+/** A chip for each of `groups`: all in view if a tablet has space, otherwise in a scrolling row. */
 export function GroupChips({ itemType, groups, selectedId, onPress, style }) {
   const { isWide, fontScale } = useWindowSize();
   const chips = groups.map(({ id, title }) => (

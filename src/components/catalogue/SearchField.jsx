@@ -8,7 +8,7 @@ import { useFocusRing } from '../../hooks/useFocusRing';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { IconButton } from '../IconButton';
 
-/** Larger text has room for one word of the placeholder. */
+/** Larger text has space for one word of the placeholder. */
 const MAX_PLACEHOLDER_FONT_SCALE = 1.5;
 
 export function SearchField({

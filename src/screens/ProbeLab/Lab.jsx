@@ -27,7 +27,7 @@ import { useMatchAnnouncements } from './session/useMatchAnnouncements';
 import { useViewports } from './session/useViewports';
 import { shareMeasurements } from './tools/measure/results/shareMeasurements';
 
-/** On a phone, larger controls would leave the image no room. The lab's sheets still scale fully. */
+/** On a phone, larger controls would leave the image no space. The lab's sheets still scale fully. */
 const PHONE_FONT_SCALE_LIMIT = 1.3;
 
 function FocusedLab(slots) {

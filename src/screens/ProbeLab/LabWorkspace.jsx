@@ -54,16 +54,16 @@ function MainControls({
   );
 }
 
-/** What stands beneath or beside the image. Adjust replaces the main controls unless both fit. */
+/** The controls beneath or beside the image. Adjust replaces the main controls unless both fit. */
 function LabControls(props) {
   const isAdjusting = useLabSelector(state => state.isAdjusting);
-  const { hasRoomForAdjustPanel } = props.layout;
+  const { hasSpaceForAdjustPanel } = props.layout;
   return (
     <>
       {isAdjusting && (
-        <AdjustPanel style={hasRoomForAdjustPanel ? tw`mb-1.5` : tw`grow`} />
+        <AdjustPanel style={hasSpaceForAdjustPanel ? tw`mb-1.5` : tw`grow`} />
       )}
-      {(!isAdjusting || hasRoomForAdjustPanel) && <MainControls {...props} />}
+      {(!isAdjusting || hasSpaceForAdjustPanel) && <MainControls {...props} />}
     </>
   );
 }

@@ -5,7 +5,7 @@ const PROBE_CONTROLS_HEIGHT = 142;
 const HEADER_HEIGHT = 44;
 const TOOLBAR_HEIGHT = 47;
 const MAX_CONTROLS_FONT_SCALE = 1.5;
-/** The image's share of the room that it divides with the mannequin. */
+/** The image's share of the space that it divides with the mannequin. */
 const IMAGE_SHARE = 0.56;
 /** In a short upright window the mannequin needs half of it to be dragged. */
 const SHORT_WINDOW_IMAGE_SHARE = 0.5;
@@ -20,7 +20,7 @@ const GUTTER = 8;
 const MIN_TALL_WINDOW_HEIGHT = 760;
 /** A side column this tall holds Adjust above a usable mannequin, at a font scale of 1. */
 const MIN_ADJUST_COLUMN_HEIGHT = 680;
-/** A real clip's sector fills only part of its frame and has a credit line, so it needs more room for the same scale. */
+/** A real clip's sector fills only part of its frame and has a credit line, so it needs more space for the same scale. */
 const REFERENCE_FLEX = 1.35;
 
 function getStackedLayout({ width, height, fontScale }, { isImageEnlarged }) {
@@ -64,7 +64,7 @@ function getSideBySideLayout(
   };
 }
 
-/** Only a tablet has room to keep the view guide open. */
+/** Only a tablet has space to keep the view guide open. */
 function getGuidePosition(windowSize, { isImageEnlarged, hasGuidance }) {
   if (!windowSize.isTablet || !hasGuidance || isImageEnlarged) {
     return null;
@@ -75,8 +75,8 @@ function getGuidePosition(windowSize, { isImageEnlarged, hasGuidance }) {
 /**
  * How the lab divides the window. `isImageEnlarged` gives the image the larger part of the screen, for Compare
  * and for measuring; held upright, the mannequin then shrinks to a touch pad beside the sliders.
- * `hasSecondPane` means that the reference clip or the checklist shares the image's room, and `hasPanel` that
- * a task's result stands in for the probe controls.
+ * `hasSecondPane` means that the reference clip or the checklist shares the image's space, and `hasPanel` that
+ * a task's result replaces the probe controls.
  */
 export function getLabLayout(
   windowSize,
@@ -101,7 +101,7 @@ export function getLabLayout(
   return {
     isSideBySide,
     guidePosition,
-    hasRoomForAdjustPanel:
+    hasSpaceForAdjustPanel:
       isSideBySide && columnHeight >= MIN_ADJUST_COLUMN_HEIGHT * fontScale,
     isProbePanelCompact: isImageEnlarged && !isSideBySide,
     imagesStyle: {

@@ -47,7 +47,7 @@ const PREFERRED_SIDE = new Vector3(0.35, 0.3, 1);
 const FRONTAL_BIAS = new Vector3(0, 0, 0.8);
 const FOCUS_DEPTH_FRACTION = 0.42;
 const MINIMUM_INSIDE_RADIUS_MM = 108;
-/** Leaves room for the probe beside the heart. */
+/** Leaves space for the probe beside the heart. */
 const INSIDE_ASPECT_RATIO = 1.35;
 const PROBE_MARGIN_MM = 20;
 /** The framing widens in steps, so that the camera is still during most of a drag. */
@@ -82,7 +82,7 @@ const isProbeInside = ({ x, y, halfWidthMm, halfHeightMm }, position) =>
   Math.abs(position.x - x) < halfWidthMm - PROBE_MARGIN_MM &&
   Math.abs(position.y - y) < halfHeightMm - PROBE_MARGIN_MM;
 
-/** Null if the viewport has room for the whole chest, or if the close framing would lose the probe. */
+/** Null if the viewport has space for the whole chest, or if the close framing would lose the probe. */
 function findCloseFraming({ viewports, pose }, windowId) {
   const closeFraming = CLOSE_FRAMINGS_BY_WINDOW[windowId];
   return viewports.mannequin.height < MIN_CHEST_VIEWPORT_HEIGHT &&

@@ -9,19 +9,19 @@ const REST_TOLERANCE = 0.25;
 /** A camera that eases towards the framing of the lab's state. */
 export function createCameraRig() {
   const camera = createCamera();
-  const goal = {};
+  const targetFraming = {};
   let framing = null;
   let framedViewport = null;
 
   function easeFraming(fraction) {
     let hasMoved = false;
-    for (const key in goal) {
-      const difference = goal[key] - framing[key];
+    for (const key in targetFraming) {
+      const difference = targetFraming[key] - framing[key];
       if (difference !== 0) {
         hasMoved = true;
         framing[key] =
           Math.abs(difference) < REST_TOLERANCE || fraction === 1
-            ? goal[key]
+            ? targetFraming[key]
             : framing[key] + fraction * difference;
       }
     }
@@ -30,8 +30,8 @@ export function createCameraRig() {
 
   /** Returns whether the camera changed. */
   function updateCamera(state, elapsedSeconds) {
-    getFraming(state, goal);
-    framing ??= { ...goal };
+    getFraming(state, targetFraming);
+    framing ??= { ...targetFraming };
     const timeConstantSeconds =
       state.isSeeInside && state.cameraOrbit
         ? ORBIT_TIME_CONSTANT_SECONDS

@@ -48,7 +48,7 @@ export function CalculatorDetail({ calculator, heading }) {
       result={form.result}
     />
   );
-  // In landscape, the first section after the form fills the room under the result.
+  // In landscape, the first section after the form fills the space under the result.
   const sideSection = isPhoneLandscape ? ranges || formula : null;
   const panePadding = {
     paddingLeft,

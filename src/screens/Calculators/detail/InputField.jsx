@@ -19,7 +19,7 @@ import { UnitPicker } from './UnitPicker';
 import { useIsSettled } from './useIsSettled';
 
 const NUMBER_STYLE = { fontFamily: FONT_FAMILIES.semibold, fontSize: 18 };
-/** In points at a font scale of 1. With less room than this, the unit picker moves under the field. */
+/** In points at a font scale of 1. With less space than this, the unit picker moves under the field. */
 const MIN_FIELD_WIDTH = 80;
 
 function describeInput(input, { unit, isSimulated }) {

@@ -11,7 +11,7 @@ import { selectLessonProgress } from '../../../redux/features/progressSlice';
 import { Thumbnail } from '../pictures/Thumbnail';
 import { describeProgress } from './describeProgress';
 
-// With less room than this, the text moves under the thumbnail.
+// With less space than this, the text moves under the thumbnail.
 const MIN_TEXT_WIDTH = 140;
 
 export function ContinueCard({ lesson, isFirstVisit, onOpenLesson }) {

@@ -39,7 +39,7 @@ function ModuleTile({ courseModule, moduleNumber, onOpenLesson }) {
   );
 }
 
-/** The whole course at a glance, for the detail pane of a wide window while no lesson is open. */
+/** A tile for each module, for the detail pane of a wide window while no lesson is open. */
 export function CourseMap({ onOpenLesson }) {
   return (
     <ScrollScreen>

@@ -29,7 +29,7 @@ export function QuizStep({ lessonId, step, isActive }) {
   // The choice to scroll into view once it has grown to hold its explanation.
   const pendingIndexRef = useRef(null);
   const progress = useSelector(state => selectLessonProgress(state, lessonId));
-  // In the order tried. A review of a completed lesson asks the question afresh.
+  // In the order tried. A review of a completed lesson asks the question again.
   const [triedIndices, setTriedIndices] = useState(
     progress.state !== 'completed' && isStepPassed(step, progress)
       ? [correctIndex]

@@ -34,7 +34,7 @@ function StepHeading({ overline, title }) {
 
 /**
  * Title, `pictureSwitch`, `picture`, body, then `children`. A phone in landscape has a side column,
- * which holds the picture, or else the title and body if there are `children` to stand beside them.
+ * which holds the picture, or else the title and body if there are `children` to show beside them.
  */
 export function StepLayout({
   step,

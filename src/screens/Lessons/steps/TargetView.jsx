@@ -7,7 +7,7 @@ import { getView } from '../../../content/views';
 import { useWindowSize } from '../../../hooks/useWindowSize';
 import { Thumbnail } from '../pictures/Thumbnail';
 
-// A window this tall has room for a full-width still above the pair, with the task's button still on screen.
+// A window this tall has space for a full-width still above the pair, with the task's button still on screen.
 const LARGE_STILL_MIN_HEIGHT = 1100;
 
 function CaptionedStill({ mediaId, caption, style = tw`flex-1` }) {

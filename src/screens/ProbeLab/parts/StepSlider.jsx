@@ -14,7 +14,7 @@ import { StepButton } from './StepButton';
 // Widths in points at a font scale of 1.
 const LABEL_WIDTH = 62;
 const VALUE_WIDTH = 88;
-/** In a narrower row the value moves under the label, to leave the slider room. */
+/** In a narrower row the value moves under the label, to leave the slider space. */
 const MIN_INLINE_WIDTH = 400;
 /** In a narrower row the value also loses its detail. */
 const MIN_DETAIL_WIDTH = 290;

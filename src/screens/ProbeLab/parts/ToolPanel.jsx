@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { useBackAction } from './useBackAction';
 
-/** A card that stands among the probe controls, or in their place. Unlike a sheet, it never covers or dims the image. */
+/** A card above the probe controls, or instead of them. Unlike a sheet, it never covers or dims the image. */
 export function ToolPanel({ title, onClose, children, style, testID }) {
   useBackAction(onClose);
   return (

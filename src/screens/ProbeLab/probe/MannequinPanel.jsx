@@ -30,7 +30,7 @@ function LoadingPlaceholder() {
   );
 }
 
-/** The transparent touch surface over the 3D mannequin. A compact one has no room for buttons. */
+/** The transparent touch surface over the 3D mannequin. A compact one has no space for buttons. */
 export function MannequinPanel({ viewportProps, isCompact }) {
   const session = useLabSession();
   const gestures = useProbeGestures(session);

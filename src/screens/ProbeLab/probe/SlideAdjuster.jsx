@@ -9,11 +9,12 @@ const STEP_MM = 2;
 const AXES = {
   x: {
     label: 'Slide the probe across. Up is the patient’s left',
-    describe: valueMm => `${valueMm < 0 ? 'right' : 'left'} of the midline`,
+    describeSide: valueMm => `${valueMm < 0 ? 'right' : 'left'} of the midline`,
   },
   y: {
     label: 'Slide the probe along. Up is towards the head',
-    describe: valueMm => `${valueMm < 0 ? 'below' : 'above'} the xiphisternum`,
+    describeSide: valueMm =>
+      `${valueMm < 0 ? 'below' : 'above'} the xiphisternum`,
   },
 };
 
@@ -21,14 +22,14 @@ const AXES = {
 export function SlideAdjuster({ axis }) {
   const session = useLabSession();
   const valueMm = useLabSelector(({ pose }) => Math.round(pose.position[axis]));
-  const { label, describe } = AXES[axis];
+  const { label, describeSide } = AXES[axis];
   return (
     <View
       testID={`probe-position-${axis}`}
       style={tw`flex-1`}
       {...getAdjustableProps({
         label,
-        valueText: `${Math.abs(valueMm)} mm ${describe(valueMm)}`,
+        valueText: `${Math.abs(valueMm)} mm ${describeSide(valueMm)}`,
         onStep: sign =>
           session.setState({
             pose: offsetPose(session.getState().pose, {

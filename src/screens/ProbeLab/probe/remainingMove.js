@@ -10,7 +10,7 @@ const countSteps = (value, step) =>
   Math.max(Math.round(Math.abs(value) / step), 1);
 
 /**
- * Roughly how far the hinted slide or rotation has to go, or null. It is given only where the meter is no guide:
+ * The rounded distance or angle that the hinted move still needs, or null. It is given only where the score is not enough:
  * at 0%, which shows no progress, and for a fine slide.
  */
 export function selectRemainingMoveText(state) {

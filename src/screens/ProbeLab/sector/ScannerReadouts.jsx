@@ -8,7 +8,7 @@ import { useLabSelector } from '../session/LabSessionContext';
 import { useSectorLayout } from './useSectorLayout';
 
 const MAX_FONT_SCALE = 1.3;
-/** In points. A narrower sector has room only for the tag. */
+/** In points. A narrower sector has space only for the tag. */
 const MIN_READOUT_WIDTH = 160;
 
 /** The "Simulated" tag and the scanner's settings, in the two corners that the sector leaves empty. */

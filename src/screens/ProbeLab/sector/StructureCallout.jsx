@@ -18,7 +18,7 @@ import { identifyStructure } from './identifyStructure';
 const VISIBLE_DURATION_MS = 4000;
 const RING_GAP = RING_RADIUS + 6;
 
-/** Above the ring where there is room, and never beyond the viewport's sides. */
+/** Above the ring where there is space, and never beyond the viewport's sides. */
 function getCalloutPosition({ x, y }, size, layout) {
   const topAbove = y - RING_GAP - size.height;
   return {

@@ -47,18 +47,18 @@ export function useLabelMap(reduceLabelMap) {
       );
     let previousLabelMap = session.getState().labelMap;
     let previousArrivalState = null;
-    let stillMapCount = 0;
+    let samePlaneMapCount = 0;
     applyLabelMap(previousLabelMap, false);
 
     return session.subscribe(() => {
       const state = session.getState();
       if (state.labelMap !== previousLabelMap) {
-        const isStill =
+        const isSamePlane =
           previousArrivalState && hasSameScanPlane(previousArrivalState, state);
-        stillMapCount = isStill ? stillMapCount + 1 : 0;
+        samePlaneMapCount = isSamePlane ? samePlaneMapCount + 1 : 0;
         previousLabelMap = state.labelMap;
         previousArrivalState = state;
-        applyLabelMap(state.labelMap, stillMapCount >= SETTLED_MAP_COUNT);
+        applyLabelMap(state.labelMap, samePlaneMapCount >= SETTLED_MAP_COUNT);
       }
     });
   }, [session, reduceLabelMap]);

@@ -6,7 +6,7 @@ import { selectView } from '../session/labSelectors';
 import { useLabSelector } from '../session/LabSessionContext';
 import { ViewGuide } from './ViewGuide';
 
-/** The view guide beneath the image, where a tablet has room to keep it open. */
+/** The view guide beneath the image, where a tablet has space to keep it open. */
 export function GuidePanel({ style, hasTwoColumns }) {
   const view = useLabSelector(selectView);
   return (

@@ -9,7 +9,7 @@ import { getToneColors } from '../../../theme/palette';
 
 const MAX_FONT_SCALE = 1.4;
 
-/** The lab's header during a lesson task. `children` stand at its right end. */
+/** The lab's header during a lesson task. `children` are at its right end. */
 export function TaskBanner({ title, subtitle, tone = 'accent', children }) {
   const navigation = useNavigation();
   const { background } = getToneColors(useTheme().colors, tone);

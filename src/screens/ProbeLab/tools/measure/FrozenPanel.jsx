@@ -23,8 +23,8 @@ const READOUT_HEIGHT = 112;
 const MAX_READOUT_FONT_SCALE = 1.5;
 
 /**
- * Stands in for the probe controls while the image is frozen. `readout` replaces the calliper's readout.
- * Beside the image it also has room for the report, or for a task's `instructions`.
+ * Replaces the probe controls while the image is frozen. `readout` replaces the calliper's readout.
+ * Beside the image it also has space for the report, or for a task's `instructions`.
  */
 export function FrozenPanel({
   isSideBySide,

@@ -5,7 +5,7 @@ import { ScaleText } from '../../sector/ScaleText';
 import { useLabSelector } from '../../session/LabSessionContext';
 import { formatVelocity, getVelocityUnit } from './velocityUnits';
 
-// In points. The bar stands under the "Simulated" tag, in the corner that the sector leaves empty.
+// In points. The bar is under the "Simulated" tag, in the corner that the sector leaves empty.
 const BAR = { x: 12, y: 42, width: 8 };
 const BAR_HEIGHT_FRACTION = 0.24;
 const MAX_BAR_HEIGHT = 120;

@@ -91,7 +91,7 @@ function ModeControls({ mode }) {
   );
 }
 
-/** One row of the current mode's settings. A pressed setting opens its slider in the same row, so the image stays put. */
+/** One row of the current mode's settings. A pressed setting opens its slider in the same row, so the image does not move. */
 export function ModeBar() {
   const mode = useLabSelector(state => state.mode);
   const isComparing = useLabSelector(state => state.isComparing);

@@ -17,7 +17,7 @@ const NUMBER_OFFSET = 8;
 
 const TIME_TICKS_PER_SECOND = 5;
 
-/** The tick at zero carries the unit in place of its number. */
+/** The tick at zero carries the unit instead of its number. */
 function formatTick(mode, value) {
   if (mode === 'm-mode') {
     return value === 0 ? 'cm' : `${value / MM_PER_CM}`;
