@@ -1,15 +1,8 @@
 import { expect, test } from '@playwright/test';
-import { MathUtils, Vector3 } from 'three';
 import { CASES } from '../../src/content/cases';
 import { getSiteState } from '../../src/content/cases/cursorPlacement';
-import { getViewTarget } from '../../src/content/views';
 import { getGroundTruth } from '../../src/simulator/anatomy/groundTruth';
-import {
-  convertBodyToImage,
-  convertImageToPolar,
-} from '../../src/simulator/imaging/sectorGeometry';
 import { SNIFF_PEAK_SECONDS } from '../../src/simulator/physiology/breathing';
-import { getProbeFrame } from '../../src/simulator/probe/probeFrame';
 import { openModesHarness, readStrip } from '../support/stripReading';
 
 // An edge lies at half the myocardium's grey level, which is about 120 out of 255.
@@ -65,39 +58,17 @@ function expectTrueLength(caseId, lengthName, measuredMm) {
     .toBeLessThanOrEqual(LENGTH_TOLERANCE_MM);
 }
 
-test('the usual LV cursor measures both true diameters within 2 mm', async () => {
-  const { events, siteDepthMm, measureGapMm } = await readSite('lv-m-mode');
-  expectTrueLength('normal', 'lvidd', measureGapMm(0, siteDepthMm));
-  expectTrueLength(
-    'normal',
-    'lvids',
-    measureGapMm(events.outflowClosure, siteDepthMm),
-  );
-});
-
-/** The cursor settings that cross the middle of a true length. */
-function aimAtLength(caseId, lengthName) {
-  const { viewId, endPoints } = getGroundTruth(caseId).lengths[lengthName];
-  const { angleRad, rangeMm } = convertImageToPolar(
-    convertBodyToImage(
-      getProbeFrame(getViewTarget(viewId, caseId).pose),
-      new Vector3().lerpVectors(...endPoints, 0.5),
-    ),
-  );
-  return { cursorAngleDeg: MathUtils.radToDeg(angleRad), gateDepthMm: rangeMm };
-}
-
-// The level of the LV's diameter descends in systole, so each phase has its own cursor.
 for (const { id: caseId } of CASES) {
-  test(`${caseId}: a cursor through each LV diameter measures it within 2 mm`, async () => {
-    for (const lengthName of ['lvidd', 'lvids']) {
-      const { events, siteDepthMm, measureGapMm } = await readSite(
-        'lv-m-mode',
-        { caseId, ...aimAtLength(caseId, lengthName) },
-      );
-      const timeMs = lengthName === 'lvidd' ? 0 : events.outflowClosure;
-      expectTrueLength(caseId, lengthName, measureGapMm(timeMs, siteDepthMm));
-    }
+  test(`${caseId}: one LV cursor measures both true diameters within 2 mm`, async () => {
+    const { events, siteDepthMm, measureGapMm } = await readSite('lv-m-mode', {
+      caseId,
+    });
+    expectTrueLength(caseId, 'lvidd', measureGapMm(0, siteDepthMm));
+    expectTrueLength(
+      caseId,
+      'lvids',
+      measureGapMm(events.outflowClosure, siteDepthMm),
+    );
   });
 }
 

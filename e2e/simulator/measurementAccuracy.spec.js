@@ -9,7 +9,8 @@ import {
 import { expect, test } from '../support/simulatorTest';
 
 const LENGTH_TOLERANCE_MM = 2;
-const EJECTION_FRACTION_TOLERANCE_PERCENT = 5;
+const EJECTION_FRACTION_TOLERANCE_PERCENT = 3.5;
+const VOLUME_TOLERANCE_ML = 3.5;
 const CALLIPER_LENGTH_NAMES = [
   'lvidd',
   'lvids',
@@ -77,16 +78,20 @@ for (const { id: caseId } of CASES) {
     );
   });
 
-  test(`${caseId}: biplane ejection fraction is within 5 points of the ground truth`, async ({
+  test(`${caseId}: biplane volumes are within 3.5 mL, and the ejection fraction within 3.5 points, of the ground truth`, async ({
     scanner,
   }) => {
-    const { ejectionFractionPercent } = await measureBiplane(scanner, {
-      caseId,
-    });
+    const { edvMl, esvMl, ejectionFractionPercent } = await measureBiplane(
+      scanner,
+      { caseId },
+    );
+    const groundTruth = getGroundTruth(caseId);
+    expectWithin(VOLUME_TOLERANCE_ML, edvMl, groundTruth.lvEdvMl, 'edv');
+    expectWithin(VOLUME_TOLERANCE_ML, esvMl, groundTruth.lvEsvMl, 'esv');
     expectWithin(
       EJECTION_FRACTION_TOLERANCE_PERCENT,
       ejectionFractionPercent,
-      getGroundTruth(caseId).ejectionFractionPercent,
+      groundTruth.ejectionFractionPercent,
       'ejectionFraction',
     );
   });
@@ -99,6 +104,22 @@ for (const qualityLevel of ['low', 'medium', 'high']) {
     }) => expectTrueLengths(scanner, { qualityLevel, depthMm }));
   }
 }
+
+test('an effusion is within 2 mm at the lowest quality and the greatest depth', async ({
+  scanner,
+}) => {
+  const caseId = 'pericardial-effusion';
+  expectWithin(
+    LENGTH_TOLERANCE_MM,
+    await measureOnScreen(scanner, 'effusion', {
+      caseId,
+      qualityLevel: 'low',
+      depthMm: Math.max(...DEPTHS_MM),
+    }),
+    getGroundTruth(caseId).lengths.effusion.valueMm,
+    'effusion',
+  );
+});
 
 for (const zoom of ZOOMS) {
   test(`lengths are within 2 mm at a zoom of ${zoom}`, async ({ scanner }) => {

@@ -132,6 +132,15 @@ test.describe('spectral Doppler', () => {
     expect(pulsedLevel).toBeLessThan(continuousLevel / 2);
   });
 
+  test('CW through a stenotic mitral valve has no systolic signal beyond the baseline clutter', async () => {
+    const state = getSiteState('mitral-valve', 'mitral-stenosis');
+    for (const velocityMps of [-0.25, 0.15]) {
+      expect(await measureEjectionLevel(state, velocityMps)).toBeLessThan(
+        NOISE_LEVEL,
+      );
+    }
+  });
+
   test('a gate 3 cm too far from the aortic valve reads too low a velocity', async () => {
     const state = { ...lvotState, gateDepthMm: lvotState.gateDepthMm - 30 };
     expect(await measurePeakMps(state, -1, EJECTION)).toBeLessThan(

@@ -11,6 +11,12 @@ import {
 } from '../support/viewChecks';
 
 const RANDOM_POSE_COUNT = 12;
+// The largest aortic root and the two smallest LVs, which leave the least margin in tilt.
+const MARGINAL_CASE_IDS = [
+  'aortic-regurgitation',
+  'pulmonary-hypertension',
+  'pericardial-effusion',
+];
 
 test('the start pose shows a beating left ventricle', async ({ scanner }) => {
   const readAreaMm2 = async phase => {
@@ -27,26 +33,52 @@ test('the start pose shows a beating left ventricle', async ({ scanner }) => {
   expect(await readAreaMm2('endSystole')).toBeLessThan(0.7 * diastolicAreaMm2);
 });
 
+/** The structure faults of `view` at each of `poseOffsets` from its target. */
+async function listOffsetFaults(scanner, view, caseId, poseOffsets) {
+  const faults = [];
+  for (const poseOffset of poseOffsets) {
+    const visibleIds = await readVisibleStructureIds(scanner, {
+      viewId: view.id,
+      caseId,
+      poseOffset,
+    });
+    faults.push(
+      ...listStructureFaults(view, visibleIds).map(
+        fault => `${view.id}: ${fault} at ${JSON.stringify(poseOffset)}`,
+      ),
+    );
+  }
+  return faults;
+}
+
 for (const view of VIEWS) {
   test(`poses that score 80 for ${view.id} show its required structures and no forbidden one`, async ({
     scanner,
   }) => {
-    const faults = [];
-    for (const poseOffset of createPassingOffsets(
+    const poseOffsets = createPassingOffsets(
       getViewTarget(view.id),
       RANDOM_POSE_COUNT,
-    )) {
-      const visibleIds = await readVisibleStructureIds(scanner, {
-        viewId: view.id,
-        poseOffset,
-      });
-      faults.push(
-        ...listStructureFaults(view, visibleIds).map(
-          fault => `${fault} at ${JSON.stringify(poseOffset)}`,
-        ),
-      );
+    );
+    expect(
+      await listOffsetFaults(scanner, view, 'normal', poseOffsets),
+    ).toEqual([]);
+  });
+}
+
+for (const caseId of MARGINAL_CASE_IDS) {
+  test(`tilts that score 80 in ${caseId} show every view's required structures and no forbidden one`, async ({
+    scanner,
+  }) => {
+    for (const view of VIEWS) {
+      const tiltOffsets = createPassingOffsets(
+        getViewTarget(view.id, caseId),
+        0,
+      ).filter(offset => 'tiltDeg' in offset);
+      expect(tiltOffsets).toHaveLength(2);
+      expect
+        .soft(await listOffsetFaults(scanner, view, caseId, tiltOffsets))
+        .toEqual([]);
     }
-    expect(faults).toEqual([]);
   });
 }
 

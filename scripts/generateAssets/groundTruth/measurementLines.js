@@ -6,15 +6,12 @@ import { SINUS_LEVEL_MM } from '../../../src/simulator/anatomy/aorticRoot';
 import {
   getFrameAxis,
   transformDirection,
-  translatePoint,
 } from '../../../src/simulator/anatomy/frames';
 import { SEPTAL_DIRECTION } from '../../../src/simulator/anatomy/heartLayout';
+import { LV_MEASUREMENT_LEVEL_MM } from '../../../src/simulator/anatomy/leftVentricle';
 
-/** Just beyond the tips of the open mitral leaflets, in the normal LV. */
-const LV_MEASUREMENT_LEVEL_MM = 25;
 const ROOT_WALL_MM = 2;
 const ABDOMINAL_WALL_MM = 2.5;
-const RV_BASAL_LEVEL_MM = 16;
 const LVOT_LEVEL_MM = -2;
 
 export const convertToArray = ({ x, y, z }) => [x, y, z];
@@ -81,8 +78,8 @@ function getParasternalLines({ layout, landmarks }) {
   };
 }
 
-function getApicalLines({ layout }) {
-  const { heartToBody, convertToBody, getLvPoint, getValvePoint } = layout;
+function getApicalLines({ layout, landmarks }) {
+  const { heartToBody, convertToBody, getLvPoint } = layout;
   const apical = { viewId: 'apical-4-chamber', phaseName: 'endDiastole' };
   return {
     lvLength: {
@@ -94,13 +91,7 @@ function getApicalLines({ layout }) {
     rvBasal: {
       ...apical,
       viewId: 'apical-rv-focused',
-      center: convertToBody(
-        translatePoint(getValvePoint('tricuspid', [0, 0, 0]), [
-          0,
-          0,
-          RV_BASAL_LEVEL_MM,
-        ]),
-      ),
+      center: convertToArray(landmarks.rvBasalCenter),
       direction: transformDirection(heartToBody, SEPTAL_DIRECTION),
       expression: 'rightVentricle',
     },

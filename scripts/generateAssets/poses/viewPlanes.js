@@ -11,12 +11,14 @@ import { NORMAL_PARAMETERS } from '../../../src/simulator/anatomy/parameters';
 const DEPTH_STEP_MM = 10;
 // A dilation adds to the radius, so twice to the length, and a margin is added to that.
 const ATRIAL_LENGTH_PER_DILATION = 2.6;
+const ROOT_CLEARANCE_MM = 2;
+const RV_FOCUSED_SLIDE_MM = 10;
 
 const mixPoints = (from, to, fraction) =>
   new Vector3().lerpVectors(from, to, fraction);
 const movePoint = (point, x, y, z) => new Vector3(x, y, z).add(point);
 
-function getParasternalPlanes({ landmarks, flowAxes }) {
+function getParasternalPlanes({ landmarks, flowAxes, parameters }) {
   const { parasternalWindow: window, mitralCenter, lvApex } = landmarks;
   const longAxis = new Vector3().subVectors(lvApex, mitralCenter).normalize();
   const shortAxis = {
@@ -57,6 +59,8 @@ function getParasternalPlanes({ landmarks, flowAxes }) {
     },
     'psax-aortic': {
       ...shortAxis,
+      // A dilated root pushes the right atrium towards the sternum's shadow.
+      window: movePoint(window, 0.6 * parameters.aorticRootDilationMm, 0, 0),
       center: mixPoints(
         landmarks.aorticCenter,
         landmarks.aorticSinusCenter,
@@ -64,11 +68,8 @@ function getParasternalPlanes({ landmarks, flowAxes }) {
       ),
       crossAxis: mixPoints(flowAxes.aortic, longAxis.clone().negate(), 0.5),
     },
-    'psax-mitral': {
-      ...shortAxis,
-      center: landmarks.mitralLeafletTips,
-    },
-    'psax-papillary': { ...shortAxis, center: landmarks.lvMidLevel },
+    'psax-mitral': { ...shortAxis, center: landmarks.lvMitralLevel },
+    'psax-papillary': { ...shortAxis, center: landmarks.lvPapillaryLevel },
     'psax-apical': {
       ...shortAxis,
       window: landmarks.lowParasternalWindow,
@@ -78,7 +79,7 @@ function getParasternalPlanes({ landmarks, flowAxes }) {
   };
 }
 
-function getApicalPlanes({ landmarks }) {
+function getApicalPlanes({ landmarks, parameters }) {
   const {
     apicalWindow: window,
     mitralCenter,
@@ -87,7 +88,11 @@ function getApicalPlanes({ landmarks }) {
   } = landmarks;
   const apical = { window, depthMm: 170 };
   // The 4-chamber planes pass just behind the valve centres, clear of the aortic root.
-  const moveBehind = point => movePoint(point, 0, -1.8, -0.9);
+  const clearanceMm = ROOT_CLEARANCE_MM + 0.5 * parameters.aorticRootDilationMm;
+  const moveBehind = point =>
+    movePoint(point, 0, -0.9 * clearanceMm, -0.45 * clearanceMm);
+  // A dilated RV reaches the apex, and leaves the sector if the probe slides as far laterally.
+  const slideMm = RV_FOCUSED_SLIDE_MM - 0.7 * parameters.rvDilationMm;
   return {
     'apical-4-chamber': {
       ...apical,
@@ -98,11 +103,12 @@ function getApicalPlanes({ landmarks }) {
     'apical-5-chamber': {
       ...apical,
       center: mixPoints(landmarks.aorticCenter, mitralCenter, 0.1),
-      rotationDeg: 70,
+      rotationDeg: 66,
     },
     'apical-2-chamber': {
       ...apical,
-      center: mitralCenter,
+      // An off-centre cut under-reads the systolic cavity, but the LV's axis is too near the aortic root.
+      center: mixPoints(mitralCenter, landmarks.lvBase, 0.5),
       inPlane: [lvApex],
       rotationDeg: 12,
     },
@@ -114,10 +120,10 @@ function getApicalPlanes({ landmarks }) {
     },
     'apical-rv-focused': {
       ...apical,
-      window: movePoint(window, 10, 4, -10),
-      center: moveBehind(tricuspidCenter),
-      inPlane: [lvApex, landmarks.tricuspidAnnulusLateral],
-      rotationDeg: 75,
+      window: movePoint(window, slideMm, 0.4 * slideMm, -slideMm),
+      center: landmarks.rvBasalCenter,
+      inPlane: [lvApex, moveBehind(mitralCenter)],
+      rotationDeg: 63,
     },
   };
 }

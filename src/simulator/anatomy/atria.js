@@ -100,7 +100,7 @@ export function createLeftAtrium(parameters, layout) {
         ),
         createTube(
           [0, -3.5, -4, vestibuleRadiusMm],
-          translatePoint([12, 11.5, -24, 14.5], offset),
+          translatePoint([16.5, 12.5, -21, 15.5], offset),
         ),
       ],
       offset: createFillingOffset(2, 0),
@@ -159,8 +159,8 @@ export function createRightAtrium(parameters, layout) {
           [-25, 21, -17, 15],
         ),
         createTube(
-          getAtrialPoint([-27, 37, -15, 14.5]),
-          getAtrialPoint([-24, 48, -12, 8]),
+          getAtrialPoint([-29.5, 41.5, -13, 16]),
+          getAtrialPoint([-25, 50, -11, 8.5]),
         ),
       ],
       offset: createFillingOffset(1.4, 7),

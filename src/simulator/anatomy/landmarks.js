@@ -7,7 +7,7 @@ import {
 } from './aorticRoot';
 import { IVC_JUNCTION, getAtrialCenters } from './atria';
 import { getFrameAxis, transformDirection, translatePoint } from './frames';
-import { SEPTAL_DIRECTION } from './heartLayout';
+import { MID_SEPTAL_DIRECTION, SEPTAL_DIRECTION } from './heartLayout';
 import { getPulmonaryNodes } from './pulmonaryArtery';
 import { getRvNodes } from './rightVentricle';
 import { ANEURYSM_CENTER, getAortaNodes } from './thorax';
@@ -34,6 +34,14 @@ function getHeartLandmarks(parameters, layout) {
     parameters.mitralTentingMm +
     10.5 +
     4.5 * parameters.mitralRheumaticSeverity;
+  // By end-systole the annulus has carried the closed leaflets this far.
+  const systolicCoaptationLevelMm =
+    6.5 + 1.1 * parameters.mitralAnnularExcursionMm;
+  const getAxisPoint = levelMm => [
+    layout.lvCenter[0],
+    layout.lvCenter[1],
+    levelMm,
+  ];
   return {
     lvApex,
     lvApexEpicardial: translatePoint(lvApex, [
@@ -41,15 +49,20 @@ function getHeartLandmarks(parameters, layout) {
       0,
       0.65 * parameters.posteriorWallThicknessMm,
     ]),
+    lvBase: translatePoint(
+      getAxisPoint(0),
+      MID_SEPTAL_DIRECTION,
+      -parameters.septalFlatteningMm,
+    ),
+    lvMitralLevel: getAxisPoint(
+      Math.max(leafletTipLevelMm, systolicCoaptationLevelMm),
+    ),
     lvCenter: getLvPoint([0, 0, 36]),
     lvMidLevel: getLvPoint([0, 0, 43]),
+    lvPapillaryLevel: getLvPoint([0, 0, 47]),
     lvApicalLevel: getLvPoint([0, 0, 68]),
     mitralCenter,
-    mitralLeafletTips: [
-      layout.lvCenter[0],
-      layout.lvCenter[1],
-      leafletTipLevelMm,
-    ],
+    mitralLeafletTips: getAxisPoint(leafletTipLevelMm),
     mitralAnnulusSeptal: translatePoint(
       mitralCenter,
       SEPTAL_DIRECTION,
@@ -70,7 +83,12 @@ function getHeartLandmarks(parameters, layout) {
       -tricuspidRadiiMm[1] - 1,
       0,
     ]),
-    rvCenter: translatePoint(rvNodes.margin[1], [3, 6, -8]),
+    rvCenter: translatePoint(rvNodes.margin[1], [9.5, 9, -8]),
+    // The base is widest on the side of the acute margin, behind the tricuspid centre.
+    rvBasalCenter: translatePoint(
+      getValvePoint('tricuspid', [0, 0, 0]),
+      [-6.8, -4, 16],
+    ),
     rvApex: translatePoint(rvNodes.margin[2], [0, 0, 6]),
     rvotCenter: rvNodes.outflow[2],
     pulmonaryCenter: getValvePoint('pulmonary', [0, 0, 0]),

@@ -27,6 +27,9 @@ const INFARCT_THINNING_FRACTION = 0.4;
 /** Offsets the shrinkage that the muscles would share with the cavity. */
 const PAPILLARY_THICKENING_MM = 2;
 
+/** Where the diameters and walls are measured: just beyond the open mitral leaflets, in the normal LV. */
+export const LV_MEASUREMENT_LEVEL_MM = 28;
+
 /** Nodes from tip to base, measured from the long axis of the normal LV. */
 export const PAPILLARY_MUSCLE_NODES = {
   anterolateral: [

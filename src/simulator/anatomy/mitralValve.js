@@ -13,6 +13,7 @@ import {
   subtract,
 } from './expressions';
 import { PAPILLARY_MUSCLE_NODES } from './leftVentricle';
+import { NORMAL_PARAMETERS } from './parameters';
 import { createSegment } from './shapes';
 
 /** The line of closure in the normal annulus, from one commissure to the other. */
@@ -22,6 +23,8 @@ const COAPTATION_POINTS = [
   [6, -5.5],
   [15, -0.5],
 ];
+/** Of each leaflet, beyond its belly. Deep tenting takes up some of it, and so does systolic pressure. */
+const FREE_EDGE_LENGTH_MM = 9;
 const ANTERIOR_OPENING_RAD = MathUtils.degToRad(72);
 /** An anterior leaflet that nothing restricts swings on almost to the septum. */
 const FREE_ANTERIOR_OPENING_RAD = MathUtils.degToRad(89);
@@ -104,6 +107,10 @@ export function createMitralValve(parameters, { annulusScale, mitralRadiiMm }) {
     -3.5 * annulusScale,
     subtract(Y, shiftMm, multiply(0.022, square(X))),
   );
+  const excessTentingMm = Math.max(
+    mitralTentingMm - NORMAL_PARAMETERS.mitralTentingMm,
+    0,
+  );
   const anteriorMotion =
     systolicAnteriorMotionMm && createSystolicWeight(anteriorWeight);
   return {
@@ -120,7 +127,11 @@ export function createMitralValve(parameters, { annulusScale, mitralRadiiMm }) {
     ),
     bellyRatio: mix(0.45, -0.1, 'contraction'),
     coaptationLengthMm: add(
-      mix(6.2, 4, 'contraction'),
+      mix(
+        FREE_EDGE_LENGTH_MM - excessTentingMm,
+        4,
+        multiply('contraction', subtract(1, 'mitralOpening')),
+      ),
       multiply(systolicAnteriorMotionMm, anteriorMotion),
     ),
     freeEdgeAngleRad: add(

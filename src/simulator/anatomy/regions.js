@@ -12,6 +12,7 @@ import {
 } from './shapes';
 
 const DIAPHRAGMATIC_HIATUS_Y_MM = -40;
+const LVOT_ZONE_RADIUS_MM = 16;
 const WALL_AZIMUTHS_DEG = [
   ['anterior-wall', 25],
   ['interventricular-septum', 90],
@@ -21,9 +22,13 @@ const WALL_AZIMUTHS_DEG = [
   ['lateral-wall', 325],
 ];
 
+/** The part of the LV cavity inside this sphere is its outflow tract. */
+const createLvotZone = ({ getValvePoint }) =>
+  createSphere(getValvePoint('aortic', [0, 0, 0]), LVOT_ZONE_RADIUS_MM);
+
 /** Chambers end at the annular planes, as they do in a volume measurement. */
-export function createChamberDistances({ valveFrames }) {
-  const { mitral, aortic, tricuspid, pulmonary } = valveFrames;
+export function createChamberDistances(layout) {
+  const { mitral, aortic, tricuspid, pulmonary } = layout.valveFrames;
   return {
     lvChamber: max(
       'leftVentricle',
@@ -31,7 +36,11 @@ export function createChamberDistances({ valveFrames }) {
       createUpstreamSide(aortic),
     ),
     // An apical tracing leaves out the outflow tract.
-    lvTracedCavity: max('lvInflowTract', createDownstreamSide(mitral)),
+    lvTracedCavity: max(
+      'lvInflowTract',
+      createDownstreamSide(mitral),
+      negate(createLvotZone(layout)),
+    ),
     laChamber: max(
       min('leftAtrium', max('leftVentricle', negate('lvOutflow'))),
       createUpstreamSide(mitral),
@@ -48,16 +57,13 @@ export function createChamberDistances({ valveFrames }) {
   };
 }
 
-function createCavityRegions({ valveFrames, getValvePoint }) {
+function createCavityRegions(layout) {
+  const { valveFrames, getValvePoint } = layout;
   const { aortic, pulmonary } = valveFrames;
   const createZoneBeyondBody = (body, part) =>
     max(subtract(2, body), subtract(part, 3));
   return [
-    [
-      'left-ventricle',
-      'lvChamber',
-      { lvot: createSphere(getValvePoint('aortic', [0, 0, 0]), 16) },
-    ],
+    ['left-ventricle', 'lvChamber', { lvot: createLvotZone(layout) }],
     [
       'right-ventricle',
       'rvChamber',

@@ -24,9 +24,9 @@ import {
 
 /** Along the acute margin, from the base to the apex. */
 const MARGIN_NODES = [
-  [-41, 26, 18, 18],
-  [-38, 25, 41, 17.5],
-  [-27, 18, 63, 11],
+  [-49.5, 23, 22, 15.5],
+  [-44.5, 22, 41, 15],
+  [-28, 17, 63, 11],
 ];
 const OUTFLOW_NODES = [
   [-20, 46, 16, 11.5],
@@ -35,8 +35,8 @@ const OUTFLOW_NODES = [
 ];
 const MODERATOR_BAND_NODES = [
   [-22, 18, 46, 2.8],
-  [-33, 25, 52, 2.2],
-  [-45, 32, 54, 2.8],
+  [-33, 24.5, 52, 2.2],
+  [-46, 31, 54, 2.8],
 ];
 const ANTERIOR_PAPILLARY_NODES = [
   [-38, 38, 50, 3],

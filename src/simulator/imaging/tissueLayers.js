@@ -18,6 +18,8 @@ import {
   subtract,
 } from '../anatomy/expressions';
 
+const PERICARDIAL_BLUR_MM = 1.3;
+
 const createEdge = (levelDb, halfWidthMm) => ({ levelDb, halfWidthMm });
 /** Leaves room for the pericardial echo. */
 const clipToPericardium = distance => max(distance, add('pericardium', 1.2));
@@ -74,7 +76,11 @@ export const TISSUE_LAYERS = [
   },
   {
     label: 'pericardial-effusion',
-    distance: 'pericardium',
+    // Where fluid lifts it off the heart, the pericardium is grown by the blur of its bright echo.
+    distance: subtract(
+      'pericardium',
+      multiply(PERICARDIAL_BLUR_MM, ramp(3, 6, 'epicardium')),
+    ),
     levelDb: -56,
     edge: createEdge('pericardialLevel', 1),
     attenuation: 0.2,

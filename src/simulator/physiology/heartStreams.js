@@ -51,8 +51,9 @@ function createMitralInflow({ landmarks, parameters }, geometry, flow) {
 function createLvotNodes({ landmarks }, { getOutflowPoint }, flow) {
   const radiusMm = getOrificeRadiusMm(flow);
   return [
-    createNode(landmarks.lvApicalLevel, 14, 0.12),
-    createNode(getOutflowPoint(-36), 14, 0.42),
+    // The cavity is several times the outflow tract's area, so its blood is slow until it converges.
+    createNode(landmarks.lvApicalLevel, 14, 0.16),
+    createNode(getOutflowPoint(-38), 11, 0.31),
     createNode(getOutflowPoint(-16), radiusMm, 1),
     createNode(getOutflowPoint(3), radiusMm, 1),
   ];

@@ -1,4 +1,5 @@
 import { Vector3 } from 'three';
+import { LV_MEASUREMENT_LEVEL_MM } from '../../../simulator/anatomy/leftVentricle';
 import {
   APICAL_MITRAL_VIEW_IDS,
   TRICUSPID_VIEW_IDS,
@@ -8,20 +9,16 @@ import {
   getTricuspidHinge,
 } from './sitePoints';
 
-// Just beyond the tips of the open mitral leaflets, in the normal LV.
-const LV_DIAMETER_LEVEL_MM = 25;
-// That level descends in systole and the cursor does not, so the cursor lies between its two positions.
+// The level of the LV's diameter descends in systole and the cursor does not, so the cursor lies between its two positions.
 const LV_CURSOR_DESCENT_FRACTION = 0.5;
 // The LA roof is this many times as far from the mitral valve as the LA's centre.
 const ATRIAL_ROOF_RATIO = 1.8;
 
 function getLvDiameterPoint({ layout, parameters }) {
-  const levelMm =
-    LV_DIAMETER_LEVEL_MM +
+  const [x, y, levelMm] = layout.getLvPoint([0, 0, LV_MEASUREMENT_LEVEL_MM]);
+  const descentMm =
     LV_CURSOR_DESCENT_FRACTION * parameters.mitralAnnularExcursionMm;
-  return new Vector3(
-    ...layout.convertToBody(layout.getLvPoint([0, 0, levelMm])),
-  );
+  return new Vector3(...layout.convertToBody([x, y, levelMm + descentMm]));
 }
 
 /** An inflow jet can reach the apex, and a regurgitant jet the LA roof. */

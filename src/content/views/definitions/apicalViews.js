@@ -83,7 +83,7 @@ export const APICAL_VIEWS = [
     shortName: 'A5C',
     windowId: 'apical',
     toleranceMm: 15,
-    toleranceDeg: 14,
+    toleranceDeg: 13,
     clinicalClipId: 'a5c_normal',
     landmarks: [
       LEFT_VENTRICLE,
@@ -102,7 +102,7 @@ export const APICAL_VIEWS = [
       steps: [
         'Start from a good apical 4-chamber view.',
         'Lower the tail by about 10° to aim anteriorly.',
-        'Stop when the LVOT opens beside the septum and leads into the aortic valve.',
+        'Stop when the LVOT leads into the aortic valve, then rotate a little anticlockwise to open the right atrium.',
       ],
       faults: [
         {
@@ -128,7 +128,7 @@ export const APICAL_VIEWS = [
     shortName: 'A2C',
     windowId: 'apical',
     toleranceMm: 15,
-    toleranceDeg: 15,
+    toleranceDeg: 13,
     clinicalClipId: 'a2c_normal',
     landmarks: [
       LV_APEX,
@@ -170,7 +170,7 @@ export const APICAL_VIEWS = [
     shortName: 'A3C',
     windowId: 'apical',
     toleranceMm: 15,
-    toleranceDeg: 16,
+    toleranceDeg: 13,
     clinicalClipId: 'a3c_normal',
     landmarks: [
       LEFT_VENTRICLE,
@@ -245,7 +245,7 @@ export const APICAL_VIEWS = [
       steps: [
         'Start from a good apical 4-chamber view.',
         'Slide slightly laterally, so that the beam points across at the RV. Keep the LV apex at the top.',
-        'Rotate a little each way until the base of the RV is at its widest.',
+        'Rotate 10 to 15° anticlockwise, until the base of the RV is at its widest.',
       ],
       faults: [
         {

@@ -117,7 +117,7 @@ export const PARASTERNAL_LONG_AXIS_VIEWS = [
     shortName: 'RV outflow',
     windowId: 'parasternal',
     toleranceMm: 15,
-    toleranceDeg: 16,
+    toleranceDeg: 14,
     landmarks: [
       RV_OUTFLOW_TRACT,
       createLandmark('Pulmonary valve', 'pulmonary-valve'),

@@ -79,7 +79,7 @@ export const PARASTERNAL_SHORT_AXIS_VIEWS = [
     shortName: 'PSAX mitral',
     windowId: 'parasternal',
     toleranceMm: 15,
-    toleranceDeg: 14,
+    toleranceDeg: 12,
     landmarks: [RIGHT_VENTRICLE, SEPTUM, LEFT_VENTRICLE, MITRAL_VALVE],
     requiredStructureIds: [
       'left-ventricle',
@@ -116,7 +116,7 @@ export const PARASTERNAL_SHORT_AXIS_VIEWS = [
     shortName: 'PSAX papillary',
     windowId: 'parasternal',
     toleranceMm: 15,
-    toleranceDeg: 16,
+    toleranceDeg: 14,
     clinicalClipId: 'psax_papillary_normal',
     landmarks: [
       RIGHT_VENTRICLE,

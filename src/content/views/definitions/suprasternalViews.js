@@ -7,7 +7,7 @@ export const SUPRASTERNAL_VIEWS = [
     shortName: 'Suprasternal',
     windowId: 'suprasternal',
     toleranceMm: 15,
-    toleranceDeg: 13,
+    toleranceDeg: 12,
     clinicalClipId: 'suprasternal_normal',
     landmarks: [
       createLandmark('Ascending aorta', 'ascending-aorta'),

@@ -30,6 +30,8 @@ out vec4 outColor;
 // A jet that fills little of the beam is faint, but never too faint to trace.
 const float THIN_JET_POWER = .4;
 const float DEEP_FLOW_POWER = .12, FADE_START_MM = 115., FADE_END_MM = 150.;
+// Slow flow fades sooner, and to nothing, so the pulmonary veins do not show through a closed mitral valve.
+const float SLOW_FLOW_MPS = .4, FAST_FLOW_MPS = .7, SLOW_FADE_END_MM = 135.;
 const float TISSUE_REACH_MM = 5.5;
 const float CONTRACTION_STEP = .05, METRES_PER_MM = .001;
 
@@ -55,7 +57,10 @@ void main() {
   bool isBlood = !uIsTissueMode && flow.bloodDistance < .5;
   float bloodPower = mix(THIN_JET_POWER, 1., flow.filling);
   // Without a gate there is no time-gain compensation, so the deepest flow is faint.
-  if (!uIsPulsed) bloodPower *= mix(1., DEEP_FLOW_POWER, computeRamp(FADE_START_MM, FADE_END_MM, range));
+  if (!uIsPulsed) {
+    bloodPower *= mix(1., DEEP_FLOW_POWER, computeRamp(FADE_START_MM, FADE_END_MM, range));
+    bloodPower *= 1. - computeRamp(FAST_FLOW_MPS, SLOW_FLOW_MPS, length(flow.velocity)) * computeRamp(FADE_START_MM, SLOW_FADE_END_MM, range);
+  }
   // Tissue echoes are so strong that the edge of the beam picks up a wall nearby.
   float tissuePower = computeRamp(-TISSUE_REACH_MM, 0., flow.bloodDistance);
   vec3 velocity = flow.velocity;
