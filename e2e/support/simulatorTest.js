@@ -1,11 +1,11 @@
 import { test as baseTest } from '@playwright/test';
 import { createFrameRequest } from '../../scripts/generateAssets/media/createFrameRequest';
 import { openHarness } from '../../scripts/simulatorHarness/openHarness';
-import { summariseLabelMap } from '../../src/simulator/imaging/labelMap';
 import {
   convertBodyToImage,
   createSectorLayout,
 } from '../../src/simulator/imaging/sectorGeometry';
+import { summariseLabelMap } from './summariseLabelMap';
 
 export { expect } from '@playwright/test';
 

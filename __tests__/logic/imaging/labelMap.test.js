@@ -1,8 +1,6 @@
+import { summariseLabelMap } from '../../../e2e/support/summariseLabelMap';
 import { getStructureIndex } from '../../../src/simulator/anatomy/structures';
-import {
-  getLabelAt,
-  summariseLabelMap,
-} from '../../../src/simulator/imaging/labelMap';
+import { getLabelAt } from '../../../src/simulator/imaging/labelMap';
 
 const LV = getStructureIndex('left-ventricle');
 // Four columns by two rows of 10 mm cells; the lower right LV cell is shadowed.
