@@ -23,15 +23,17 @@ function createDetailScene(name, calculatorId, values, performSteps) {
   };
 }
 
+const openCalculatorList = page => page.getByTestId('tab-calculators').tap();
+
 const scrollTo = locator =>
   locator.evaluate(element => element.scrollIntoView());
 
 export const CALCULATOR_SCENES = [
-  { name: 'calculators-list', prepare: page => searchCalculators(page, '') },
+  { name: 'calculators-list', prepare: openCalculatorList },
   {
     name: 'calculators-favourites',
     storage: { favourites: FAVOURITES },
-    prepare: page => searchCalculators(page, ''),
+    prepare: openCalculatorList,
   },
   {
     name: 'calculators-search',
