@@ -34,8 +34,11 @@ describe('the course', () => {
     expect(LESSONS.length - advancedCount).toBeGreaterThanOrEqual(26);
   });
 
-  test('lesson ids are unique, and step ids are unique within a lesson', () => {
+  test('lesson ids are unique', () => {
     expect(hasDuplicates(LESSONS.map(({ id }) => id))).toBe(false);
+  });
+
+  test('step ids are unique within a lesson', () => {
     expect(hasDuplicates(STEPS.map(({ path }) => path))).toBe(false);
   });
 

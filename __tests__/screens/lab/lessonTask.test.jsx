@@ -128,7 +128,7 @@ describe('the final check', () => {
     await pressTestId('check-done');
   }
 
-  test('hides every aid, and Done waits for the probe to move', async () => {
+  test('hides every aid', async () => {
     await openTask('final-check', 'apical-round');
     expectAbsent([
       'match-score',
@@ -138,6 +138,10 @@ describe('the final check', () => {
       'see-inside-toggle',
       'show-target',
     ]);
+  });
+
+  test('disables Done until the probe moves', async () => {
+    await openTask('final-check', 'apical-round');
     expect(screen.getByTestId('check-done')).toBeDisabled();
     adjustValue('tilt-slider', 1);
     expect(screen.getByTestId('check-done')).toBeEnabled();

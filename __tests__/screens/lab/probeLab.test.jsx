@@ -39,10 +39,15 @@ describe('probe controls', () => {
     expect(getValueText('rotation-slider')).toMatch(/^10°/);
   });
 
-  test('tilt stops at 45°, and Reset pose returns it to 0°', async () => {
+  test('tilt stops at 45°', async () => {
     await renderApp();
     adjustValue('tilt-slider', -50);
     expect(getValueText('tilt-slider')).toBe('−45°');
+  });
+
+  test('Reset pose returns the tilt to 0°', async () => {
+    await renderApp();
+    adjustValue('tilt-slider', -10);
     await pressTestId('reset-pose');
     expect(getValueText('tilt-slider')).toBe('0°');
   });
@@ -171,10 +176,15 @@ describe('teaching aids', () => {
     expect(screen.getByTestId('adjust-panel')).toBeOnTheScreen();
   });
 
-  test('the guide gives the marker direction, and ticks nothing before there is an image', async () => {
+  test('the guide gives the marker direction', async () => {
     await renderApp();
     await pressTestId('guide-button');
     expect(screen.getByText(/^Towards the right shoulder/)).toBeOnTheScreen();
+  });
+
+  test('the guide ticks nothing before there is an image', async () => {
+    await renderApp();
+    await pressTestId('guide-button');
     expect(
       screen.getByLabelText('Left ventricle: not in the image'),
     ).toBeOnTheScreen();

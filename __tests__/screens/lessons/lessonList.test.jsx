@@ -13,7 +13,7 @@ async function openLessons(...entries) {
   await openTab('lessons');
 }
 
-test('each row shows its state, and the ring counts the completed lessons', async () => {
+test('each row shows its state', async () => {
   await openLessons(
     createCompletedEntry('how-the-image-forms'),
     createProgressEntry('marker-and-screen', 2),
@@ -26,6 +26,13 @@ test('each row shows its state, and the ring counts the completed lessons', asyn
   );
   expect(screen.getByTestId('lesson-row-grip-and-position')).toHaveTextContent(
     /Not started · \d+ min/,
+  );
+});
+
+test('the ring counts only the completed lessons', async () => {
+  await openLessons(
+    createCompletedEntry('how-the-image-forms'),
+    createProgressEntry('marker-and-screen', 2),
   );
   expect(
     screen.getByTestId('module-ring-foundations'),

@@ -63,12 +63,18 @@ test('leaving a probe task early passes nothing', async () => {
   expect(screen.getByTestId('lesson-next')).toBeDisabled();
 });
 
-test('a stored step beyond the end opens the last step, and Finish leads to the next lesson', async () => {
+test('a stored step beyond the end opens the last step', async () => {
   await continueLesson(
     createProgressStorage(createProgressEntry(LESSON_ID, 99)),
   );
   expect(screen.getByTestId('lesson-step-number')).toHaveTextContent(
     'Step 8 of 8',
+  );
+});
+
+test('Finish leads to the next lesson', async () => {
+  await continueLesson(
+    createProgressStorage(createProgressEntry(LESSON_ID, 7)),
   );
   await pressTestId('lesson-next');
   expect(screen.getByText('Lesson complete')).toBeOnTheScreen();

@@ -17,11 +17,15 @@ test('the picker lists 13 simulated patients', async () => {
   expect(screen.getAllByRole('radio')).toHaveLength(13);
 });
 
-test('a case sheet describes the patient, and a finding leads to its view and mode', async () => {
+test('choosing a case shows its loading state', async () => {
   await openCase('severe-aortic-stenosis');
   expect(screen.getByTestId('lab-loading')).toHaveAccessibleName(
     'Loading the case',
   );
+});
+
+test('a case sheet describes the patient', async () => {
+  await openCase('severe-aortic-stenosis');
   await pressTestId('case-details');
   expect(
     screen.getByLabelText('Blood pressure: 128/76 mmHg'),
@@ -29,6 +33,11 @@ test('a case sheet describes the patient, and a finding leads to its view and mo
   expect(
     screen.getByLabelText(/^Aortic valve area, 0\.\d\d cm², Severe/),
   ).toBeOnTheScreen();
+});
+
+test('a finding leads to its view and mode', async () => {
+  await openCase('severe-aortic-stenosis');
+  await pressTestId('case-details');
   await pressTestId('case-finding-2');
   expect(screen.getByTestId('view-picker')).toHaveTextContent('A5C');
   expect(screen.getByTestId('mode-picker')).toHaveAccessibleName(

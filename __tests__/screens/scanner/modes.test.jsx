@@ -16,9 +16,13 @@ async function openMode(viewId, mode) {
   await pressTestId(`mode-option-${mode}`);
 }
 
-test('the lab opens in 2D without mode settings, and offers six modes', async () => {
+test('the lab opens without mode settings', async () => {
   await renderApp();
   expect(screen.queryByTestId('mode-bar')).toBeNull();
+});
+
+test('the picker offers six modes, with 2D chosen', async () => {
+  await renderApp();
   await pressTestId('mode-picker');
   expect(
     screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel),
