@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { FakeVideo } from '../../../dev/fakes/FakeVideo';
 import { PreviewPagerView } from '../../../dev/preview/PreviewPagerView';
 import { AccessibilityInfo, View } from 'react-native';
-import { getLessonStep } from '../../../src/content/lessons';
+import { getLesson, getLessonStep } from '../../../src/content/lessons';
 import {
   createCompletedEntry,
   createProgressEntry,
@@ -73,8 +73,9 @@ test('a stored step beyond the end opens the last step', async () => {
 });
 
 test('Finish leads to the next lesson', async () => {
+  const passedStepIds = getLesson(LESSON_ID).steps.map(({ id }) => id);
   await continueLesson(
-    createProgressStorage(createProgressEntry(LESSON_ID, 7)),
+    createProgressStorage(createProgressEntry(LESSON_ID, 7, { passedStepIds })),
   );
   await pressTestId('lesson-next');
   expect(screen.getByText('Lesson complete')).toBeOnTheScreen();
